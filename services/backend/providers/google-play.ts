@@ -1,0 +1,71 @@
+import { androidpublisher, type androidpublisher_v3, auth } from '@googleapis/androidpublisher';
+import { invalidPurchase, playKey, type PlayStore, type Receipt } from '../purchases/store';
+
+type Purchase = androidpublisher_v3.Schema$ProductPurchaseV2;
+
+export type PlayAccess = { packageName: string } & ({ keyFile: string } | { standInUrl: string });
+
+// 401, 403 and 429 are the operator's problem, and say nothing of the token.
+const BAD_TOKEN_STATUSES = [400, 404, 410];
+
+function connect(access: PlayAccess): androidpublisher_v3.Androidpublisher {
+  const options = { version: 'v3', timeout: 10_000, retry: false } as const;
+  if ('keyFile' in access) {
+    const scopes = 'https://www.googleapis.com/auth/androidpublisher';
+    return androidpublisher({ ...options, auth: new auth.GoogleAuth({ keyFile: access.keyFile, scopes }) });
+  }
+  const standInAuth = new auth.OAuth2();
+  standInAuth.setCredentials({ access_token: 'stand-in' });
+  return androidpublisher({ ...options, auth: standInAuth, rootUrl: access.standInUrl });
+}
+
+function receiptOf(token: string, purchase: Purchase | undefined): Receipt {
+  if (!purchase) throw invalidPurchase('Google Play does not know it for this app');
+  const state = purchase.purchaseStateContext?.purchaseState;
+  if (state === 'CANCELLED') throw invalidPurchase('it was cancelled');
+  const [item, ...others] = purchase.productLineItem ?? [];
+  if (!item?.productId || others.length > 0) throw invalidPurchase('it is not for a single pack');
+  const paid = state === 'PURCHASED';
+  const quantity = item.productOfferDetails?.refundableQuantity ?? item.productOfferDetails?.quantity ?? 1;
+  if (paid && quantity < 1) throw invalidPurchase('it was refunded');
+  const buyerId = purchase.obfuscatedExternalAccountId ?? undefined;
+  return {
+    key: playKey(token),
+    productId: item.productId,
+    quantity,
+    buyerId,
+    paid,
+    test: Boolean(purchase.testPurchaseContext),
+  };
+}
+
+function awaitsConsumption(purchase: Purchase | undefined): boolean {
+  const consumption = purchase?.productLineItem?.[0]?.productOfferDetails?.consumptionState;
+  return purchase?.purchaseStateContext?.purchaseState === 'PURCHASED' && consumption !== 'CONSUMPTION_STATE_CONSUMED';
+}
+
+export function googlePlay(access: PlayAccess): PlayStore {
+  const { purchases } = connect(access);
+  const { packageName } = access;
+
+  const lookUp = (token: string): Promise<Purchase | undefined> =>
+    purchases.productsv2.getproductpurchasev2({ packageName, token }).then(
+      ({ data }) => data,
+      (error: { status?: number; config?: { url?: URL | string } }) => {
+        // Google's token service also answers 400, when our own key is no good.
+        const fromPlay = String(error.config?.url).includes('/androidpublisher/');
+        if (fromPlay && BAD_TOKEN_STATUSES.includes(error.status ?? 0)) return undefined;
+        throw error;
+      },
+    );
+
+  return {
+    verify: async (token) => receiptOf(token, await lookUp(token)),
+    async consume(productId, token): Promise<void> {
+      await purchases.products.consume({ packageName, productId, token }).catch(async (error: unknown) => {
+        // The app consumes too, and may have been first.
+        if (awaitsConsumption(await lookUp(token))) throw error;
+      });
+    },
+  };
+}

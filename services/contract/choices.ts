@@ -1,0 +1,40 @@
+// Kept apart from the schemas so that the phone's bundle needs no zod.
+
+export const ACTION_STATES = ['pending', 'done', 'stopped', 'blocked', 'failed'] as const;
+export type ActionState = (typeof ACTION_STATES)[number];
+export type EndState = Exclude<ActionState, 'pending'>;
+
+export const ACTION_KINDS = ['chat', 'image'] as const;
+export type ActionKind = (typeof ACTION_KINDS)[number];
+
+export const LEDGER_REASONS = ['welcome', 'purchase', 'spend', 'refund'] as const;
+export const ROLES = ['user', 'assistant'] as const;
+export const REPORT_KINDS = ['reply', 'image'] as const;
+
+export const CHAT_MODES = ['essay', 'email', 'homework', 'code', 'translate', 'summarize'] as const;
+export type ChatMode = (typeof CHAT_MODES)[number];
+
+export const IMAGE_STYLES = ['none', 'logo', 'portrait', 'anime', 'wallpaper', 'art'] as const;
+export type ImageStyle = (typeof IMAGE_STYLES)[number];
+
+export const IMAGE_SIZES = ['1024x1024', '1024x1536', '1536x1024'] as const;
+export type ImageSize = (typeof IMAGE_SIZES)[number];
+
+export const REPORT_REASONS = ['offensive', 'harmful', 'inaccurate', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const STAND_INS = ['signIn', 'model', 'store'] as const;
+export type StandIn = (typeof STAND_INS)[number];
+
+export const DEMO_STORE_BEHAVIOURS = ['sell', 'refuse', 'hold', 'cancel', 'down'] as const;
+export type DemoStoreBehaviour = (typeof DEMO_STORE_BEHAVIOURS)[number];
+
+/** Each is a file extension and a subtype of `image/`. */
+export const IMAGE_FORMATS = ['jpeg', 'png', 'webp'] as const;
+export type ImageFormat = (typeof IMAGE_FORMATS)[number];
+export const THUMBNAIL_FORMAT = 'webp';
+
+export function dimensionsOf(size: ImageSize): { width: number; height: number } {
+  const [width, height] = size.split('x');
+  return { width: Number(width), height: Number(height) };
+}

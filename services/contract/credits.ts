@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { ACTION_KINDS, ACTION_STATES, DEMO_STORE_BEHAVIOURS, LEDGER_REASONS } from './choices';
+import { Credits, Moment } from './fields';
+
+export const LedgerEntry = z.object({
+  id: z.string(),
+  delta: z.int(),
+  reason: z.enum(LEDGER_REASONS),
+  action: z.enum(ACTION_KINDS).nullable().describe('What a spend or a refund was for.'),
+  outcome: z.enum(ACTION_STATES).nullable().describe('For a refund, how the action ended.'),
+  createdAt: Moment,
+});
+export type LedgerEntry = z.infer<typeof LedgerEntry>;
+
+export const PurchaseRequest = z.object({
+  platform: z.enum(['android', 'ios']),
+  productId: z.string().min(1).max(200),
+  purchaseToken: z
+    .string()
+    .trim()
+    .regex(/^[!-~]{1,32000}$/, 'must be the token that the store gave'),
+});
+export type PurchaseRequest = z.infer<typeof PurchaseRequest>;
+
+export const PurchaseAnswer = z.object({
+  state: z.enum(['granted', 'pending']),
+  credits: Credits.describe('What the purchase is worth, also when it was granted earlier. 0 while pending.'),
+  balance: Credits,
+  waitingFor: z.enum(['approval', 'store']).nullable().describe('Why a purchase is pending.'),
+});
+export type PurchaseAnswer = z.infer<typeof PurchaseAnswer>;
+
+export const DemoStoreChange = z.object({ behaviour: z.enum(DEMO_STORE_BEHAVIOURS) });
+
+export const DemoStore = DemoStoreChange.extend({
+  prices: z.record(z.string(), z.string()),
+  unfinished: z.array(PurchaseRequest),
+});
+export type DemoStore = z.infer<typeof DemoStore>;
+
+export const DemoCheckoutRequest = PurchaseRequest.pick({ productId: true });
+
+export const DemoCheckout = z.discriminatedUnion('outcome', [
+  z.object({ outcome: z.literal('ordered'), purchase: PurchaseRequest }),
+  z.object({ outcome: z.literal('refused'), message: z.string() }),
+  z.object({ outcome: z.enum(['cancelled', 'unreachable']) }),
+]);
+export type DemoCheckout = z.infer<typeof DemoCheckout>;

@@ -1,0 +1,24 @@
+/** Every error that the API can answer with, and its HTTP status. */
+export const ERROR_STATUS = {
+  bad_input: 400,
+  purchase_invalid: 400,
+  signed_out: 401,
+  sign_in_failed: 401,
+  not_enough_credits: 402,
+  foreign_origin: 403,
+  not_found: 404,
+  conflict: 409,
+  purchase_of_other_account: 409,
+  test_purchase_limit: 409,
+  too_large: 413,
+  too_fast: 429,
+  internal: 500,
+  unavailable: 503,
+  store_not_configured: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export interface ErrorBody {
+  error: { code: ErrorCode; message: string };
+}

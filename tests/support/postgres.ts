@@ -1,0 +1,61 @@
+import { execFile, execFileSync } from 'node:child_process';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import pg from 'pg';
+import { findPostgres } from '../../scripts/programs';
+import { listen } from '../../services/backend/http/listen';
+
+export async function freePort() {
+  const probe = await listen(() => {});
+  await probe.close();
+  return Number(new URL(probe.url).port);
+}
+
+/** PostgreSQL refuses to run as root. */
+function unprivileged() {
+  if (process.getuid() !== 0) return {};
+  const id = (flag) => Number(execFileSync('id', [flag, 'nobody']));
+  return { uid: id('-u'), gid: id('-g') };
+}
+
+/** A throwaway cluster on loopback. */
+export async function startPostgres({ fsync = false } = {}) {
+  const bin = findPostgres();
+  const folder = mkdtempSync(join(tmpdir(), 'postgres-'));
+  const owner = unprivileged();
+  if (owner.uid) chownSync(folder, owner.uid, owner.gid);
+  const run = (program, ...args) =>
+    promisify(execFile)(join(bin, program), ['-D', 'data', ...args], { cwd: folder, ...owner });
+  const port = await freePort();
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c fsync=${fsync}`;
+  const control = (verb) => run('pg_ctl', verb, '-w', '-m', 'immediate', '-l', 'log', '-o', options);
+
+  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  await control('start');
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    crashAndRestart: () => control('restart'),
+    async stop() {
+      await control('stop');
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+export async function query(url, text, values?) {
+  const client = new pg.Client(url);
+  await client.connect();
+  try {
+    return (await client.query(text, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabase(clusterUrl) {
+  const name = `test_${crypto.randomUUID().replaceAll('-', '')}`;
+  await query(clusterUrl, `create database ${name}`);
+  return new URL(name, clusterUrl).href;
+}

@@ -1,0 +1,29 @@
+import { uuid } from './client';
+
+const REPLY = "E'## Point ' || n || E'\\n\\nSome **bold** words, and a list:\\n\\n- one thing\\n- another thing'";
+
+/** Fills an account straight through SQL, keeping the money rules. Its images have rows but no files. */
+export async function seedHistory(sql, userId, { messages = 0, images = 0, chats = 0 }) {
+  const chat = uuid();
+  const spend = (kind, cost, count) => `
+    with made as (select gen_random_uuid() as id, n from generate_series(1, ${count}) n),
+    acted as (insert into actions (id, user_id, kind, input_hash, cost, state, delivered, lease_until, created_at)
+      select id, '${userId}', '${kind}', '', ${cost}, 'done', true, now(), now() - interval '1 day' from made),
+    spent as (insert into ledger (user_id, delta, reason, action_id, action_kind)
+      select '${userId}', -${cost}, 'spend', id, '${kind}' from made)`;
+
+  await sql(
+    `insert into ledger (user_id, delta, reason) values ('${userId}', ${messages / 2 + images * 4}, 'welcome')`,
+  );
+  await sql(
+    `insert into conversations (id, user_id, title) select gen_random_uuid(), '${userId}', 'Chat ' || n from generate_series(1, ${chats}) n`,
+  );
+  await sql(`insert into conversations (id, user_id, title) values ('${chat}', '${userId}', 'The seeded chat')`);
+  await sql(`${spend('chat', 1, messages / 2)} insert into messages (id, conversation_id, turn_id, role, text)
+    select case role when 'user' then id else gen_random_uuid() end, '${chat}', id, role,
+      case role when 'user' then 'Question ' || n else ${REPLY} end
+    from made, unnest(array['user', 'assistant']) role order by n, role desc`);
+  await sql(`${spend('image', 4, images)} insert into images (id, user_id, prompt, style, size, file_id, format)
+    select id, '${userId}', 'Picture ' || n, 'none', '1024x1024', gen_random_uuid(), 'jpeg' from made order by n`);
+  return { chat };
+}

@@ -1,0 +1,75 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
+import { afterAll, afterEach, expect, inject } from 'vitest';
+import { createLogger } from '../../services/backend/log';
+import { startServer } from '../../services/backend/server';
+import { readSettings } from '../../services/backend/settings';
+import { startModelStandIn } from '../../services/backend/stand-ins/model';
+import { auditMoney } from './audit';
+import { Client } from './client';
+import { smallPicture } from './pictures';
+import { createDatabase } from './postgres';
+
+/** Answers at once, unless a test has asked for the next call to drive it step by step. */
+async function startModel() {
+  const takers = [];
+  const calls = [];
+  const standIn = await startModelStandIn(async (call) => {
+    calls.push(call);
+    if (takers.length > 0) return takers.shift()(call);
+    if (call.request.size) return call.picture(await smallPicture());
+    call.say(`Reply to ${call.prompt}`);
+    call.finish();
+  });
+  return { ...standIn, calls, next: () => new Promise((resolve) => takers.push(resolve)) };
+}
+
+/** A real server for one test file. The money rules are audited after every test. */
+export async function startWorld({ embedded = false, env = {}, ...options } = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'world-'));
+  const model = await startModel();
+  const DATABASE_URL = embedded ? undefined : await createDatabase(inject('postgres'));
+  const logged = [];
+  const log = createLogger('info', { write: (line) => logged.push(line) });
+  const servers = [];
+
+  async function addInstance(moreEnv = {}) {
+    const settings = readSettings({
+      PORT: '0',
+      DATA_DIR: dataDir,
+      DATABASE_URL,
+      OPENAI_BASE_URL: model.url,
+      ...env,
+      ...moreEnv,
+    });
+    servers.push(await startServer(settings, { log, ...options }));
+    return servers.at(-1);
+  }
+  const server = await addInstance();
+  const run = async (text) => (await server.parts.db.execute(sql.raw(text))).rows;
+
+  afterEach(async () => expect(await auditMoney(run)).toEqual([]));
+  afterAll(async () => {
+    await model.close();
+    for (const instance of servers) await instance.close();
+    rmSync(dataDir, { recursive: true });
+  });
+
+  return {
+    ...{ url: server.url, parts: server.parts, dataDir, DATABASE_URL, model, logged, addInstance, sql: run },
+    signIn: (name?) => Client.signIn(server.url, name),
+
+    /** A question whose reply the test writes itself. */
+    async ask(user, text = 'Hello', options?) {
+      const call = model.next();
+      return { ...(await user.ask(text, options)), call: await call };
+    },
+
+    async order(user, changes?) {
+      const call = model.next();
+      return { id: (await user.orderImage(changes)).body.id, call: await call };
+    },
+  };
+}
