@@ -22,3 +22,6 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 export interface ErrorBody {
   error: { code: ErrorCode; message: string };
 }
+
+/** Why a call failed, as the app sees it. */
+export type Failure = ErrorCode | 'network';

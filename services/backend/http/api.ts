@@ -3,7 +3,7 @@ import type { HttpBindings } from '@hono/node-server';
 import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { type Context, Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { BODY_MAX_BYTES } from '../../contract/limits';
 import type { Route } from '../../contract/routes';
 import { authenticate, type Caller } from '../auth/sessions';

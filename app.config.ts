@@ -1,0 +1,63 @@
+import type { ExpoConfig } from 'expo/config';
+
+const {
+  APP_ID = 'com.example.aichatmedia',
+  GOOGLE_IOS_CLIENT_ID,
+  EXPO_PUBLIC_API_URL,
+  EAS_BUILD_PROFILE,
+} = process.env;
+
+if (EAS_BUILD_PROFILE && !EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error("A phone build needs EXPO_PUBLIC_API_URL, the server's https address.");
+}
+
+// Google's plugin sets up iOS alone, and refuses to run without a client id.
+const googleOnIos: ExpoConfig['plugins'] = GOOGLE_IOS_CLIENT_ID
+  ? [
+      [
+        '@react-native-google-signin/google-signin',
+        { iosUrlScheme: GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.') },
+      ],
+    ]
+  : [];
+
+const config: ExpoConfig = {
+  name: 'AI Chat Media',
+  slug: 'ai-chat-media-generator',
+  scheme: 'aichatmedia',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#0A66E4' },
+    // A backup would carry the cached chats off the phone.
+    allowBackup: false,
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  extra: { googleIosClientId: GOOGLE_IOS_CLIENT_ID },
+  plugins: [
+    'expo-router',
+    'expo-iap',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'es', 'ar'] }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: '#0A66E4' }],
+    [
+      'expo-media-library',
+      {
+        photosPermission: false,
+        savePhotosPermission: 'Save the images that you make to your photos.',
+        granularPermissions: [],
+      },
+    ],
+    ...googleOnIos,
+  ],
+};
+
+export default config;

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PurchasesProvider } from '@/contexts/credits/purchases';
+import { ScopeProvider } from '@/contexts/session/scope';
+import { useCurrentScope } from '@/contexts/session/session';
+
+export default function UserLayout(): ReactElement | null {
+  const scope = useCurrentScope();
+  return (
+    scope && (
+      <ScopeProvider scope={scope}>
+        <PurchasesProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </PurchasesProvider>
+      </ScopeProvider>
+    )
+  );
+}

@@ -1,0 +1,58 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import type { Listing, ShownMessage } from '@/services/contract/views';
+import { IconButton } from '../ui/button';
+import { List } from '../ui/list';
+
+const AWAY_FROM_END = 160;
+
+interface Props {
+  messages: Listing<ShownMessage>;
+  draw(message: ShownMessage): ReactElement;
+  /** Rows are drawn again when this changes. */
+  drawnWith: unknown;
+  /** A question is on its way, which takes the reader to the end. */
+  sending: boolean;
+}
+
+/** Follows a growing reply only while the reader is at the end. */
+export function MessageList({ messages, draw, drawnWith, sending }: Props): ReactElement {
+  const { t } = useTranslation();
+  const list = useRef<LegendListRef>(null);
+  const [away, setAway] = useState(false);
+  const toEnd = (): void => void list.current?.scrollToEnd({ animated: false });
+  useEffect(() => void (sending && toEnd()), [sending]);
+
+  function onScroll({
+    nativeEvent: { contentSize, contentOffset, layoutMeasurement },
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setAway(contentSize.height - contentOffset.y - layoutMeasurement.height > AWAY_FROM_END);
+  }
+
+  return (
+    <View className="flex-1">
+      <List
+        upward
+        ref={list}
+        listing={messages}
+        // Not the id: a reply's own id comes only with its end.
+        keyOf={({ turnId, role }) => `${turnId} ${role}`}
+        getItemType={({ role }) => role}
+        draw={draw}
+        extraData={drawnWith}
+        estimatedItemSize={140}
+        initialScrollAtEnd
+        maintainScrollAtEnd
+        maintainVisibleContentPosition
+        onScroll={onScroll}
+      />
+      {away && (
+        <View className="absolute bottom-2 self-center rounded-full border border-line bg-surface">
+          <IconButton icon="down" label={t('chat.toEnd')} onPress={toEnd} />
+        </View>
+      )}
+    </View>
+  );
+}

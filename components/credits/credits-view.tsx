@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Account, ServerConfig } from '@/services/contract/account';
+import type { LedgerEntry } from '@/services/contract/credits';
+import type { Listing, Loaded, Shop } from '@/services/contract/views';
+import { Group, GroupSlice, Row, SectionTitle } from '../ui/group';
+import { List } from '../ui/list';
+import { Notice } from '../ui/notice';
+import { NotLoaded } from '../ui/placeholder';
+import { Screen } from '../ui/screen';
+import { Text } from '../ui/text';
+import { useAmount } from './amount';
+import { LedgerRow } from './ledger-row';
+import { Packs } from './packs';
+
+interface Props {
+  account: Account | undefined;
+  config: Loaded<ServerConfig>;
+  /** Null where nothing is sold. */
+  shop: Shop | null;
+  ledger: Listing<LedgerEntry>;
+  online: boolean;
+  onBack(): void;
+}
+
+export function CreditsView({ account, config, shop, ledger, online, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const amountOf = useAmount();
+  const { value } = config;
+  const header = (
+    <View>
+      <View className="gap-1 px-4 pb-2 pt-4">
+        <Text size="title" align="center">
+          {amountOf(account?.balance)}
+        </Text>
+        <Text size="detail" tone="muted" align="center">
+          {t('credits.costs', { chat: amountOf(value?.costs.chat), image: amountOf(value?.costs.image) })}
+        </Text>
+      </View>
+      {account?.welcomeWithheld && ledger.items.length === 0 && <Notice calm title={t('credits.withheld')} />}
+      <SectionTitle title={t('packs.title')} />
+      <NotLoaded {...config} />
+      {value &&
+        (shop ? (
+          <Packs shop={shop} config={value} online={online} />
+        ) : (
+          <Notice calm icon="store" title={t('packs.phoneOnly')} />
+        ))}
+      <SectionTitle title={t('ledger.title')} />
+    </View>
+  );
+  return (
+    <Screen title={t('credits.title')} onBack={onBack}>
+      <List
+        listing={ledger}
+        header={header}
+        keyOf={({ id }) => id}
+        estimatedItemSize={63}
+        empty={
+          <Group>
+            <Row title={t('ledger.empty')} tone="muted" />
+          </Group>
+        }
+        draw={(entry, index) => (
+          <GroupSlice index={index} count={ledger.items.length}>
+            <LedgerRow entry={entry} />
+          </GroupSlice>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LedgerEntry } from '@/services/contract/credits';
+import { fullMoment } from '@/services/i18n/dates';
+import { Flow } from '../ui/flow';
+import { Row } from '../ui/group';
+import { Badge } from '../ui/icon';
+import { Text } from '../ui/text';
+
+const BADGES = {
+  welcome: { name: 'gift', colour: 'green' },
+  purchase: { name: 'credits', colour: 'amber' },
+  refund: { name: 'refund', colour: 'green' },
+  chat: { name: 'chat', colour: 'solid' },
+  image: { name: 'image', colour: 'violet' },
+} as const;
+
+export function LedgerRow({
+  entry: { delta, reason, action, outcome, createdAt },
+}: {
+  entry: LedgerEntry;
+}): ReactElement {
+  const { t, i18n } = useTranslation();
+  const kind = action ?? 'chat';
+  const title = reason === 'spend' || reason === 'refund' ? t(`ledger.${reason}.${kind}`) : t(`ledger.${reason}`);
+  const why = outcome && outcome !== 'pending' && outcome !== 'done' ? `${t(`ledger.why.${outcome}`)} · ` : '';
+  return (
+    <Row
+      title={title}
+      detail={why + fullMoment(createdAt, i18n.language)}
+      leading={<Badge {...BADGES[reason === 'spend' ? kind : reason]} />}
+      trailing={
+        <Flow direction="ltr">
+          <Text strong tone={delta > 0 ? 'success' : 'ink'}>
+            {delta > 0 ? `+${delta}` : `−${-delta}`}
+          </Text>
+        </Flow>
+      }
+    />
+  );
+}

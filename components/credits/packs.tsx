@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ServerConfig } from '@/services/contract/account';
+import { DEMO_STORE_BEHAVIOURS } from '@/services/contract/choices';
+import type { PurchaseNotice, Shop } from '@/services/contract/views';
+import { Button } from '../ui/button';
+import { Footnote, Group, Row } from '../ui/group';
+import { Badge } from '../ui/icon';
+import { Notice } from '../ui/notice';
+import { useSheet } from '../ui/sheet';
+import { Spinner } from '../ui/spinner';
+import { Text } from '../ui/text';
+import { useAmount } from './amount';
+
+function PurchaseResult({ notice }: { notice: PurchaseNotice }): ReactElement {
+  const { t } = useTranslation();
+  if (notice.kind === 'refused') return <Notice title={t('purchase.refused')} detail={notice.message} />;
+  if (notice.kind === 'rejected') return <Notice title={t(`failure.${notice.failure}`)} />;
+  return <Notice title={t(`purchase.${notice.kind}`)} calm={notice.kind !== 'unreachable'} />;
+}
+
+function DemoControl({ behaviour, change }: NonNullable<Shop['demo']>): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const title = t('demoStore.title');
+  const options = DEMO_STORE_BEHAVIOURS.map((one) => ({
+    label: t(`demoStore.${one}`),
+    chosen: one === behaviour,
+    run: () => change(one),
+  }));
+  return (
+    <View>
+      <Group>
+        <Row
+          title={title}
+          value={t(`demoStore.${behaviour}`)}
+          leading={<Badge name="store" colour="solid" />}
+          onPress={() => openSheet({ title, options })}
+        />
+      </Group>
+      <Footnote>{t('demoStore.hint')}</Footnote>
+      {sheet}
+    </View>
+  );
+}
+
+export function Packs({
+  shop,
+  config: { packs, costs },
+  online,
+}: {
+  shop: Shop;
+  config: ServerConfig;
+  online: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const amountOf = useAmount();
+  const { prices, buying, notice, demo } = shop;
+
+  function offer(productId: string, amount: string): ReactElement | null {
+    const price = prices.value?.[productId];
+    if (prices.state === 'loading') return <Spinner />;
+    if (!price)
+      return prices.state === 'ready' ? (
+        <Text size="footnote" tone="muted">
+          {t('packs.noPrice')}
+        </Text>
+      ) : null;
+    const busy = buying === productId;
+    const disabled = !online || (buying !== null && !busy);
+    return (
+      <Button
+        small
+        label={price}
+        spoken={t('packs.buy', { amount, price })}
+        busy={busy}
+        disabled={disabled}
+        onPress={() => shop.buy(productId)}
+        className="min-w-22"
+      />
+    );
+  }
+
+  return (
+    <View className="gap-3">
+      {notice && <PurchaseResult notice={notice} />}
+      {prices.state === 'failed' && (
+        <Notice
+          title={t('purchase.unreachable')}
+          action={<Button small label={t('common.retry')} onPress={prices.retry} />}
+        />
+      )}
+      <Group>
+        {packs.map(({ productId, credits }) => {
+          const replies = t('packs.replies', { count: Math.floor(credits / costs.chat) });
+          const images = t('packs.images', { count: Math.floor(credits / costs.image) });
+          const amount = amountOf(credits);
+          return (
+            <Row
+              key={productId}
+              title={amount}
+              detail={t('packs.worth', { replies, images })}
+              leading={<Badge name="credits" colour="amber" />}
+              trailing={offer(productId, amount)}
+            />
+          );
+        })}
+      </Group>
+      {demo && <DemoControl {...demo} />}
+    </View>
+  );
+}

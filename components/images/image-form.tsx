@@ -1,0 +1,134 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { dimensionsOf, IMAGE_SIZES, IMAGE_STYLES, type ImageSize, type ImageStyle } from '@/services/contract/choices';
+import { IMAGE_PROMPT, measureText } from '@/services/contract/limits';
+import type { Generation, ImageChoices, Wallet } from '@/services/contract/views';
+import { useAmount } from '../credits/amount';
+import { RefusalNotice } from '../credits/refusal-notice';
+import { Button, Touch } from '../ui/button';
+import { Counter, Field } from '../ui/field';
+import { Flow } from '../ui/flow';
+import { Text } from '../ui/text';
+import { StyleArt } from './style-art';
+
+const PIXELS_PER_POINT = 64;
+
+interface ChoiceProps<Value> {
+  value: Value;
+  chosen: boolean;
+  onChoose(): void;
+}
+
+function StyleChoice({ value, chosen, onChoose }: ChoiceProps<ImageStyle>): ReactElement {
+  const label = useTranslation().t(`style.${value}`);
+  return (
+    <Touch role="radio" aria-checked={chosen} label={label} onPress={onChoose} className="items-center gap-1">
+      <View className={`rounded-[18px] border-2 p-0.5 ${chosen ? 'border-tint' : 'border-transparent'}`}>
+        <View className="h-11.5 w-11.5 md:h-24 md:w-24 overflow-hidden rounded-group">
+          <StyleArt style={value} />
+        </View>
+      </View>
+      <Text size="caption" tone={chosen ? 'tint' : 'ink'}>
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+function SizeChoice({ value, chosen, onChoose }: ChoiceProps<ImageSize>): ReactElement {
+  const name = useTranslation().t(`size.${value}`);
+  const { width, height } = dimensionsOf(value);
+  const pixels = `${width}×${height}`;
+  return (
+    <Touch
+      role="radio"
+      aria-checked={chosen}
+      label={`${name}, ${pixels}`}
+      onPress={onChoose}
+      className={`grow items-center rounded-group border-2 bg-surface px-2 py-2 ${chosen ? 'border-tint' : 'border-transparent'}`}
+    >
+      <View className="min-h-7 flex-row items-center gap-2">
+        <View
+          className={`rounded-[3px] border-2 ${chosen ? 'border-tint' : 'border-muted'}`}
+          style={{ width: width / PIXELS_PER_POINT, height: height / PIXELS_PER_POINT }}
+        />
+        <Text size="detail" strong={chosen} tone={chosen ? 'tint' : 'ink'}>
+          {name}
+        </Text>
+      </View>
+      <Flow direction="ltr">
+        <Text size="caption" tone="muted">
+          {pixels}
+        </Text>
+      </Flow>
+    </Touch>
+  );
+}
+
+interface Props {
+  choices: ImageChoices;
+  onChange(changes: Partial<ImageChoices>): void;
+  generation: Generation;
+  wallet: Wallet;
+  onCredits(): void;
+}
+
+export function ImageForm({ choices, onChange, generation, wallet, onCredits }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [triedShort, setTriedShort] = useState(false);
+  const { prompt, style, size } = choices;
+  const { fit } = measureText(prompt, IMAGE_PROMPT);
+  const cost = useAmount()(wallet.costs?.image);
+
+  function generate(): void {
+    setTriedShort(fit === 'short');
+    if (fit === 'ok') generation.start(choices);
+  }
+
+  return (
+    <View className="gap-4">
+      <View className="rounded-group border border-surface bg-surface web:focus-within:border-tint">
+        <Text size="footnote" tone="muted" strong className="px-4 pt-3">
+          {t('image.prompt')}
+        </Text>
+        <Field
+          multiline
+          textAlignVertical="top"
+          label={t('image.prompt')}
+          placeholder={t('image.example')}
+          value={prompt}
+          onChangeText={(typed) => onChange({ prompt: typed })}
+          className="max-h-44 min-h-16 px-4 pb-3 pt-1"
+        />
+        <Counter text={prompt} limit={IMAGE_PROMPT} />
+        {triedShort && fit === 'short' && (
+          <Text role="alert" size="footnote" tone="danger" className="px-4 pb-2">
+            {t('image.tooShort', { min: IMAGE_PROMPT.min })}
+          </Text>
+        )}
+      </View>
+      <View role="radiogroup" aria-label={t('image.style')} className="flex-row flex-wrap justify-between gap-y-2">
+        {IMAGE_STYLES.map((one) => (
+          <StyleChoice key={one} value={one} chosen={one === style} onChoose={() => onChange({ style: one })} />
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={t('image.size')} className="flex-row flex-wrap gap-2">
+        {IMAGE_SIZES.map((one) => (
+          <SizeChoice key={one} value={one} chosen={one === size} onChoose={() => onChange({ size: one })} />
+        ))}
+      </View>
+      <RefusalNotice failure={generation.failure} kind="image" wallet={wallet} onCredits={onCredits} />
+      <Button
+        icon="sparkles"
+        label={t('image.generate', { cost })}
+        onPress={generate}
+        busy={generation.busy}
+        disabled={!wallet.online || fit === 'long'}
+      />
+      {generation.failure !== 'not_enough_credits' && (
+        <Button small look="plain" label={t('image.buyMore')} onPress={onCredits} className="-mb-4 -mt-3 self-center" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { GeneratedImage } from '@/services/contract/images';
+import type { Listing } from '@/services/contract/views';
+import { BalanceChip } from '../credits/balance-chip';
+import { SectionTitle } from '../ui/group';
+import { List } from '../ui/list';
+import { Placeholder } from '../ui/placeholder';
+import { Screen } from '../ui/screen';
+import { CONTENT_WIDTH } from '../ui/tokens';
+import { GalleryTile, type TileSource } from './gallery-tile';
+
+interface Props {
+  form: ReactNode;
+  gallery: Listing<GeneratedImage>;
+  tiles: TileSource;
+  balance: number | undefined;
+  onCredits(): void;
+}
+
+export function ImageView({ form, gallery, tiles, balance, onCredits }: Props): ReactElement {
+  const { t } = useTranslation();
+  const columns = useWindowDimensions().width < CONTENT_WIDTH ? 3 : 4;
+  return (
+    <Screen title={t('tabs.image')} action={<BalanceChip balance={balance} onPress={onCredits} />}>
+      <List
+        listing={gallery}
+        keyOf={({ id }) => id}
+        draw={(image) => <GalleryTile image={image} {...tiles} />}
+        numColumns={columns}
+        estimatedItemSize={120}
+        header={
+          <View>
+            {form}
+            <SectionTitle title={t('image.gallery')} />
+          </View>
+        }
+        empty={<Placeholder icon="image" title={t('image.empty')} hint={t('image.emptyHint')} />}
+      />
+    </Screen>
+  );
+}

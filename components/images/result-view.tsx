@@ -1,0 +1,166 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, useWindowDimensions, View } from 'react-native';
+import { dimensionsOf } from '@/services/contract/choices';
+import type { GeneratedImage } from '@/services/contract/images';
+import type { ReportRequest } from '@/services/contract/reports';
+import type { Generation, Loaded, Wallet } from '@/services/contract/views';
+import { useAmount } from '../credits/amount';
+import { RefusalNotice } from '../credits/refusal-notice';
+import { reportSheet } from '../report-sheet';
+import { Button, IconButton } from '../ui/button';
+import { Notice } from '../ui/notice';
+import { NotLoaded, Placeholder } from '../ui/placeholder';
+import { Screen, Scrolling } from '../ui/screen';
+import { useSheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+
+const SHARE_OF_WINDOW = 0.54;
+
+interface Props {
+  image: Loaded<GeneratedImage>;
+  file: Loaded<{ uri: string }>;
+  /** Shown until the whole file is here, and offline. */
+  thumbnailUri: string | undefined;
+  generation: Generation;
+  wallet: Wallet;
+  onExport(how: 'save' | 'share'): void;
+  onEdit(image: GeneratedImage): void;
+  onDelete(): void;
+  onReport(report: ReportRequest): void;
+  onCredits(): void;
+  onBack(): void;
+}
+
+type ImageProps = Omit<Props, 'image'> & { image: GeneratedImage };
+
+function Canvas({ image: { prompt, size, state, refunded }, file, thumbnailUri }: ImageProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = dimensionsOf(size);
+  const tallest = SHARE_OF_WINDOW * useWindowDimensions().height;
+  const uri = file.value?.uri ?? thumbnailUri;
+  if (uri) {
+    return (
+      <View
+        className="w-full self-center overflow-hidden rounded-group bg-fill"
+        style={{ aspectRatio: width / height, maxWidth: (tallest * width) / height }}
+      >
+        <Image accessible alt={prompt} aria-label={prompt} source={{ uri }} resizeMode="contain" className="flex-1" />
+      </View>
+    );
+  }
+  return (
+    <View aria-live="polite" className="min-h-80 rounded-group bg-surface">
+      {state === 'done' ? (
+        <NotLoaded {...file} />
+      ) : state === 'pending' ? (
+        <Placeholder title={t('image.pending')} hint={t('image.pendingHint')} />
+      ) : (
+        <Placeholder
+          icon={state === 'blocked' ? 'blocked' : 'alert'}
+          title={t(`outcome.${state}`)}
+          hint={t('outcome.refunded', { count: refunded })}
+        />
+      )}
+    </View>
+  );
+}
+
+function Result(props: ImageProps): ReactElement {
+  const { t } = useTranslation();
+  const { image, file, thumbnailUri, generation, wallet, onExport, onEdit, onCredits } = props;
+  const { prompt, style, size, state } = image;
+  const cost = useAmount()(wallet.costs?.image);
+  const onlyThumbnail = thumbnailUri && (file.state === 'offline' || file.state === 'failed') && file.state;
+  return (
+    <Scrolling>
+      <Canvas {...props} />
+      <View className="gap-1 px-1 py-4">
+        <Text typed selectable>
+          {prompt}
+        </Text>
+        <Text size="footnote" tone="muted">
+          {[style !== 'none' && t(`style.${style}`), t(`size.${size}`)].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <View className="gap-2.5">
+        {onlyThumbnail && (
+          <Notice
+            calm
+            title={t(`state.${onlyThumbnail}`)}
+            action={wallet.online && <Button small label={t('common.retry')} onPress={file.retry} />}
+          />
+        )}
+        {state === 'done' && (
+          <View className="flex-row flex-wrap gap-2.5">
+            <Button
+              icon="download"
+              label={t('image.save')}
+              disabled={!file.value}
+              onPress={() => onExport('save')}
+              className="max-w-full grow-[2]"
+            />
+            <Button
+              look="tinted"
+              icon="share"
+              label={t('image.share')}
+              disabled={!file.value}
+              onPress={() => onExport('share')}
+              className="grow"
+            />
+          </View>
+        )}
+        <RefusalNotice failure={generation.failure} kind="image" wallet={wallet} onCredits={onCredits} />
+        {(state === 'done' || state === 'failed') && (
+          <Button
+            look={state === 'done' ? 'tinted' : 'filled'}
+            icon="retry"
+            label={t('image.regenerate', { cost })}
+            busy={generation.busy}
+            disabled={!wallet.online}
+            onPress={() => generation.start(image)}
+          />
+        )}
+        {state !== 'pending' && (
+          <Button
+            look={state === 'blocked' ? 'filled' : 'plain'}
+            icon="edit"
+            label={t('image.editPrompt')}
+            onPress={() => onEdit(image)}
+          />
+        )}
+      </View>
+    </Scrolling>
+  );
+}
+
+export function ResultView(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const { image, onBack, onDelete, onReport } = props;
+  const value = image.state === 'ready' ? image.value : undefined;
+  const confirmDeletion = (): void =>
+    openSheet({
+      title: t('image.deleteTitle'),
+      hint: t('image.deleteHint'),
+      options: [{ label: t('common.delete'), icon: 'remove', destructive: true, run: onDelete }],
+    });
+  const actions = value && (
+    <>
+      {value.state === 'done' && (
+        <IconButton
+          icon="report"
+          label={t('report.action')}
+          onPress={() => openSheet(reportSheet(t, (reason) => onReport({ kind: 'image', targetId: value.id, reason })))}
+        />
+      )}
+      <IconButton icon="remove" label={t('common.delete')} onPress={confirmDeletion} />
+    </>
+  );
+  return (
+    <Screen title={t('tabs.image')} onBack={onBack} action={actions}>
+      {value ? <Result {...props} image={value} /> : <NotLoaded {...image} />}
+      {sheet}
+    </Screen>
+  );
+}

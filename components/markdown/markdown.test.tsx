@@ -1,0 +1,181 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import fc from 'fast-check';
+import { Linking } from 'react-native';
+import '@/contexts/language';
+import { markdown } from './dialect';
+import { Markdown } from './markdown';
+import { parseReply } from './parse-reply';
+import { withTail } from './rope';
+
+const LINES = [
+  ...[
+    '',
+    '',
+    '',
+    'Plain **bold',
+    'text** and `code`',
+    '# Title',
+    '---',
+    '===',
+    '-',
+    '> quote',
+    '>',
+    '> - in a quote',
+    '***',
+  ],
+  ...[
+    '- one',
+    '  - nested',
+    '* star',
+    '1. first',
+    '2) second',
+    '7. seventh',
+    '  3. shifted',
+    '   indented',
+    '    code',
+    '\ttab',
+  ],
+  ...['```', '```js', '````', '~~~', '  ```', 'a_b * c', '/* open', 'shut */', '"""', '- ```'],
+  ...[
+    'a | b',
+    '--|--',
+    '| x | y |',
+    '|:-|-:|',
+    '- a | b',
+    '- | -',
+    '# h | i',
+    '\\[',
+    'x_1',
+    '\\]',
+    '$$',
+    '[a]: https://example.com',
+    '[a]',
+    '重要 🦊',
+  ],
+];
+const documents = fc
+  .array(fc.tuple(fc.constantFrom(...LINES), fc.constantFrom('\n', '\n', '\n', '\r\n', '\r')), {
+    maxLength: 30,
+    size: 'max',
+  })
+  .map((lines) => lines.flat().join(''));
+const steps = fc.infiniteStream(fc.integer({ min: 1, max: 12 }));
+
+function* prefixes(text, sizes) {
+  for (let end = 0; end < text.length;) yield text.slice(0, (end += sizes.next().value));
+}
+
+const onCopy = jest.fn();
+const view = (text, streaming = false) => <Markdown text={text} streaming={streaming} onCopy={onCopy} />;
+const textOf = (node) => (typeof node === 'string' ? node : (node?.children ?? []).map(textOf).join(''));
+const shown = (text, streaming?) => textOf(render(view(text, streaming)).toJSON());
+
+test('every frame of a stream, split anywhere, equals a parse of the same text in one go', () => {
+  fc.assert(
+    fc.property(documents, steps, (text, sizes) => {
+      let parsed;
+      for (const prefix of prefixes(text, sizes)) {
+        parsed = parseReply(prefix, true, parsed);
+        expect(JSON.stringify(parsed.blocks)).toBe(JSON.stringify(parseReply(prefix, true).blocks));
+      }
+      expect(parseReply(text, false, parsed).blocks).toEqual(parseReply(text, false).blocks);
+    }),
+    { seed: 1, numRuns: Number(process.env.MARKDOWN_RUNS ?? 400) },
+  );
+});
+
+test('the finished reply is drawn exactly like a one-shot render', () => {
+  fc.assert(
+    fc.property(documents, steps, (text, sizes) => {
+      const streamed = render(view('', true));
+      for (const prefix of prefixes(text, sizes)) streamed.rerender(view(prefix, true));
+      streamed.rerender(view(text));
+      expect(JSON.stringify(streamed.toJSON())).toBe(JSON.stringify(render(view(text)).toJSON()));
+    }),
+    { seed: 2, numRuns: 25 },
+  );
+});
+
+test.each([
+  ['prose', 'A sentence of prose.\n\n'.repeat(300)],
+  ['a list', '1. An item of a list\n'.repeat(300)],
+  ['code', `\`\`\`js\n${'const value = 1;\n'.repeat(300)}`],
+])('in %s, only the open end is parsed again', (_, text) => {
+  const parse = jest.spyOn(markdown, 'parse');
+  let parsed;
+  for (let end = 0; end < text.length; end += 9) parsed = parseReply(text.slice(0, end), true, parsed);
+  expect(Math.max(...parse.mock.calls.map(([source]) => source.length))).toBeLessThan(70);
+  parse.mockRestore();
+});
+
+test('a rope holds what it is given, and shares its untouched groups', () => {
+  fc.assert(
+    fc.property(fc.nat(700), fc.nat(700), fc.nat(300), (length, cut, added) => {
+      const items = Array.from({ length }, (_, index) => index);
+      const [start, tail, rope] = [Math.min(cut, length), Array(added).fill(-1), withTail([], 0, items)];
+      const changed = withTail(rope, start, tail);
+      expect(changed).toEqual(withTail([], 0, [...items.slice(0, start), ...tail]));
+      expect(changed.flat(2)).toHaveLength(start + added);
+      expect(start < 16 || changed[0][0] === rope[0][0]).toBe(true);
+    }),
+    { seed: 3 },
+  );
+});
+
+test('no prefix of a fenced block shows a stray mark, and Copy gives only the code', () => {
+  const text = '```\na_b * c\n```';
+  for (let end = 0; end <= text.length; end++)
+    expect('a_b * c'.startsWith(shown(text.slice(0, end), true).trim())).toBe(true);
+  render(view(text));
+  fireEvent.press(screen.getByRole('button', { name: 'Copy code' }));
+  expect(onCopy).toHaveBeenCalledWith('a_b * c');
+});
+
+test('bold and code that are still open show no marks', () => {
+  const text = 'Use **strong words** and `some code` here';
+  for (let end = 0; end <= text.length; end++) expect(shown(text.slice(0, end), true)).not.toMatch(/[*`]/);
+});
+
+test.each([
+  ['Lunch is **$8** and dinner is $20.', 'Lunch is $8 and dinner is $20.'],
+  ['**5$** or **6$**, $7 or *$8*', '5$ or 6$, $7 or $8'],
+  ['**un**fair', 'unfair'],
+  ['1. a\n1. b\n\n3) c', '1.a2.b3)c'],
+])('%j shows as %j', (text, expected) => {
+  expect(shown(text)).toBe(expected);
+});
+
+test.each([
+  '\\(a*b*c\\) and \\[x_1 + x_2\\]',
+  '\\[\na\n=\n- b_1 * c_2\n\\]',
+  '$$ _a_ \\, b $$ and $x_{1} *y* z$',
+  '2*3*4 and x**2 + y**2',
+  'run it with --force (c) "now"...',
+  '<img src=x onerror=alert(1)> <script>alert(1)</script>',
+  '[tap](javascript:alert(1)) main.py',
+])('%j shows exactly as written, with no link', (text) => {
+  expect(shown(text)).toBe(text);
+  expect(screen.queryByRole('link')).toBeNull();
+});
+
+test('bold works beside CJK punctuation', () => {
+  expect(parseReply('**重要：**请保存', false).blocks.flat(2)[0].spans).toEqual([
+    { text: '重要：', bold: true },
+    { text: '请保存' },
+  ]);
+});
+
+test('an image becomes a labelled link, and is opened only by a press', () => {
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  expect(JSON.stringify(render(view('![x](http://example.com/?q=secret)')).toJSON())).not.toContain('"type":"Image"');
+  expect(open).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByRole('link', { name: 'Image: x' }));
+  expect(open).toHaveBeenCalledWith('http://example.com/?q=secret');
+});
+
+test.each(['>'.repeat(5000), '*'.repeat(5000), '['.repeat(5000), '- '.repeat(2000)])(
+  'deep nesting does not overflow the stack (%#)',
+  (marks) => {
+    expect(shown(`Start\n\n${marks}x${marks}`)).toContain('Start');
+  },
+);

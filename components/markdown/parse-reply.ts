@@ -1,0 +1,125 @@
+import { type Block, blocksOf, type Located } from './blocks';
+import { runsOf } from './code-runs';
+import { markdown } from './dialect';
+import { type Rope, withTail } from './rope';
+
+/** The start of a reply that no later text can change. */
+interface Settled {
+  /** Where it ends in the text. */
+  offset: number;
+  blockCount: number;
+  lastBlock?: Block;
+  /** Set when it ends inside a code block: that block's opening line, and its runs. */
+  fence?: { opener: string; runs: Rope<string>; runCount: number };
+}
+
+export interface ParsedReply {
+  text: string;
+  blocks: Rope<Block>;
+  settled: Settled;
+}
+
+const NOTHING: ParsedReply = { text: '', blocks: [], settled: { offset: 0, blockCount: 0 } };
+
+/** A last line of marks alone is a fence, bullet or table rule that has not fully arrived. */
+const HALF_MARKS = /(^|[\r\n])[-*_#>`~=|:+ \t]{1,200}$/;
+
+function lineStartsOf(source: string): number[] {
+  return [0, ...Array.from(source.matchAll(/\r\n?|\n/g), ({ index, 0: end }) => index + end.length)];
+}
+
+const lineOf = ({ token }: Located): number => token.map?.[0] ?? 0;
+
+/** The text from the settled part on, as a document of its own. */
+class Tail {
+  readonly located: Located[];
+  private readonly source: string;
+  private readonly starts: number[];
+
+  constructor(
+    text: string,
+    streaming: boolean,
+    private readonly settled: Settled,
+  ) {
+    const { offset, fence, lastBlock } = settled;
+    this.source = (fence?.opener ?? '') + text.slice(offset);
+    this.starts = lineStartsOf(this.source);
+    const shown = streaming ? this.source.replace(HALF_MARKS, '$1') : this.source;
+    this.located = blocksOf(markdown.parse(shown, { streaming }), lastBlock);
+    const resumed = this.located[0]?.block;
+    if (fence && resumed?.kind === 'code') resumed.runs = withTail(fence.runs, fence.runCount, resumed.runs.flat(2));
+  }
+
+  /** As far as can be settled now. */
+  settle(): Settled {
+    const index = Math.max(
+      0,
+      this.located.findLastIndex((located) => this.canRestartAt(located)),
+    );
+    const open = this.located[index];
+    if (!open) return this.settled;
+    const blockCount = this.settled.blockCount + index;
+    const upToOpen =
+      index === 0
+        ? this.settled
+        : { offset: this.offsetOf(lineOf(open)), blockCount, lastBlock: this.located[index - 1]?.block };
+    return this.settleCode(open, upToOpen);
+  }
+
+  private offsetOf(line: number): number {
+    return this.settled.offset + (this.starts[line] ?? 0) - (this.settled.fence?.opener.length ?? 0);
+  }
+
+  private lineText(line: number): string {
+    return this.source.slice(this.starts[line], this.starts[line + 1]);
+  }
+
+  private isComplete(line: number): boolean {
+    return line < this.starts.length - 1;
+  }
+
+  /** A pipe makes a line depend on the next: together they may open a table, and would at the top of a document. */
+  private canRestartAt(located: Located): boolean {
+    const line = lineOf(located);
+    if (!this.lineText(line).includes('|')) return this.isComplete(line);
+    return (
+      this.isComplete(line + 1) &&
+      (located.block.kind === 'table' || !/^[-:|\s]*-[-:|\s]*$/.test(this.lineText(line + 1)))
+    );
+  }
+
+  /** Settles all but the last run of a fenced block, which is then resumed behind its opening line. */
+  private settleCode(open: Located, upToOpen: Settled): Settled {
+    const { block, token } = open;
+    if (block.kind !== 'code' || token.type !== 'fence') return upToOpen;
+    const runs = runsOf(token.content);
+    let line = lineOf(open) + 1;
+    let count = 0;
+    for (const { length } of runs.slice(0, -1)) {
+      if (!this.isComplete(line + length)) break;
+      line += length;
+      count++;
+    }
+    if (count === 0) return upToOpen;
+    const runCount = (upToOpen.fence?.runCount ?? 0) + count;
+    // Its own line end could join a first character of the rest into one CRLF.
+    const opener = `${this.lineText(lineOf(open)).trimEnd()}\n`;
+    return { ...upToOpen, offset: this.offsetOf(line), fence: { opener, runs: block.runs, runCount } };
+  }
+}
+
+/** Parses only what follows the settled part of `earlier`. The result equals a parse of the whole text. */
+export function parseReply(text: string, streaming: boolean, earlier = NOTHING): ParsedReply {
+  // Comparing a slice is a block compare; startsWith walks the characters.
+  const { blocks, settled } = text.slice(0, earlier.text.length) === earlier.text ? earlier : NOTHING;
+  const tail = new Tail(text, streaming, settled);
+  return {
+    text,
+    blocks: withTail(
+      blocks,
+      settled.blockCount,
+      tail.located.map(({ block }) => block),
+    ),
+    settled: tail.settle(),
+  };
+}

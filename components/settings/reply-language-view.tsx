@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AUTO_LANGUAGE, REPLY_LANGUAGES } from '@/services/contract/languages';
+import { Field } from '../ui/field';
+import { GroupSlice, Row } from '../ui/group';
+import { Icon } from '../ui/icon';
+import { List } from '../ui/list';
+import { Placeholder } from '../ui/placeholder';
+import { COLUMN, Screen } from '../ui/screen';
+
+const WHOLE_LIST = { state: 'ready', nextState: 'ready', loadMore() {}, retry() {} } as const;
+
+/** Case, accents, width and spacing do not count in a search. */
+const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(/[\p{M}\s]/gu, '')
+    .toLowerCase();
+
+interface Props {
+  chosen: string | undefined;
+  onChoose(code: string): void;
+  onBack(): void;
+}
+
+export function ReplyLanguageView({ chosen, onChoose, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const auto = { code: AUTO_LANGUAGE, own: t('settings.auto'), english: t('settings.autoHint') };
+  const wanted = fold(search);
+  const items = [auto, ...REPLY_LANGUAGES].filter(
+    ({ own, english }) => fold(own).includes(wanted) || fold(english).includes(wanted),
+  );
+  return (
+    <Screen title={t('settings.replyLanguage')} onBack={onBack}>
+      <View className={`${COLUMN} px-4 pb-2`}>
+        <View className="flex-row items-center gap-2 rounded-group border border-fill bg-fill px-3 web:focus-within:border-tint">
+          <Icon name="search" size={18} colour="muted" />
+          <Field
+            label={t('settings.search')}
+            placeholder={t('settings.search')}
+            value={search}
+            onChangeText={setSearch}
+            autoCorrect={false}
+            inputMode="search"
+            className="min-h-11 min-w-0 flex-1"
+          />
+        </View>
+      </View>
+      <List
+        listing={{ ...WHOLE_LIST, items }}
+        keyOf={({ code }) => code}
+        extraData={`${chosen} ${wanted}`}
+        estimatedItemSize={63}
+        empty={<Placeholder icon="search" title={t('settings.noMatch')} hint={t('settings.noMatchHint')} />}
+        draw={({ code, own, english }, index) => (
+          <GroupSlice index={index} count={items.length}>
+            <Row typed title={own} detail={english} chosen={code === chosen} onPress={() => onChoose(code)} />
+          </GroupSlice>
+        )}
+      />
+    </Screen>
+  );
+}

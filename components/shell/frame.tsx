@@ -1,0 +1,78 @@
+import { DarkTheme, DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, useColorScheme, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { StandIn } from '@/services/contract/choices';
+import { Flow } from '../ui/flow';
+import { Icon } from '../ui/icon';
+import { AboveKeyboard } from '../ui/keyboard';
+import { usePalette } from '../ui/palette';
+import '../ui/styles.css';
+import { Text } from '../ui/text';
+
+interface BannerProps {
+  online: boolean;
+  standIns: StandIn[];
+}
+
+function Banners({ online, standIns }: BannerProps): ReactElement {
+  const { t } = useTranslation();
+  const parts = standIns.map((part) => t(`banner.${part}`)).join(t('banner.separator'));
+  return (
+    <>
+      {standIns.length > 0 && (
+        <Text size="caption" tone="muted" align="center" maxFontSizeMultiplier={1.4} className="bg-fill px-4 py-1">
+          {t('banner.demo', { parts })}
+        </Text>
+      )}
+      {!online && (
+        <View role="alert" className="flex-row items-center justify-center gap-2 bg-toast px-4 py-1.5">
+          <Icon name="offline" size={15} colour="white" />
+          <Text size="footnote" tone="white" strong>
+            {t('banner.offline')}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Around every screen: theme, direction, safe area, keyboard and banners. */
+export function Frame({
+  children,
+  onPage,
+  ...banners
+}: BannerProps & { onPage: boolean; children: ReactNode }): ReactElement {
+  const { i18n } = useTranslation();
+  const { language } = i18n;
+  const direction = i18n.dir(language);
+  const { top, left, right } = useSafeAreaInsets();
+  const theme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { ground, tint } = usePalette();
+
+  useEffect(() => {
+    if (Platform.OS === 'web') Object.assign(document.documentElement, { lang: language, dir: direction });
+  }, [language, direction]);
+
+  return (
+    <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: ground, primary: tint } }}>
+      <LocaleProvider direction={direction}>
+        <StatusBar style="auto" />
+        <AboveKeyboard>
+          <Flow
+            direction={direction}
+            className={`flex-1 ${onPage ? 'bg-page' : 'bg-ground'}`}
+            style={{ paddingTop: top, paddingHorizontal: Math.max(left, right) }}
+          >
+            <Banners {...banners} />
+            <View role="main" className="flex-1">
+              {children}
+            </View>
+          </Flow>
+        </AboveKeyboard>
+      </LocaleProvider>
+    </ThemeProvider>
+  );
+}

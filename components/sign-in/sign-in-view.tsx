@@ -1,0 +1,101 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ServerConfig } from '@/services/contract/account';
+import { DEMO_NAME, measureText } from '@/services/contract/limits';
+import type { Loaded, SignInFlow } from '@/services/contract/views';
+import { Button, Touch } from '../ui/button';
+import { Counter, Field } from '../ui/field';
+import { Group, Row } from '../ui/group';
+import { Badge } from '../ui/icon';
+import { linkProps } from '../ui/link';
+import { Logo } from '../ui/logo';
+import { Notice } from '../ui/notice';
+import { NotLoaded } from '../ui/placeholder';
+import { Scrolling, useBottomInset } from '../ui/screen';
+import { Text } from '../ui/text';
+
+interface Props {
+  config: Loaded<ServerConfig>;
+  flow: SignInFlow;
+  online: boolean;
+}
+
+function Entry({ config, flow, online }: Omit<Props, 'config'> & { config: ServerConfig }): ReactElement {
+  const { t } = useTranslation();
+  const [name, setName] = useState('Guest');
+  const { standIns, modelProvider, privacyPolicyUrl } = config;
+  const ready = online && measureText(name, DEMO_NAME).fit === 'ok';
+  const start = (): void => flow.start(name);
+  return (
+    <View className="gap-3">
+      {flow.status === 'failed' && <Notice title={t('failure.sign_in_failed')} />}
+      {standIns.includes('signIn') && (
+        <View className="flex-row items-center gap-3 rounded-group border border-surface bg-surface px-4 web:focus-within:border-tint">
+          <Text tone="muted">{t('signIn.demoName')}</Text>
+          <Field
+            label={t('signIn.demoName')}
+            value={name}
+            onChangeText={setName}
+            onSubmitEditing={() => ready && start()}
+            autoCorrect={false}
+            className="min-w-0 flex-1 py-3"
+          />
+        </View>
+      )}
+      <Counter text={name} limit={DEMO_NAME} />
+      {flow.drawButton ? (
+        <View ref={flow.drawButton} className="min-h-11 items-center" />
+      ) : (
+        <Button label={t('signIn.google')} onPress={start} busy={flow.status === 'busy'} disabled={!ready} />
+      )}
+      <Text size="footnote" tone="muted" align="center" className="px-2">
+        {modelProvider ? t('signIn.prompts', { provider: modelProvider }) : t('signIn.promptsDemo')}
+      </Text>
+      {privacyPolicyUrl && (
+        <Touch
+          label={t('common.privacy')}
+          className="-mt-3 justify-center self-center"
+          {...linkProps(privacyPolicyUrl)}
+        >
+          <Text size="footnote" tone="tint" className="underline">
+            {t('common.privacy')}
+          </Text>
+        </Touch>
+      )}
+    </View>
+  );
+}
+
+export function SignInView({ config, ...entry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { value } = config;
+  return (
+    <View className="w-full max-w-[460px] flex-1 self-center" style={{ paddingBottom: useBottomInset() }}>
+      <Scrolling>
+        <View className="grow justify-center gap-8 py-8">
+          <View className="items-center gap-2">
+            <Logo />
+            <Text level={1} size="title" align="center" className="mt-4 max-w-72">
+              {t('appName')}
+            </Text>
+            <Text tone="muted" align="center">
+              {t('signIn.tagline')}
+            </Text>
+          </View>
+          <Group>
+            <Row title={t('signIn.chat')} leading={<Badge name="chat" colour="solid" />} />
+            <Row title={t('signIn.image')} leading={<Badge name="image" colour="violet" />} />
+            {value && (
+              <Row
+                title={t('signIn.welcome', { count: value.welcomeCredits })}
+                leading={<Badge name="gift" colour="green" />}
+              />
+            )}
+          </Group>
+        </View>
+        {value ? <Entry config={value} {...entry} /> : <NotLoaded {...config} />}
+      </Scrolling>
+    </View>
+  );
+}

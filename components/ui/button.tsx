@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Spinner } from './spinner';
+import { Text } from './text';
+
+const LOOKS = {
+  filled: { box: 'bg-solid', tone: 'white' },
+  tinted: { box: 'bg-wash', tone: 'tint' },
+  plain: { box: '', tone: 'tint' },
+  disabled: { box: 'bg-fill', tone: 'muted' },
+} as const;
+
+interface TouchProps extends PressableProps {
+  label: string;
+}
+
+/** Whatever can be pressed: it has a spoken label, is large enough for a thumb, and shows the press. */
+export function Touch({ label, className = '', ...pressable }: TouchProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className={`min-h-11 min-w-11 active:opacity-60 ${className}`}
+      {...pressable}
+    />
+  );
+}
+
+interface ButtonProps {
+  label: string;
+  /** For screen readers, where the label alone says too little. */
+  spoken?: string;
+  onPress(): void;
+  look?: Exclude<keyof typeof LOOKS, 'disabled'>;
+  icon?: IconName;
+  disabled?: boolean;
+  busy?: boolean;
+  small?: boolean;
+  className?: string;
+}
+
+export function Button({
+  label,
+  spoken = label,
+  onPress,
+  look = 'filled',
+  icon,
+  disabled,
+  busy,
+  small,
+  className = '',
+}: ButtonProps): ReactElement {
+  const { box, tone } = LOOKS[disabled ? 'disabled' : look];
+  const shape = small ? 'rounded-full px-4 py-2' : 'rounded-group px-4 py-3.5';
+  return (
+    <Touch
+      label={spoken}
+      onPress={onPress}
+      disabled={disabled || busy}
+      className={`flex-row items-center justify-center gap-2 ${shape} ${box} ${className}`}
+    >
+      {busy ? <Spinner colour={tone} /> : icon && <Icon name={icon} size={small ? 17 : 20} colour={tone} />}
+      <Text strong size={small ? 'detail' : 'body'} tone={tone} align="center" className="shrink">
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'busy'> {
+  icon: IconName;
+  quiet?: boolean;
+  /** On a filled disc. */
+  prominent?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, disabled, busy, quiet, prominent }: IconButtonProps): ReactElement {
+  const { box, tone } = LOOKS[disabled ? 'disabled' : prominent ? 'filled' : 'plain'];
+  const size = icon === 'stop' ? 13 : quiet ? 18 : icon === 'back' ? 28 : 22;
+  return (
+    <Touch label={label} onPress={onPress} disabled={disabled || busy} className="items-center justify-center">
+      <View className={`h-9 w-9 items-center justify-center rounded-full ${prominent ? box : ''}`}>
+        {busy ? (
+          <Spinner colour={tone} />
+        ) : (
+          <Icon name={icon} size={size} colour={quiet ? 'muted' : tone} filled={icon === 'stop'} />
+        )}
+      </View>
+    </Touch>
+  );
+}

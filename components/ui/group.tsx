@@ -1,0 +1,117 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touch } from './button';
+import { Icon } from './icon';
+import { linkProps } from './link';
+import { Text, type Tone } from './text';
+
+export function SectionTitle({ title, action }: { title: string; action?: ReactNode }): ReactElement {
+  return (
+    <View className="mt-4 min-h-11 flex-row items-center">
+      <Text level={2} size="heading" strong className="flex-1">
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+export function Footnote({ children }: { children: string }): ReactElement {
+  return (
+    <Text size="footnote" tone="muted" className="px-4 pt-2">
+      {children}
+    </Text>
+  );
+}
+
+/** One row's share of an inset group. Lists draw their groups a row at a time. */
+export function GroupSlice({
+  index,
+  count,
+  children,
+}: {
+  index: number;
+  count: number;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View
+      className={`overflow-hidden bg-surface ${index === 0 ? 'rounded-t-group' : ''} ${index === count - 1 ? 'rounded-b-group' : ''}`}
+    >
+      {index > 0 && <View className="mx-4 border-t border-line" />}
+      {children}
+    </View>
+  );
+}
+
+export function Group({ children }: { children: ReactNode }): ReactElement {
+  const rows = Children.toArray(children);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <GroupSlice key={index} index={index} count={rows.length}>
+          {row}
+        </GroupSlice>
+      ))}
+    </View>
+  );
+}
+
+interface RowProps {
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  /** The title is a user's own text, and is cut to one line. */
+  typed?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Shown with an arrow, for a row that leads somewhere. */
+  value?: string;
+  /** For one of a set of choices. */
+  chosen?: boolean;
+  href?: string;
+  onPress?(): void;
+}
+
+export function Row({
+  title,
+  detail,
+  tone,
+  typed,
+  leading,
+  trailing,
+  value,
+  chosen,
+  href,
+  onPress,
+}: RowProps): ReactElement {
+  const layout = 'flex-row items-center gap-3 px-4 py-2.5';
+  const content = (
+    <>
+      {leading}
+      <View className="min-h-8 flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-3">
+        <View className="max-w-full shrink">
+          <Text tone={tone} typed={typed} numberOfLines={typed ? 1 : undefined}>
+            {title}
+          </Text>
+          {Boolean(detail) && (
+            <Text size="footnote" tone="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {Boolean(value) && <Text tone="muted">{value}</Text>}
+      </View>
+      {trailing}
+      {chosen && <Icon name="check" />}
+      {value !== undefined && <Icon name="forward" size={18} colour="muted" />}
+    </>
+  );
+  if (!onPress && !href) return <View className={layout}>{content}</View>;
+  const role = href ? linkProps(href) : chosen !== undefined && ({ role: 'radio', 'aria-checked': chosen } as const);
+  return (
+    <Touch label={[title, detail, value].filter(Boolean).join(', ')} onPress={onPress} className={layout} {...role}>
+      {content}
+    </Touch>
+  );
+}

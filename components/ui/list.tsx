@@ -1,0 +1,52 @@
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import type { ReactElement, Ref } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Listing } from '@/services/contract/views';
+import { NotLoaded } from './placeholder';
+import { CONTENT_WIDTH, GUTTER } from './tokens';
+
+const FILL = { flex: 1 };
+
+type Options<Item> = Omit<LegendListProps<Item>, 'data' | 'children' | 'renderItem' | 'keyExtractor'>;
+
+interface Props<Item> extends Options<Item> {
+  listing: Listing<Item>;
+  keyOf(item: Item): string;
+  draw(item: Item, index: number): ReactElement;
+  empty?: ReactElement;
+  header?: ReactElement;
+  /** Older items are above, as in a chat. */
+  upward?: boolean;
+  ref?: Ref<LegendListRef>;
+}
+
+/** Every list: virtualised, paged, and with its loading, empty and error states. */
+export function List<Item>({ listing, keyOf, draw, empty, header, upward, ...options }: Props<Item>): ReactElement {
+  const { items, state, nextState, loadMore, retry } = listing;
+  // The list itself spans the window, so that the margins of a wide one scroll too.
+  const margin = GUTTER + Math.max(0, useWindowDimensions().width - CONTENT_WIDTH) / 2;
+  const more = <NotLoaded state={nextState} retry={retry} />;
+  return (
+    <LegendList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => draw(item, index)}
+      extraData={items.length}
+      recycleItems={false}
+      style={FILL}
+      contentContainerStyle={{
+        paddingLeft: margin,
+        paddingRight: margin,
+        paddingTop: 4,
+        paddingBottom: GUTTER,
+        flexGrow: 1,
+      }}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={state === 'ready' ? empty : <NotLoaded state={state} retry={retry} />}
+      ListHeaderComponent={upward ? more : header}
+      ListFooterComponent={upward ? undefined : more}
+      {...{ [upward ? 'onStartReached' : 'onEndReached']: loadMore }}
+      {...options}
+    />
+  );
+}

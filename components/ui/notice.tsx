@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Nothing went wrong. */
+  calm?: boolean;
+  action?: ReactNode;
+}
+
+export function Notice({ title, detail, icon, calm, action }: Props): ReactElement {
+  return (
+    <View
+      role={calm ? 'status' : 'alert'}
+      className={`flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-group px-3.5 py-2.5 ${calm ? 'bg-fill' : 'bg-caution'}`}
+    >
+      <View className="min-h-6 shrink grow basis-36 flex-row items-center gap-2.5">
+        <Icon name={icon ?? (calm ? 'info' : 'alert')} size={20} colour="ink" />
+        <View className="flex-1">
+          <Text size="detail" strong={!calm}>
+            {title}
+          </Text>
+          {Boolean(detail) && (
+            <Text size="footnote" typed>
+              {detail}
+            </Text>
+          )}
+        </View>
+      </View>
+      {action}
+    </View>
+  );
+}

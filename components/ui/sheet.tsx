@@ -1,0 +1,96 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Touch } from './button';
+import { Flow, useDirection } from './flow';
+import { Group, Row } from './group';
+import { Icon, type IconName } from './icon';
+import { COLUMN } from './screen';
+import { Text } from './text';
+
+export interface SheetOption {
+  label: string;
+  icon?: IconName;
+  destructive?: boolean;
+  chosen?: boolean;
+  run(): void;
+}
+
+export interface SheetContent {
+  title: string;
+  hint?: string;
+  options: SheetOption[];
+}
+
+function Sheet({
+  content: { title, hint, options },
+  onClose,
+}: {
+  content: SheetContent;
+  onClose(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const direction = useDirection();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Flow direction={direction} className="flex-1 justify-end bg-scrim" style={{ paddingTop: top }}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+        <ScrollView
+          className={`${COLUMN} grow-0 rounded-t-large border-t border-line bg-ground`}
+          contentContainerClassName="gap-2 p-3"
+        >
+          <Group>
+            <View className="gap-1 p-4">
+              <Text level={2} strong typed align="center" numberOfLines={2}>
+                {title}
+              </Text>
+              {Boolean(hint) && (
+                <Text size="detail" tone="muted" align="center">
+                  {hint}
+                </Text>
+              )}
+            </View>
+            {options.map(({ label, icon, destructive, chosen, run }) => (
+              <Row
+                key={label}
+                title={label}
+                tone={destructive ? 'danger' : 'ink'}
+                leading={icon && <Icon name={icon} size={20} colour={destructive ? 'danger' : 'tint'} />}
+                chosen={chosen}
+                onPress={() => {
+                  onClose();
+                  run();
+                }}
+              />
+            ))}
+          </Group>
+          <Touch
+            label={t('common.cancel')}
+            onPress={onClose}
+            className="rounded-group bg-surface p-3.5"
+            style={{ marginBottom: bottom }}
+          >
+            <Text strong tone="tint" align="center">
+              {t('common.cancel')}
+            </Text>
+          </Touch>
+        </ScrollView>
+      </Flow>
+    </Modal>
+  );
+}
+
+/** For menus, choices and confirmations: an element to draw, and a function that opens it. An option may open another. */
+export function useSheet(): [ReactElement | null, (content: SheetContent) => void] {
+  const [content, setContent] = useState<SheetContent | null>(null);
+  return [content && <Sheet content={content} onClose={() => setContent(null)} />, setContent];
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, Platform, type TextProps } from 'react-native';
+import { useDirection } from './flow';
+
+const SIZES = {
+  title: 'text-title',
+  heading: 'text-heading',
+  body: 'text-body',
+  detail: 'text-detail',
+  footnote: 'text-footnote',
+  caption: 'text-caption',
+};
+const TONES = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  tint: 'text-tint',
+  white: 'text-white',
+  danger: 'text-danger',
+  success: 'text-success',
+  keyword: 'text-keyword',
+};
+const ALIGNED = { start: 'text-left', center: 'text-center', end: 'text-right' };
+// A phone mirrors left and right with the layout. A browser does not.
+const ALIGNED_RTL = Platform.OS === 'web' ? { ...ALIGNED, start: ALIGNED.end, end: ALIGNED.start } : ALIGNED;
+const MONO = {
+  fontFamily: Platform.select({
+    ios: 'Menlo',
+    android: 'monospace',
+    default: 'ui-monospace, Menlo, Consolas, monospace',
+  }),
+};
+
+export type Tone = keyof typeof TONES;
+
+interface RunProps extends TextProps {
+  tone?: Tone;
+  mono?: boolean;
+}
+
+interface Props extends RunProps {
+  size?: keyof typeof SIZES;
+  strong?: boolean;
+  align?: keyof typeof ALIGNED;
+  /** Makes it a heading for screen readers. */
+  level?: number;
+  /** Typed by a user, so it reads in its own direction, while lining up with its surroundings. */
+  typed?: boolean;
+}
+
+export function Text({
+  size = 'body',
+  tone = 'ink',
+  strong,
+  align = 'start',
+  level,
+  typed,
+  mono,
+  className = '',
+  ...text
+}: Props): ReactElement {
+  const direction = useDirection();
+  const aligned = (direction === 'rtl' ? ALIGNED_RTL : ALIGNED)[align];
+  const weight = size === 'title' ? 'font-bold' : strong ? 'font-semibold' : '';
+  return (
+    <NativeText
+      className={`${SIZES[size]} ${TONES[tone]} ${aligned} ${weight} ${className}`}
+      style={mono ? MONO : undefined}
+      {...{ dir: typed ? 'auto' : direction }}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...text}
+    />
+  );
+}
+
+/** A stretch inside a Text, which inherits whatever it does not set. */
+export function Run({ tone, mono, className = '', ...text }: RunProps): ReactElement {
+  return (
+    <NativeText
+      className={tone ? `${TONES[tone]} ${className}` : className}
+      style={mono ? MONO : undefined}
+      {...text}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  useInfiniteQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import type { Cursor } from '@/services/api/client';
+import type { Page } from '@/services/contract/fields';
+import type { Listing } from '@/services/contract/views';
+import { loadStateOf } from './queries';
+
+export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
+
+/** What a list keeps when nobody looks at it, in memory and on disk. A refresh fetches every kept page. */
+export const KEPT_PAGES = 3;
+
+export function firstPages<Item>({ pages, pageParams }: Pages<Item>, count: number): Pages<Item> {
+  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
+}
+
+export function itemsOf<Item>(data: Pages<Item> | undefined): Item[] {
+  return data?.pages.flatMap(({ items }) => items) ?? [];
+}
+
+/** `key` must keep its identity between renders. */
+export function useList<Item>(
+  key: QueryKey,
+  fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
+  enabled = true,
+): Listing<Item> {
+  const queries = useQueryClient();
+  const query = useInfiniteQuery<Page<Item>, Error, Pages<Item>, QueryKey, Cursor>({
+    queryKey: key,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    meta: { keep: true },
+    enabled,
+  });
+  useEffect(
+    () => () => {
+      const { data, dataUpdatedAt: updatedAt } = queries.getQueryState<Pages<Item>>(key) ?? {};
+      if (data && data.pages.length > KEPT_PAGES)
+        queries.setQueryData(key, firstPages(data, KEPT_PAGES), { updatedAt });
+    },
+    [queries, key],
+  );
+
+  const items = useMemo(() => itemsOf(query.data), [query.data]);
+  const fetchNext = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
+  async function loadMore(): Promise<void> {
+    // During a refresh, a call only waits for that to end.
+    if (query.isRefetching) await fetchNext();
+    await fetchNext();
+  }
+  const { isPaused, isFetching, isFetchNextPageError, hasNextPage } = query;
+  const nextPage = { data: undefined, error: isFetchNextPageError ? query.error : null, isPaused, isFetching };
+  return {
+    items,
+    state: loadStateOf(query),
+    nextState: hasNextPage ? loadStateOf(nextPage) : 'ready',
+    loadMore: () => hasNextPage && void loadMore(),
+    retry: () => void (isFetchNextPageError ? fetchNext() : query.refetch()),
+  };
+}
+
+interface Edit<Item> {
+  /** Goes before the first page's items. */
+  add?: Item[];
+  /** Gives the item, another in its place, or null to drop it. */
+  change(item: Item): Item | null;
+}
+
+/** Shows a change that the server has made, without waiting for a refetch. A list that was never loaded is left so. */
+export function editList<Item>(queries: QueryClient, key: QueryKey, { add = [], change }: Edit<Item>): void {
+  // An answer that is on its way may be older than this change.
+  const wasFetching = queries.isFetching({ queryKey: key }) > 0;
+  void queries.cancelQueries({ queryKey: key });
+  queries.setQueryData<Pages<Item>>(key, (data) => {
+    const pages = data?.pages.map((page, index) => ({
+      ...page,
+      items: [...(index === 0 ? add : []), ...page.items.flatMap((item) => change(item) ?? [])],
+    }));
+    return data && pages && { ...data, pages };
+  });
+  if (wasFetching) void queries.invalidateQueries({ queryKey: key });
+}

@@ -1,0 +1,42 @@
+import { fileStore } from '@/services/device/file-store';
+import { orElse } from '@/services/device/storage';
+import { ApiError } from '@/services/api/http';
+
+export const PICTURE_BUDGET = 64 * 1024 * 1024;
+const SAVES_PER_TRIM = 20;
+
+const isThumbnail = (name: string): number => Number(name.includes('thumbnail'));
+let saves = 0;
+
+/** Whole images go before thumbnails, and old before new. */
+async function trim(): Promise<void> {
+  const files = (await fileStore.list()).sort(
+    (a, b) => isThumbnail(b.name) - isThumbnail(a.name) || b.savedAt - a.savedAt,
+  );
+  let room = PICTURE_BUDGET;
+  await fileStore.remove(files.filter(({ size }) => (room -= size) < 0).map(({ name }) => name));
+}
+
+interface Wanted {
+  name: string;
+  mediaType: string;
+  download(): Promise<Uint8Array<ArrayBuffer>>;
+  signedOut: AbortSignal;
+}
+
+/** Gives the local address of a picture, which is downloaded only once. */
+export async function cachedPicture({ name, mediaType, download, signedOut }: Wanted): Promise<string> {
+  const cached = await orElse(null, () => fileStore.open(name));
+  if (cached) return cached;
+  const bytes = await download();
+  if (saves++ % SAVES_PER_TRIM === 0) await orElse(undefined, trim);
+  if (signedOut.aborted) throw new ApiError('signed_out');
+  return fileStore.save(name, bytes, mediaType);
+}
+
+/** Those whose names start so; with no prefix, all. */
+export function removePictures(prefix = ''): Promise<void> {
+  return orElse(undefined, async () =>
+    fileStore.remove((await fileStore.list()).map(({ name }) => name).filter((name) => name.startsWith(prefix))),
+  );
+}

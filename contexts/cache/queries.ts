@@ -1,0 +1,32 @@
+import { QueryClient, type QueryObserverResult } from '@tanstack/react-query';
+import { failureOf, isUncertain } from '@/services/api/http';
+import type { Loaded, LoadState } from '@/services/contract/views';
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 2000,
+        gcTime: Infinity,
+        retry: (count, error) => count < 2 && isUncertain(error),
+        retryDelay: 600,
+      },
+      // The default would hold a mutation made offline and replay it later.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+type Progress = Pick<QueryObserverResult, 'data' | 'error' | 'isPaused' | 'isFetching'>;
+
+export function loadStateOf({ data, error, isPaused, isFetching }: Progress): LoadState {
+  // A link with a malformed id is as good as one to something deleted.
+  if (error && ['not_found', 'bad_input'].includes(failureOf(error))) return 'missing';
+  if (data !== undefined) return 'ready';
+  if (isPaused) return 'offline';
+  return error && !isFetching ? 'failed' : 'loading';
+}
+
+export function loadedOf<Value>(query: QueryObserverResult<Value>): Loaded<Value> {
+  return { value: query.data, state: loadStateOf(query), retry: () => void query.refetch() };
+}

@@ -1,0 +1,18 @@
+import { useEffect, useState } from 'react';
+import './connectivity';
+import { restoreLanguage, useAppliedLanguage } from './language';
+import { restoreServerConfig } from './server-config';
+import { restoreSession } from './session/session';
+
+let restoring: Promise<unknown> | undefined;
+
+/** True once the device's own storage is read. The network is not waited for. */
+export function useLaunch(): boolean {
+  const [ready, setReady] = useState(false);
+  useAppliedLanguage();
+  useEffect(() => {
+    restoring ??= Promise.all([restoreLanguage(), restoreServerConfig(), restoreSession()]);
+    void restoring.then(() => setReady(true));
+  }, []);
+  return ready;
+}

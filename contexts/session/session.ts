@@ -1,0 +1,50 @@
+import { create } from 'zustand';
+import { revoke, signIn as openSession } from '@/services/api/client';
+import { secretStore } from '@/services/device/secret-store';
+import { orElse } from '@/services/device/storage';
+import { ACCOUNT_KEY } from '../credits/balance';
+import { hideToast } from '../toasts';
+import { openScope, type Session, type UserScope, wipeUserData } from './user-scope';
+
+export const useCurrentScope = create<UserScope | null>(() => null);
+
+let wiping: Promise<unknown> = Promise.resolve();
+
+/** Does nothing for a session that is over, so a late 401 cannot sign the next user out. */
+export function endSession(token: string): void {
+  const scope = useCurrentScope.getState();
+  if (!scope || scope.token !== token) return;
+  useCurrentScope.setState(null, true);
+  scope.close();
+  hideToast();
+  wiping = orElse(undefined, secretStore.clear).then(wipeUserData);
+}
+
+const open = (session: Session): Promise<UserScope> => openScope(session, () => endSession(session.token));
+
+export async function restoreSession(): Promise<void> {
+  const session = await orElse(
+    undefined,
+    async () => JSON.parse((await secretStore.read()) ?? 'null') as Session | null,
+  );
+  if (session) useCurrentScope.setState(await open(session), true);
+  // The app may have been killed halfway through a sign-out.
+  else if (session === null) wiping = wipeUserData();
+}
+
+export async function signIn(idToken: string): Promise<void> {
+  const { token, account } = await openSession(idToken);
+  await wiping;
+  if (useCurrentScope.getState()) return;
+  const session = { token, userId: account.id };
+  await orElse(undefined, () => secretStore.write(JSON.stringify(session)));
+  const scope = await open(session);
+  await scope.queries.prefetchQuery({ queryKey: ACCOUNT_KEY, queryFn: () => account, meta: { keep: true } });
+  useCurrentScope.setState(scope, true);
+}
+
+export function signOut({ token }: Session): void {
+  endSession(token);
+  // Offline, the server cannot be told. The token is gone from the device, and expires unused.
+  revoke(token).catch(() => {});
+}

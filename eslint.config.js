@@ -1,0 +1,50 @@
+import imports from 'eslint-plugin-import';
+import hooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const SOURCE = ['app', 'components', 'contexts', 'services'];
+const SERVICES = ['api', 'backend', 'contract', 'device', 'i18n'].map((name) => `services/${name}`);
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**'];
+
+/** What each folder may import besides itself. It keeps server code, and so its secrets, off the phone. */
+const MAY_IMPORT = {
+  app: ['components', 'contexts', 'services/contract', 'services/i18n'],
+  components: ['services/contract', 'services/i18n'],
+  contexts: ['services/api', 'services/contract', 'services/device', 'services/i18n'],
+  ...Object.fromEntries(SERVICES.map((folder) => [folder, ['services/contract']])),
+};
+
+const zones = Object.entries(MAY_IMPORT).flatMap(([target, allowed]) =>
+  [...Object.keys(MAY_IMPORT), 'scripts', 'tests']
+    .filter((from) => from !== target && !allowed.includes(from))
+    .map((from) => ({ target, from })),
+);
+
+export default defineConfig(
+  { ignores: ['dist', '.expo', '.data', 'test-results'] },
+  typescript.configs.recommended,
+  { rules: { eqeqeq: 'error' } },
+  { files: ['*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: [...SOURCE, 'scripts'].map((folder) => `${folder}/**/*.{ts,tsx}`),
+    ignores: TESTS,
+    languageOptions: { parserOptions: { project: ['tsconfig.json', 'tsconfig.server.json'] } },
+    plugins: { import: imports },
+    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  {
+    files: ['{app,components,contexts}/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': hooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  { files: ['services/**/*.ts'], rules: { 'no-restricted-imports': ['error', 'react', 'react-i18next'] } },
+);

@@ -1,0 +1,35 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  'expo.*',
+  '@expo.*',
+  '@legendapp',
+  'nativewind',
+  'lucide-react-native',
+  'standard-navigation',
+  'markdown-it.*',
+  'entities',
+  'get-east-asian-width',
+];
+
+// The app's tests run twice, once as each phone. Vitest runs the server's.
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [
+    '<rootDir>/{components,contexts,services/api,services/device,services/i18n,tests/phone}/**/*.test.{ts,tsx}',
+  ],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/tests/phone/native-stand-ins.ts'],
+  moduleNameMapper: {
+    // The source, as Metro takes it. In the compiled copy, the worklets plugin cannot find the gestures.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^@/(.*)$': '<rootDir>/$1',
+    '\\.css$': '<rootDir>/tests/phone/no-styles.ts',
+  },
+  transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+});
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };

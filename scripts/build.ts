@@ -1,0 +1,70 @@
+import { createHash } from 'node:crypto';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
+import { expoExport } from './expo';
+
+const SHARED = ['package.json', 'services/contract', 'scripts/build.ts'];
+const SERVER = [...SHARED, 'services/backend'];
+const CONFIGS = ['package-lock.json', 'app.config.ts', 'babel.config.cjs', 'metro.config.cjs', 'tailwind.config.ts'];
+const WEB = [
+  ...SHARED,
+  ...CONFIGS,
+  'app',
+  'assets',
+  'components',
+  'contexts',
+  'services/api',
+  'services/device',
+  'services/i18n',
+];
+
+function filesIn(path: string): string[] {
+  return statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesIn(join(path, name))) : [path];
+}
+
+/** Builds `dist/<name>` unless it was built from these very sources. */
+async function buildIfChanged(
+  name: string,
+  sources: string[],
+  make: (folder: string) => Promise<void> | void,
+): Promise<void> {
+  const hash = createHash('sha256');
+  const files = sources
+    .filter(existsSync)
+    .flatMap(filesIn)
+    .filter((file) => !file.includes('.test.'));
+  for (const file of files) hash.update(file).update(readFileSync(file));
+  const wanted = hash.digest('hex');
+  const [folder, stamp] = [`dist/${name}`, `dist/${name}.built`];
+  if (existsSync(folder) && existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
+
+  console.error(`Building ${folder}…`);
+  for (const old of [stamp, folder]) rmSync(old, { recursive: true, force: true });
+  await make(folder);
+  writeFileSync(stamp, wanted);
+}
+
+await buildIfChanged('server', SERVER, async (outdir) => {
+  const entryPoints = ['services/backend/main.ts'];
+  await build({
+    entryPoints,
+    outdir,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    packages: 'external',
+  });
+  cpSync('services/backend/db/migrations', join(outdir, 'migrations'), { recursive: true });
+});
+
+await buildIfChanged('web', WEB, (folder) => {
+  expoExport(['web'], folder);
+  for (const file of filesIn(folder).filter((name) => /\.(js|css)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(readFileSync(file)));
+  }
+});

@@ -1,0 +1,15 @@
+import sharp from 'sharp';
+import { MARK } from '../components/ui/mark';
+import { PALETTES } from '../components/ui/tokens';
+
+function draw(file: string, margin: number, background: string): Promise<unknown> {
+  const side = 100 + 2 * margin;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="${-margin} ${-margin} ${side} ${side}">
+    <rect x="${-margin}" y="${-margin}" width="${side}" height="${side}" fill="${background}"/>
+    <path d="${MARK}" fill="#fff" fill-rule="evenodd"/></svg>`;
+  return sharp(Buffer.from(svg)).png({ palette: true }).toFile(`assets/${file}`);
+}
+
+await draw('icon.png', 0, PALETTES.light.solid);
+// Android crops an adaptive icon to its middle.
+await draw('mark.png', 25, 'none');

@@ -1,0 +1,69 @@
+// Each adapter here has a phone module and a `.web.ts` twin, and both satisfy its type.
+import type { PurchaseRequest } from '../contract/credits';
+import type { PurchaseNotice } from '../contract/views';
+
+export interface SecretStore {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface GoogleSignIn {
+  /** Phones: opens Google's sheet. Gives the ID token, or null when cancelled. */
+  prompt?(webClientId: string): Promise<string | null>;
+  /** Web: Google gives an ID token only through a button that it draws itself. */
+  drawButton?(
+    host: unknown,
+    options: { clientId: string; locale: string; onToken(idToken: string): void },
+  ): Promise<void>;
+}
+
+/** Calls back with the present state and with each change. Unknown counts as online. */
+export type WatchConnectivity = (onChange: (online: boolean) => void) => () => void;
+
+export interface StoredFile {
+  name: string;
+  size: number;
+  savedAt: number;
+}
+
+export interface FileStore {
+  /** Gives an address that an Image can show, or null. */
+  open(name: string): Promise<string | null>;
+  save(name: string, bytes: Uint8Array<ArrayBuffer>, mediaType: string): Promise<string>;
+  /** Frees the memory behind an address. */
+  release(uri: string): void;
+  list(): Promise<StoredFile[]>;
+  remove(names: string[]): Promise<void>;
+}
+
+export interface PictureFile {
+  uri: string;
+  name: string;
+  mediaType: string;
+}
+
+export interface PictureExport {
+  save(file: PictureFile): Promise<'saved' | 'downloaded' | 'denied'>;
+  share(file: PictureFile): Promise<'shared' | 'downloaded'>;
+}
+
+export interface StorePurchase {
+  request: PurchaseRequest;
+  /** Tells the store that the credits were granted. */
+  finish(): Promise<void>;
+}
+
+export interface StoreListener {
+  onPurchase(purchase: StorePurchase): void;
+  onNoSale(notice: PurchaseNotice): void;
+}
+
+export interface Store {
+  listen(listener: StoreListener): () => void;
+  /** By product id. A product that the store does not know is left out. */
+  prices(productIds: string[]): Promise<Record<string, string>>;
+  /** The outcome goes to the listener. */
+  buy(productId: string, buyerId: string): Promise<void>;
+  unfinished(): Promise<StorePurchase[]>;
+}

@@ -1,0 +1,27 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileStore } from './adapters';
+
+const folder = new Directory(Paths.cache, 'pictures');
+
+export const fileStore: FileStore = {
+  async open(name) {
+    const file = new File(folder, name);
+    return file.exists ? file.uri : null;
+  },
+  async save(name, bytes) {
+    folder.create({ idempotent: true });
+    // Renamed when whole, so that a kill midway leaves no half picture under the real name.
+    const file = new File(folder, `${name}.part`);
+    file.write(bytes);
+    file.rename(name);
+    return file.uri;
+  },
+  release() {},
+  async list() {
+    const files = folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
+    return files.map(({ name, size, lastModified }) => ({ name, size, savedAt: lastModified ?? 0 }));
+  },
+  async remove(names) {
+    for (const file of names.map((name) => new File(folder, name))) if (file.exists) file.delete();
+  },
+};

@@ -1,0 +1,26 @@
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import type { PictureExport } from './adapters';
+
+const ANDROID_11 = 30;
+
+async function mayAddPhotos(): Promise<boolean> {
+  // From Android 11 on, an app adds to the gallery with no permission.
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_11) return true;
+  const addOnly = true;
+  return (await requestPermissionsAsync(addOnly, [])).granted;
+}
+
+export const pictureExport: PictureExport = {
+  async save({ uri }) {
+    if (!(await mayAddPhotos())) return 'denied';
+    // With an album, this would need read access too.
+    await Asset.create(uri);
+    return 'saved';
+  },
+  async share({ uri, mediaType }) {
+    await shareAsync(uri, { mimeType: mediaType });
+    return 'shared';
+  },
+};

@@ -1,0 +1,91 @@
+import * as iap from 'expo-iap';
+import { Platform } from 'react-native';
+import type { PurchaseNotice } from '../contract/views';
+import type { Store, StoreListener, StorePurchase } from './adapters';
+
+const NOTICES: Record<string, 'cancelled' | 'approval' | 'unreachable' | 'unconfirmed'> = {
+  'user-cancelled': 'cancelled',
+  'deferred-payment': 'approval',
+  pending: 'approval',
+  'already-owned': 'unconfirmed',
+  'duplicate-purchase': 'unconfirmed',
+  'network-error': 'unreachable',
+  'init-connection': 'unreachable',
+  'not-prepared': 'unreachable',
+  'service-disconnected': 'unreachable',
+  'service-error': 'unreachable',
+  'service-timeout': 'unreachable',
+};
+
+/** Paid but not finished. They outlive a sign-out, since iOS delivers each only once a launch. */
+const held = new Map<string, StorePurchase>();
+let listener: StoreListener | undefined;
+let subscribed = false;
+
+function noticeOf({ code = '', message }: { code?: string; message: string }): PurchaseNotice {
+  const kind = NOTICES[code];
+  return kind ? { kind } : { kind: 'refused', message };
+}
+
+function hold(purchase: iap.Purchase): StorePurchase | undefined {
+  const { id, productId, purchaseToken, purchaseState } = purchase;
+  if (!purchaseToken || purchaseState === 'pending') return undefined;
+  held.set(id, {
+    request: { platform: Platform.OS === 'ios' ? 'ios' : 'android', productId, purchaseToken },
+    async finish() {
+      await iap.finishTransaction({ purchase, isConsumable: true }).catch((error: { code?: string }) => {
+        // The server consumes too, and may have been first.
+        if (error.code !== 'item-not-owned') throw error;
+      });
+      held.delete(id);
+    },
+  });
+  return held.get(id);
+}
+
+/** Before every call, because the store drops its connection at will. The listeners go first, to miss nothing. */
+async function connect(): Promise<void> {
+  if (!subscribed) {
+    subscribed = true;
+    iap.purchaseErrorListener((error) => listener?.onNoSale(noticeOf(error)));
+    iap.purchaseUpdatedListener((purchase) => {
+      const paid = hold(purchase);
+      if (paid) listener?.onPurchase(paid);
+      else listener?.onNoSale({ kind: purchase.purchaseState === 'pending' ? 'approval' : 'unconfirmed' });
+    });
+  }
+  await iap.initConnection();
+}
+
+export const deviceStore: Store | null = {
+  listen(next) {
+    listener = next;
+    return () => {
+      if (listener === next) listener = undefined;
+    };
+  },
+  async prices(skus) {
+    await connect();
+    const products = (await iap.fetchProducts({ skus, type: 'in-app' })) ?? [];
+    return Object.fromEntries(products.map(({ id, displayPrice }) => [id, displayPrice]));
+  },
+  async buy(sku, buyerId) {
+    try {
+      await connect();
+      const request = {
+        apple: { sku, appAccountToken: buyerId },
+        google: { skus: [sku], obfuscatedAccountId: buyerId },
+      };
+      await iap.requestPurchase({ type: 'in-app', request });
+    } catch (error) {
+      listener?.onNoSale(noticeOf(error as Error));
+    }
+  },
+  async unfinished() {
+    await connect();
+    // On iOS the available purchases leave consumables out.
+    const listed = await (Platform.OS === 'ios' ? iap.getPendingTransactionsIOS() : iap.getAvailablePurchases());
+    for (const purchase of listed) if (!held.has(purchase.id)) hold(purchase);
+    return [...held.values()];
+  },
+};

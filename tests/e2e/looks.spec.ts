@@ -1,0 +1,127 @@
+import AxeBuilder from '@axe-core/playwright';
+import { CATALOGUES } from '../../services/i18n';
+import { expect, test } from './fixtures';
+
+const LOOKS = {
+  light: {},
+  dark: { use: { colorScheme: 'dark' } },
+  tablet: { use: { viewport: { width: 900, height: 1100 } } },
+  'large-text': { textSize: '150%' },
+  arabic: { use: { locale: 'ar' }, language: 'ar' },
+};
+
+/** Links inside a sentence are exempt from the size rule, as in WCAG. */
+function layoutFaults(page) {
+  const controls = ['button', 'tab', 'radio', 'checkbox', 'textbox']
+    .map((role) => page.getByRole(role))
+    .reduce((all, one) => all.or(one));
+  return controls.evaluateAll((elements) =>
+    elements.flatMap((element) => {
+      const { width, height, left, right } = element.getBoundingClientRect();
+      const scrollsSideways = element.parentElement.closest('[tabindex="0"]') !== null;
+      const small = Math.min(width, height) < 43.9;
+      const outside = !scrollsSideways && (left < -0.5 || right > innerWidth + 0.5);
+      return small || outside ? [`${element.getAttribute('aria-label')}: ${width}×${height} at ${left}`] : [];
+    }),
+  );
+}
+
+for (const [look, { use = {}, textSize, language = 'en' }] of Object.entries(LOOKS)) {
+  test.describe(look, () => {
+    test.use(use);
+
+    test('every screen and state passes axe, and has large targets inside the window', async ({ app, page, context }, {
+      outputDir,
+    }) => {
+      test.setTimeout(240_000);
+      const words = CATALOGUES[language];
+      const starting = (text) => new RegExp(`^${text.split('{{')[0]}`);
+      let count = 10;
+      async function check(state, sign) {
+        await expect(sign).toBeVisible();
+        await page.screenshot({ path: `${outputDir}/${look}-${count++}-${state}.png`, animations: 'disabled' });
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+        expect
+          .soft(
+            serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
+            state,
+          )
+          .toEqual([]);
+        expect.soft(await layoutFaults(page), state).toEqual([]);
+      }
+      async function send(text) {
+        await app.box.fill(text);
+        await app.press(words.chat.send);
+      }
+      async function generate(prompt) {
+        await app.box.fill(prompt);
+        await app.press(starting(words.image.generate));
+      }
+      const back = () => app.press(words.common.back);
+
+      await app.open('/');
+      if (textSize) await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
+      await check('sign-in', app.box);
+      await app.box.fill(app.name);
+      await app.press(words.signIn.google);
+      await check('home-empty', app.text(words.home.promise));
+
+      await app.tab(words.tabs.chats);
+      await check('chats-empty', app.text(words.chats.empty));
+      await app.press(words.chats.new);
+      await check('chat-empty', app.box);
+      await send('Summarize photosynthesis');
+      await check('chat', app.button(words.chat.options));
+      await send('Write a function that counts words');
+      await check('chat-code', app.text(/to ignore case$/));
+      await send('[demo:fail] And in Python?');
+      await check('chat-failed', app.text(words.outcome.failed));
+      await app.press(words.chat.options);
+      await check('menu', page.getByRole('dialog'));
+      await app.press(words.common.cancel);
+      await back();
+      await check('chats', app.text('Summarize photosynthesis'));
+
+      await app.tab(words.tabs.image);
+      await check('image-empty', app.text(words.image.empty));
+      await generate('[demo:block] Something forbidden');
+      await check('result-blocked', app.text(words.outcome.blocked));
+      await back();
+      await generate('[demo:stall] A slow one');
+      await check('result-pending', app.text(words.image.pending));
+      await back();
+      await generate('Misty hills at dawn');
+      await check('result', app.button(words.image.save).and(page.locator(':enabled')));
+      await back();
+      await app.button('Misty hills at dawn').scrollIntoViewIfNeeded();
+      await check('gallery', app.button('Misty hills at dawn'));
+      await app.tab(words.tabs.home);
+      await check('home', app.text(words.home.recentImages));
+
+      const held = [];
+      await page.route('**/api/ledger', (route) => held.push(route));
+      await app.press(starting(words.credits.balance));
+      await check('credits-loading', page.getByRole('progressbar').last());
+      await page.route('**/api/ledger', (route) => route.abort());
+      await Promise.all(held.map((route) => route.abort()));
+      await check('credits-failed', app.text(words.state.failed));
+      await page.unrouteAll();
+      await app.press(words.common.retry);
+      await check('credits', app.text(words.ledger.spend.image));
+      await back();
+
+      await app.tab(words.tabs.settings);
+      await check('settings', app.button(words.settings.signOut));
+      await app.press(words.settings.delete);
+      await check('deletion', page.getByRole('dialog'));
+      await app.press(words.common.cancel);
+      await app.press(starting(words.settings.replyLanguage));
+      await check('languages', page.getByRole('radio').first());
+      await back();
+      await app.tab(words.tabs.image);
+      await context.setOffline(true);
+      await check('offline', app.text(words.banner.offline));
+    });
+  });
+}

@@ -1,0 +1,48 @@
+export const PACK_CREDITS = 15;
+
+/** Compares what a user was told during the run with what the server holds after it. */
+export async function checkPerson({ client, turns, images, purchases, deletions }, sql) {
+  const faults = [];
+  const rows = await sql(`select reason, action_id from ledger where user_id = '${client.id}'`);
+  if ((await client.call('GET', '/me')).status === 401) {
+    if (!deletions.has(client.id)) faults.push('an account is lost');
+    if (rows.length > 0) faults.push('a deleted account left rows');
+    return faults;
+  }
+  if (deletions.get(client.id) === 'done') faults.push('a deleted account is back');
+
+  const spent = new Set(rows.filter(({ reason }) => reason === 'spend').map(({ action_id }) => action_id));
+  const asked = new Map([...turns, ...images].map((intent) => [intent.id, intent]));
+  for (const id of spent) if (!asked.has(id)) faults.push(`a charge that nobody asked for: ${id}`);
+  for (const { id, accepted } of asked.values())
+    if (accepted && !spent.has(id)) faults.push(`accepted work has no spend: ${id}`);
+
+  const stored = await sql(
+    `select m.turn_id, m.role, m.text, a.state from messages m join actions a on a.id = m.turn_id where a.user_id = '${client.id}'`,
+  );
+  for (const { id, text, endings } of turns.filter((turn) => spent.has(turn.id) && !deletions.has(turn.chat))) {
+    const [question, reply] = ['user', 'assistant'].map((role) =>
+      stored.find((row) => row.turn_id === id && row.role === role),
+    );
+    if (question?.text !== text || !reply) faults.push(`a paid turn is lost: ${id}`);
+    else if (endings.some((seen) => seen.state !== reply.state || seen.text !== reply.text))
+      faults.push(`a reply changed after its end: ${id}`);
+  }
+
+  const gallery = new Set((await client.all('/images')).map(({ id }) => id));
+  for (const { id } of images) {
+    if (spent.has(id) && !deletions.has(id) && !gallery.has(id)) faults.push(`a paid image is lost: ${id}`);
+    if (deletions.get(id) === 'done' && gallery.has(id)) faults.push(`a deleted image is back: ${id}`);
+  }
+
+  const grants = async () =>
+    (await client.all('/ledger'))
+      .filter(({ reason }) => reason === 'purchase')
+      .reduce((sum, { delta }) => sum + delta, 0) / PACK_CREDITS;
+  if ((await grants()) < purchases.filter(({ granted }) => granted).length)
+    faults.push('an acknowledged purchase is lost');
+  // As the app does at its next launch.
+  for (const { token } of purchases) await client.verify(token);
+  if ((await grants()) !== purchases.length) faults.push('purchases were not granted exactly once each');
+  return faults;
+}

@@ -1,0 +1,118 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Client, drain, eventsOf, uuid } from '../support/client';
+
+/** All that one user has asked for and been told. The checker holds the server to it. */
+export class Person {
+  turns = [];
+  images = [];
+  purchases = [];
+  /** By id, the account's too: 'asked' or 'done'. */
+  deletions = new Map();
+
+  constructor(readonly client: Client) {}
+}
+
+const pickFrom = (items, { pick }) => items[pick % items.length];
+
+async function sendTurn({ request }, turn, { pick }, dropSocket = false) {
+  const socket = new AbortController();
+  const response = await request(
+    'POST',
+    `/conversations/${turn.chat}/messages`,
+    { id: turn.id, text: turn.text },
+    socket.signal,
+  );
+  if (!response.ok) return;
+  turn.accepted = true;
+  if (dropSocket) return sleep(pick % 30).then(() => socket.abort());
+  const { text, end } = await drain(eventsOf(response));
+  if (end?.replyId) turn.endings.push({ state: end.state, text: text.slice(0, end.length) });
+}
+
+function newTurn({ person }, step) {
+  const id = uuid();
+  const chat = (step.pick % 3 && pickFrom(person.turns.slice(-5), step)?.chat) || uuid();
+  person.turns.push({ id, chat, text: `${step.fate} ${id}`, endings: [] });
+  return person.turns.at(-1);
+}
+
+async function orderImage({ request }, image) {
+  if ((await request('POST', '/images', { id: image.id, prompt: image.prompt, style: 'none', size: '1024x1024' })).ok)
+    image.accepted = true;
+}
+
+function newImage({ person }, { fate }) {
+  const id = uuid();
+  person.images.push({ id, prompt: `${fate} ${id}` });
+  return person.images.at(-1);
+}
+
+async function remove({ request, person }, id, path) {
+  if (!id) return;
+  if (!person.deletions.has(id)) person.deletions.set(id, 'asked');
+  if ((await request('DELETE', path)).ok) person.deletions.set(id, 'done');
+}
+
+async function verify({ request }, purchase) {
+  const response = await request('POST', '/purchases/verify', {
+    platform: 'android',
+    productId: 'pack',
+    purchaseToken: purchase.token,
+  });
+  if (response.ok && (await response.json()).state === 'granted') purchase.granted = true;
+}
+
+const several = (count, act) => Promise.allSettled(Array.from({ length: count }, act));
+
+/** Each has its weight, and what it does. */
+export const OPERATIONS = {
+  send: [30, (user, step) => sendTurn(user, newTurn(user, step), step)],
+  sendAndDrop: [10, (user, step) => sendTurn(user, newTurn(user, step), step, true)],
+  sendAndStop: [
+    10,
+    async (user, step) => {
+      const turn = newTurn(user, step);
+      const stop = sleep(10 + (step.pick % 200)).then(() =>
+        user.request('POST', `/conversations/${turn.chat}/replies/${turn.id}/stop`),
+      );
+      await Promise.allSettled([sendTurn(user, turn, step), stop]);
+    },
+  ],
+  replay: [
+    10,
+    (user, step) =>
+      user.person.turns.length > 0 &&
+      several(2, () => sendTurn(user, pickFrom(user.person.turns.slice(-5), step), step)),
+  ],
+  image: [10, (user, step) => orderImage(user, newImage(user, step))],
+  imageRush: [3, (user, step) => several(8, () => orderImage(user, newImage(user, step)))],
+  imageReplay: [
+    5,
+    (user, step) => user.person.images.length > 0 && orderImage(user, pickFrom(user.person.images, step)),
+  ],
+  purchase: [
+    12,
+    (user) => {
+      const purchase = {
+        token: user.play.sell({ productId: 'pack', buyerId: user.person.client.id, state: 'PURCHASED' }),
+      };
+      user.person.purchases.push(purchase);
+      return several(3, () => verify(user, purchase));
+    },
+  ],
+  deleteChat: [
+    4,
+    (user, step) => {
+      const chat = pickFrom(user.person.turns.slice(-5), step)?.chat;
+      return remove(user, chat, `/conversations/${chat}`);
+    },
+  ],
+  deleteImage: [
+    5,
+    (user, step) => {
+      const id = pickFrom(user.person.images.slice(-5), step)?.id;
+      return remove(user, id, `/images/${id}`);
+    },
+  ],
+  deleteAccount: [1, (user) => remove(user, user.person.client.id, '/me')],
+};

@@ -1,0 +1,27 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startModelStandIn } from '../../services/backend/stand-ins/model';
+import { smallPicture } from '../support/pictures';
+
+export const MODEL_FATES = [...Array(8).fill('fine'), 'slow', 'slow', 'error', 'busy', 'block', 'cut', 'drop', 'stall'];
+
+/** A stand-in model that meets the fate named by a prompt's first word, and counts its calls. */
+export async function startShakyModel() {
+  const picture = await smallPicture();
+  const calls = new Map();
+  const standIn = await startModelStandIn(async (call) => {
+    const [fate, id] = call.prompt.split(/\s/);
+    calls.set(id, (calls.get(id) ?? 0) + 1);
+    if (fate === 'stall') return;
+    if (fate === 'error' || fate === 'busy') return call.error(fate === 'busy' ? 429 : 500);
+    if (fate === 'block') return call.error(400, 'moderation_blocked');
+    for (let word = 0; word < 5; word++) {
+      if (!call.request.size) call.say(`word${word} `);
+      await sleep(fate === 'slow' ? 150 : 5);
+    }
+    if (fate === 'drop') call.response.destroy();
+    else if (call.request.size) call.picture(fate === 'cut' ? picture.subarray(0, 900) : picture);
+    else if (fate === 'cut') call.response.end();
+    else call.finish();
+  });
+  return { ...standIn, calls };
+}

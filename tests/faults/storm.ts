@@ -1,0 +1,116 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import fc from 'fast-check';
+import { startPlayStandIn } from '../../services/backend/stand-ins/play';
+import { auditAtRest } from '../support/audit';
+import { Client } from '../support/client';
+import { query, startPostgres } from '../support/postgres';
+import { BUILT_SERVER, startProcess, temporaryFolder } from '../support/server-process';
+import { checkPerson, PACK_CREDITS } from './checker';
+import { OPERATIONS, Person } from './operations';
+import { MODEL_FATES, startShakyModel } from './shaky-model';
+
+const WORKERS = 24;
+const SEATS = 30;
+const STEPS_PER_CRASH = 300;
+const CALM_DOWN_MS = 45_000;
+
+function plan(seed, count) {
+  const names = Object.entries(OPERATIONS).flatMap(([name, [weight]]) => Array(weight).fill(name));
+  const step = fc.record({
+    name: fc.constantFrom(...names),
+    fate: fc.constantFrom(...MODEL_FATES),
+    seat: fc.nat(SEATS - 1),
+    pick: fc.nat(9999),
+  });
+  return fc.sample(step, { seed, numRuns: count, unbiased: true });
+}
+
+/**
+ * Two server processes on one PostgreSQL and one media folder take random work, while they are killed and the
+ * database crashes. The seed fixes the plan; how its steps interleave is up to the machine.
+ */
+export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER }) {
+  const [cluster, model, play] = await Promise.all([startPostgres(), startShakyModel(), startPlayStandIn()]);
+  const folder = temporaryFolder();
+  const env = {
+    ...{ DATABASE_URL: cluster.url, DATA_DIR: folder.path, OPENAI_BASE_URL: model.url, DEMO_PLAY_URL: play.url },
+    ...{ PACKS: `pack:${PACK_CREDITS}`, LEASE_SECONDS: '3', CHAT_IDLE_SECONDS: '1', DEADLINE_SECONDS: '2' },
+  };
+  const launch = () => startProcess(env, folder.path, [server]);
+  const instances = await Promise.all([launch(), launch()]);
+  const sql = (text) => query(cluster.url, text);
+  const [faults, people, seats, tally] = [[], [], [], {}];
+  const count = (what) => (tally[what] = (tally[what] ?? 0) + 1);
+  let [turn, databaseDownUntil, crashing] = [0, 0, Promise.resolve()];
+
+  function someUrl() {
+    const alive = instances.filter(({ child }) => !child.killed);
+    return alive[turn++ % alive.length].url;
+  }
+
+  async function crash(number) {
+    if (number % 3 === 2) {
+      count('database crashes');
+      databaseDownUntil = Infinity;
+      await cluster.crashAndRestart();
+      databaseDownUntil = Date.now() + 2000;
+    } else {
+      count('SIGKILLs');
+      await instances[number % 2].stop('SIGKILL');
+      instances[number % 2] = await launch();
+    }
+  }
+
+  async function act(step) {
+    let person = seats[step.seat];
+    if (!person || person.deletions.has(person.client.id))
+      people.push((person = seats[step.seat] = new Person(await Client.signIn(someUrl()))));
+    async function request(method, path, body, signal) {
+      const sentAt = Date.now();
+      const response = await person.client.on(someUrl()).fetch(method, path, body, signal);
+      count(`answers ${response.status}`);
+      if (response.status === 500 && sentAt > databaseDownUntil)
+        faults.push(`a 500 while the database was up: ${method} ${path}`);
+      if (response.status === 500) await sleep(100);
+      return response;
+    }
+    await OPERATIONS[step.name][1]({ person, request, play }, step);
+  }
+
+  async function auditOnceCalm() {
+    const deadline = Date.now() + CALM_DOWN_MS;
+    const stillBusy = (found) => found.some((fault) => /still running|not purged|not removed|not consumed/.test(fault));
+    while (stillBusy(await auditAtRest(sql, folder.path)) && Date.now() < deadline) await sleep(250);
+    return auditAtRest(sql, folder.path);
+  }
+
+  try {
+    const queue = plan(seed, steps).entries();
+    const work = async () => {
+      for (const [index, step] of queue) {
+        if (crashes && index % STEPS_PER_CRASH === STEPS_PER_CRASH / 2)
+          crashing = crashing.then(() => crash(Math.floor(index / STEPS_PER_CRASH)));
+        play.faults.lookUp = play.faults.consume = index % 100 >= 90 ? 503 : undefined;
+        await act(step).catch(() => count('steps cut short'));
+      }
+    };
+    await Promise.all(Array.from({ length: WORKERS }, work));
+    await crashing;
+    play.faults.lookUp = play.faults.consume = undefined;
+
+    faults.push(...(await auditOnceCalm()));
+    for (const person of people)
+      faults.push(...(await checkPerson({ ...person, client: person.client.on(someUrl()) }, sql)));
+    for (const [id, calls] of model.calls) if (calls > 1) faults.push(`the model was called twice: ${id}`);
+    for (const { child, output } of instances)
+      if (child.exitCode !== null) faults.push(`a server died by itself: ${output()}`);
+    for (const { reason, rows } of await sql('select reason, count(*)::int as rows from ledger group by 1'))
+      tally[`${reason} rows`] = rows;
+    return { faults, tally };
+  } finally {
+    await crashing;
+    await Promise.all([...instances.map(({ stop }) => stop('SIGKILL')), model.close(), play.close()]);
+    await cluster.stop();
+    folder.remove();
+  }
+}
