@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
 const {
   APP_ID = 'com.example.aichatmedia',
@@ -23,6 +24,7 @@ const googleOnIos: ExpoConfig['plugins'] = GOOGLE_IOS_CLIENT_ID
 
 const config: ExpoConfig = {
   name: 'AI Chat Media',
+  version,
   slug: 'ai-chat-media-generator',
   scheme: 'aichatmedia',
   icon: './assets/icon.png',

@@ -1,4 +1,4 @@
-import { createContext, memo, type ReactElement, useContext } from 'react';
+import { createContext, memo, type ReactElement, useCallback, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../ui/button';
@@ -16,7 +16,7 @@ const CodeRun = memo(function CodeRun({ item }: { item: string }): ReactElement 
   // An empty line would have no height.
   const pieces = highlight(item.replace(/(^|\n)$/, '$1 '), useContext(LanguageContext));
   return (
-    <Text size="footnote" mono>
+    <Text size="footnote" mono className="web:block">
       {pieces.map(({ text, tone }, index) =>
         tone ? (
           <Run key={index} tone={tone}>
@@ -30,7 +30,7 @@ const CodeRun = memo(function CodeRun({ item }: { item: string }): ReactElement 
   );
 });
 
-function Header({ language, onCopy }: { language: string; onCopy(): void }): ReactElement {
+const Header = memo(function Header({ language, onCopy }: { language: string; onCopy(): void }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center border-b border-line pl-3">
@@ -40,13 +40,17 @@ function Header({ language, onCopy }: { language: string; onCopy(): void }): Rea
       <IconButton icon="copy" label={t('chat.copyCode')} onPress={onCopy} quiet />
     </View>
   );
-}
+});
 
 export function CodeBlock({ language, runs }: { language: string; runs: Rope<string> }): ReactElement {
   const copy = useContext(CopyContext);
+  // Through a ref, so that the header is not drawn again for each delta.
+  const shown = useRef(runs);
+  useEffect(() => void (shown.current = runs), [runs]);
+  const onCopy = useCallback(() => copy(shown.current.flat(2).join('\n')), [copy]);
   return (
     <Flow direction="ltr" className="overflow-hidden rounded-group bg-well">
-      <Header language={language} onCopy={() => copy(runs.flat(2).join('\n'))} />
+      <Header language={language} onCopy={onCopy} />
       <Sideways className="p-3">
         <LanguageContext value={language}>
           <RopeView rope={runs} Item={CodeRun} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { directionOf } from '@/services/i18n/direction';
 import { Flow } from '../ui/flow';
 import { Sideways } from '../ui/sideways';
+import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import type { Block } from './blocks';
 import { CodeBlock, CopyContext } from './code-block';
@@ -19,9 +20,9 @@ function draw(block: Block): ReactElement {
   switch (block.kind) {
     case 'text': {
       const { heading, spans } = block;
-      if (!heading) return <Text>{drawSpans(spans)}</Text>;
+      if (!heading) return <Text className="web:block">{drawSpans(spans)}</Text>;
       return (
-        <Text level={heading + 1} size={heading <= 2 ? 'heading' : 'body'} strong>
+        <Text level={heading + 1} size={heading <= 2 ? 'heading' : 'body'} strong className="web:block">
           {drawSpans(spans)}
         </Text>
       );
@@ -63,7 +64,7 @@ function draw(block: Block): ReactElement {
 
 const Spaced = memo(function Spaced({ item, first }: { item: Block; first: boolean }): ReactElement {
   const space = item.kind === 'item' ? 'pt-1.5' : item.kind === 'text' && item.heading ? 'pt-4' : 'pt-3';
-  return <View className={first ? undefined : space}>{draw(item)}</View>;
+  return <Stack className={first ? undefined : space}>{draw(item)}</Stack>;
 });
 
 interface Props {
@@ -82,7 +83,7 @@ export const Markdown = memo(function Markdown({ text, streaming, onCopy }: Prop
   const cache = useRef<ParsedReply>(undefined);
   const { blocks } = (cache.current = parseReply(text, streaming, cache.current));
   return (
-    <Flow direction={directionOf(text)}>
+    <Flow direction={directionOf(text)} as={Stack}>
       <CopyContext value={onCopy}>
         <Blocks blocks={blocks} />
       </CopyContext>

@@ -22,7 +22,7 @@ export interface ParsedReply {
 const NOTHING: ParsedReply = { text: '', blocks: [], settled: { offset: 0, blockCount: 0 } };
 
 /** A last line of marks alone is a fence, bullet or table rule that has not fully arrived. */
-const HALF_MARKS = /(^|[\r\n])[-*_#>`~=|:+ \t]{1,200}$/;
+const HALF_MARKS = /^[-*_#>`~=|:+ \t]+$/;
 
 function lineStartsOf(source: string): number[] {
   return [0, ...Array.from(source.matchAll(/\r\n?|\n/g), ({ index, 0: end }) => index + end.length)];
@@ -44,7 +44,9 @@ class Tail {
     const { offset, fence, lastBlock } = settled;
     this.source = (fence?.opener ?? '') + text.slice(offset);
     this.starts = lineStartsOf(this.source);
-    const shown = streaming ? this.source.replace(HALF_MARKS, '$1') : this.source;
+    const lastLine = this.starts.at(-1);
+    const shown =
+      streaming && HALF_MARKS.test(this.source.slice(lastLine)) ? this.source.slice(0, lastLine) : this.source;
     this.located = blocksOf(markdown.parse(shown, { streaming }), lastBlock);
     const resumed = this.located[0]?.block;
     if (fence && resumed?.kind === 'code') resumed.runs = withTail(fence.runs, fence.runCount, resumed.runs.flat(2));
@@ -78,9 +80,12 @@ class Tail {
     return line < this.starts.length - 1;
   }
 
-  /** A pipe makes a line depend on the next: together they may open a table, and would at the top of a document. */
   private canRestartAt(located: Located): boolean {
     const line = lineOf(located);
+    // After a blank line, anything at the margin but a list item is sure to be a block of its own.
+    if (line > 0 && /^[ \t]*[\r\n]/.test(this.lineText(line - 1)) && /^(?![-*+]\s|\d)\S./.test(this.lineText(line)))
+      return true;
+    // A pipe makes a line depend on the next: together they may open a table, and would at the top of a document.
     if (!this.lineText(line).includes('|')) return this.isComplete(line);
     return (
       this.isComplete(line + 1) &&

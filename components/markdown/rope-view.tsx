@@ -1,5 +1,5 @@
 import { type ComponentType, memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Stack } from '../ui/stack';
 import type { Rope } from './rope';
 
 type ItemView<Item> = ComponentType<{ item: Item; first: boolean }>;
@@ -13,7 +13,7 @@ interface GroupProps {
 
 const Group = memo(function Members({ node, depth, first, Item }: GroupProps): ReactElement {
   return (
-    <View>
+    <Stack>
       {node.map((child, index) =>
         depth === 0 ? (
           <Item key={index} item={child} first={first && index === 0} />
@@ -21,7 +21,7 @@ const Group = memo(function Members({ node, depth, first, Item }: GroupProps): R
           <Group key={index} node={child as unknown[]} depth={depth - 1} first={first && index === 0} Item={Item} />
         ),
       )}
-    </View>
+    </Stack>
   );
 });
 

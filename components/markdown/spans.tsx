@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { linkProps } from '../ui/link';
 import { Run } from '../ui/text';
@@ -9,7 +9,7 @@ function ImageLabel({ text, href }: Span): string {
   return t('chat.imageLink', { label: text || (href ?? '') });
 }
 
-function Marked({ span }: { span: Span }): ReactElement {
+const Marked = memo(function Marked(span: Span): ReactElement {
   const { text, bold, italic, struck, code, href, image } = span;
   const marks = [
     bold && 'font-semibold',
@@ -27,8 +27,8 @@ function Marked({ span }: { span: Span }): ReactElement {
       {image ? <ImageLabel {...span} /> : text}
     </Run>
   );
-}
+});
 
 export function drawSpans(spans: Span[]): ReactNode[] {
-  return spans.map((span, index) => (Object.keys(span).length === 1 ? span.text : <Marked key={index} span={span} />));
+  return spans.map((span, index) => (Object.keys(span).length === 1 ? span.text : <Marked key={index} {...span} />));
 }

@@ -1,6 +1,9 @@
 import { createContext, type ReactElement, useContext } from 'react';
-import { Platform, View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
 import type { Direction } from '@/services/i18n/direction';
+
+// Not the `dir` prop: with it, react-native-web draws every view inside again on each render, memoised or not.
+const WEB_CLASSES = { ltr: 'web:[direction:ltr]', rtl: 'web:[direction:rtl]' };
 
 const DirectionContext = createContext<Direction>('ltr');
 
@@ -8,11 +11,22 @@ export function useDirection(): Direction {
   return useContext(DirectionContext);
 }
 
+interface Props extends Pick<ViewProps, 'children' | 'className'> {
+  direction: Direction;
+  style?: ViewStyle;
+  as?: typeof View;
+}
+
 /** Lays its content out in a direction. Unlike I18nManager it needs no restart, and can differ for each message. */
-export function Flow({ direction, ...view }: ViewProps & { direction: Direction }): ReactElement {
+export function Flow({ direction, className = '', style, as: Host = View, children }: Props): ReactElement {
   return (
     <DirectionContext value={direction}>
-      <View {...view} {...(Platform.OS === 'web' ? { dir: direction } : { style: [view.style, { direction }] })} />
+      <Host
+        className={`${WEB_CLASSES[direction]} ${className}`}
+        style={Platform.OS === 'web' ? style : { ...style, direction }}
+      >
+        {children}
+      </Host>
     </DirectionContext>
   );
 }

@@ -3,7 +3,7 @@ import { ACTION_KINDS, ACTION_STATES, DEMO_STORE_BEHAVIOURS, LEDGER_REASONS } fr
 import { Credits, Moment } from './fields';
 
 export const LedgerEntry = z.object({
-  id: z.string(),
+  id: z.uuid(),
   delta: z.int(),
   reason: z.enum(LEDGER_REASONS),
   action: z.enum(ACTION_KINDS).nullable().describe('What a spend or a refund was for.'),

@@ -23,6 +23,8 @@ export interface MeasuredText {
 
 /** PostgreSQL cannot store U+0000, and UTF-8 cannot hold half a surrogate pair. */
 export function storable(text: string): string {
+  // Nearly all text passes this cheap test, and it runs for every fragment of a reply.
+  if (!/[\0\uD800-\uDFFF]/.test(text)) return text;
   return text.replaceAll('\0', '').replace(/\p{Surrogate}/gu, '\uFFFD');
 }
 

@@ -13,7 +13,7 @@ export function filesIn(dataDir) {
 const MONEY_RULES = {
   'a balance differs from its ledger': `select id from users u where subject is not null
     and balance <> (select coalesce(sum(delta), 0) from ledger where user_id = u.id)`,
-  'a balance went below zero': `select id from (select id, sum(delta) over (partition by user_id order by id) as balance
+  'a balance went below zero': `select id from (select id, sum(delta) over (partition by user_id order by position) as balance
     from ledger where user_id is not null) steps where balance < 0`,
   'an action lacks its one spend': `select a.id from actions a join users u on u.id = a.user_id where u.subject is not null
     and (select array_agg(-delta) from ledger where action_id = a.id and reason = 'spend') is distinct from array[cost]`,

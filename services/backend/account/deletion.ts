@@ -26,7 +26,7 @@ async function purgeRows(tx: Db, media: MediaFolder, userId: string): Promise<vo
       tx
         .update(ledger)
         .set({ userId: null, actionId: null })
-        .where(batchOf(ledger, ledger.id))
+        .where(batchOf(ledger, ledger.position))
         .returning({ id: ledger.id }),
     () => tx.delete(actions).where(batchOf(actions, actions.createdAt)).returning({ id: actions.id }),
     () =>

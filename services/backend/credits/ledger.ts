@@ -6,7 +6,7 @@ import { readPage } from '../db/paging';
 import { ledger, users } from '../db/schema';
 import { signedOut } from '../http/errors';
 
-type Entry = Omit<typeof ledger.$inferInsert, 'id' | 'createdAt'> & { userId: string };
+type Entry = Omit<typeof ledger.$inferInsert, 'id' | 'position' | 'createdAt'> & { userId: string };
 
 /**
  * Every transaction that moves or deletes something of a user's takes this lock first, so they run one at a
@@ -47,11 +47,17 @@ export async function post(tx: Db, entry: Entry): Promise<number> {
 }
 
 export function listLedger(db: Db, userId: string, cursor: number | undefined): Promise<Page<LedgerEntry>> {
-  const { id: position, delta, reason, actionKind: action, outcome, createdAt } = ledger;
-  return readPage(db.select({ position, delta, reason, action, outcome, createdAt }).from(ledger), {
+  return readPage(db.select().from(ledger), {
     filter: eq(ledger.userId, userId),
-    position,
+    position: ledger.position,
     cursor,
-    toItem: ({ position: id, ...row }) => ({ ...row, id: String(id), createdAt: row.createdAt.toISOString() }),
+    toItem: ({ id, delta, reason, actionKind, outcome, createdAt }) => ({
+      id,
+      delta,
+      reason,
+      action: actionKind,
+      outcome,
+      createdAt: createdAt.toISOString(),
+    }),
   });
 }

@@ -72,7 +72,9 @@ export const welcomeGrants = pgTable('welcome_grants', { identityHash: text().pr
 export const ledger = pgTable(
   'ledger',
   {
-    id: bigserial(NUMBER).primaryKey(),
+    id: uuid().primaryKey().defaultRandom(),
+    /** Has no index of its own, which the planner would walk through other users' rows to find a page. */
+    position: bigserial(NUMBER),
     userId: uuid().references(() => users.id),
     delta: integer().notNull(),
     reason: text({ enum: LEDGER_REASONS }).notNull(),
@@ -82,7 +84,7 @@ export const ledger = pgTable(
     createdAt: timestamp(ZONED).notNull().defaultNow(),
   },
   (t) => [
-    index('ledger_page').on(t.userId, t.id),
+    index('ledger_page').on(t.userId, t.position),
     unique('ledger_once_per_action').on(t.actionId, t.reason),
     check('ledger_only_spends_take', sql`(${t.delta} < 0) = (${t.reason} = 'spend')`),
   ],

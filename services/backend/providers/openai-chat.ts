@@ -1,9 +1,11 @@
+import { finished } from 'node:stream/promises';
 import { createParser } from 'eventsource-parser';
 import OpenAI from 'openai';
 import { sha256 } from '../hash';
 import { WorkError } from '../log';
 import type { Settings } from '../settings';
 import { isSafetyBlock } from './openai-client';
+import { type StreamedResponse, streamFetch } from './stream-fetch';
 
 const DEFAULT_MODEL = 'gpt-6-luna';
 const MAX_TOKENS = 4096;
@@ -37,17 +39,24 @@ function finishOf(reason: string): Finish {
   return finish;
 }
 
-/** Reads the events itself: the SDK's iterator costs more CPU per chunk than all the rest of a reply. */
-async function readEvents(response: Response, onChunk: (chunk: Chunk) => void): Promise<void> {
-  const decoder = new TextDecoder();
+/** In place of the SDK's iterator, which costs several promises for each chunk. */
+function readEvents({ incoming }: StreamedResponse, onChunk: (chunk: Chunk) => void): Promise<void> {
   const parser = createParser({
     maxBufferSize: MAX_EVENT_CHARACTERS,
     onEvent: ({ data }) => data !== '[DONE]' && onChunk(JSON.parse(data) as Chunk),
   });
-  for await (const bytes of response.body ?? []) parser.feed(decoder.decode(bytes, { stream: true }));
+  incoming.setEncoding('utf8').on('data', (text: string) => {
+    try {
+      parser.feed(text);
+    } catch (error) {
+      incoming.destroy(error as Error);
+    }
+  });
+  return finished(incoming);
 }
 
 export function openAiChat(client: OpenAI, settings: Settings): StreamChat {
+  const streaming = client.withOptions({ fetch: streamFetch });
   const model = settings.OPENAI_CHAT_MODEL ?? DEFAULT_MODEL;
   // The default model thinks before it answers unless told not to. Others may reject the parameter.
   const effort = settings.OPENAI_REASONING_EFFORT ?? (model === DEFAULT_MODEL ? 'none' : undefined);
@@ -90,10 +99,10 @@ export function openAiChat(client: OpenAI, settings: Settings): StreamChat {
         else if (choice?.finish_reason) finish(finishOf(choice.finish_reason));
       };
 
-      client.chat.completions
+      streaming.chat.completions
         .create({ ...fixed, messages, safety_identifier: sha256(userId) }, { signal: request.signal })
         .asResponse()
-        .then((response) => readEvents(response, onChunk))
+        .then((response) => readEvents(response as StreamedResponse, onChunk))
         .then(() => settled || fail(new WorkError('cut off')), fail)
         .finally(() => clearTimeout(idle));
     });

@@ -33,7 +33,8 @@ CREATE TABLE "images" (
 );
 --> statement-breakpoint
 CREATE TABLE "ledger" (
-	"id" bigserial PRIMARY KEY NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigserial NOT NULL,
 	"user_id" uuid,
 	"delta" integer NOT NULL,
 	"reason" text NOT NULL,
@@ -126,7 +127,7 @@ CREATE INDEX "actions_recent" ON "actions" USING btree ("user_id","created_at");
 CREATE INDEX "actions_running" ON "actions" USING btree ("user_id") WHERE "actions"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "conversations_page" ON "conversations" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "images_page" ON "images" USING btree ("user_id","position");--> statement-breakpoint
-CREATE INDEX "ledger_page" ON "ledger" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "ledger_page" ON "ledger" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "messages_page" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
 CREATE INDEX "purchases_user" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint

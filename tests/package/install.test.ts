@@ -1,0 +1,49 @@
+import { execFile } from 'node:child_process';
+import { existsSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
+import { expect, onTestFinished, test } from 'vitest';
+import { name, version } from '../../package.json';
+import { Client } from '../support/client';
+import { startProcess, temporaryFolder } from '../support/server-process';
+
+// Vitest's own NODE_ENV would change how the app is built.
+const env = { ...process.env, NODE_ENV: undefined };
+const run = async (program, args, cwd?) =>
+  (await promisify(execFile)(program, args, { cwd, env, maxBuffer: 1e8 })).stdout;
+
+const SOURCES = {
+  async 'npm pack'(folder) {
+    await run('npm', ['pack', '--pack-destination', folder]);
+    return join(folder, `${name}-${version}.tgz`);
+  },
+  'a git URL, at the last commit': () => `git+${pathToFileURL('.')}`,
+};
+
+test.each(Object.keys(SOURCES))(
+  'installed elsewhere from %s, it serves the app and chats',
+  { timeout: 1_200_000 },
+  async (source) => {
+    const { path, remove } = temporaryFolder();
+    onTestFinished(remove);
+    writeFileSync(join(path, 'package.json'), '{}');
+    await run('npm', ['install', await SOURCES[source](path)], path);
+    expect(existsSync(join(path, 'node_modules/expo'))).toBe(false);
+
+    const bin = join(path, 'node_modules/.bin', name);
+    expect(await run(bin, ['--version'])).toBe(`${version}\n`);
+    expect(await run(bin, ['--help'])).toContain('OPENAI_API_KEY');
+
+    const server = await startProcess({}, path, [bin]);
+    onTestFinished(() => server.stop());
+    const script = (await (await fetch(`${server.url}/chats`)).text()).match(/<script src="([^"]+)"/)[1];
+    expect(await (await fetch(server.url + script)).text()).toContain('Ask anything to start.');
+    const user = await Client.signIn(server.url);
+    expect(await user.chat('Hello')).toMatchObject({
+      text: expect.stringContaining('Demo output'),
+      end: { state: 'done', balance: 29 },
+    });
+    expect((await user.image()).state).toBe('done');
+  },
+);

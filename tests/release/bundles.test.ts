@@ -1,0 +1,85 @@
+import { execFile } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { gzipSync } from 'node:zlib';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { EXPO_CLI, EXPO_ENV } from '../../scripts/expo';
+import { temporaryFolder } from '../support/server-process';
+
+const SECRET = 'planted-secret-that-no-bundle-may-hold';
+const SERVER_ONLY = [
+  SECRET,
+  'OPENAI_API_KEY',
+  'IDENTITY_HASH_KEY',
+  'welcome_grants',
+  'drizzle',
+  'api.openai.com',
+  'androidpublisher',
+  'ZodError',
+];
+const exported = temporaryFolder();
+
+async function expo(args, env) {
+  const options = { env: { ...EXPO_ENV, NODE_ENV: 'production', ...env }, maxBuffer: 1e8 };
+  return (await promisify(execFile)(process.execPath, [EXPO_CLI, ...args], options)).stdout;
+}
+
+const filesOf = (folder, pattern) =>
+  readdirSync(folder, { recursive: true })
+    .filter((name) => pattern.test(name))
+    .map((name) => readFileSync(join(folder, name)));
+
+beforeAll(async () => {
+  const secrets = { OPENAI_API_KEY: SECRET, DATABASE_URL: SECRET, IDENTITY_HASH_KEY: SECRET };
+  await expo(['export', '--platform', 'all', '--output-dir', exported.path], secrets);
+}, 900_000);
+afterAll(exported.remove);
+
+test.each(['android', 'ios', 'web'])('the %s bundle holds the app, and no server code or secret', (platform) => {
+  const code = Buffer.concat(filesOf(join(exported.path, '_expo/static/js', platform), /\.(hbc|js)$/)).toString(
+    'latin1',
+  );
+  expect(code).toContain('Ask anything to start.');
+  expect(SERVER_ONLY.filter((text) => code.includes(text))).toEqual([]);
+});
+
+test('the Android bytecode is at most 5.4 MB', () => {
+  const [{ length }] = filesOf(exported.path, /android.*\.hbc$/);
+  console.log(`Android bytecode: ${length} bytes`);
+  expect(length).toBeLessThanOrEqual(5_400_000);
+});
+
+test("the web build's first load is at most 650 KB gzipped", () => {
+  const bytes = filesOf('dist/web', /\.(html|js|css|ico|ttf|woff2)$/).reduce(
+    (sum, file) => sum + gzipSync(file).length,
+    0,
+  );
+  console.log(`Web first load: ${bytes} bytes gzipped`);
+  expect(bytes).toBeLessThanOrEqual(650_000);
+});
+
+test(
+  'the resolved config asks for the network, billing and adding photos, and nothing else',
+  { timeout: 120_000 },
+  async () => {
+    const output = await expo(['config', '--type', 'introspect', '--json'], {
+      GOOGLE_IOS_CLIENT_ID: '123.apps.googleusercontent.com',
+    });
+    const { android, ios } = JSON.parse(output.slice(output.indexOf('{"')))._internal.modResults;
+    const asked = android.manifest.manifest['uses-permission']
+      .map(({ $ }) => $)
+      .filter((permission) => permission['tools:node'] !== 'remove');
+    expect(asked.map((permission) => permission['android:name']).sort()).toEqual([
+      'android.permission.INTERNET',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.android.vending.BILLING',
+    ]);
+    expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
+      'NSPhotoLibraryAddUsageDescription',
+    ]);
+    expect(ios.infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain(
+      'com.googleusercontent.apps.123',
+    );
+  },
+);

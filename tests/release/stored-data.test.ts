@@ -1,0 +1,65 @@
+import { cpSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
+import sharp from 'sharp';
+import { expect, inject, onTestFinished, test } from 'vitest';
+import { startServer } from '../../services/backend/server';
+import { readSettings } from '../../services/backend/settings';
+import { Client } from '../support/client';
+import { createDatabase, query } from '../support/postgres';
+import { temporaryFolder } from '../support/server-process';
+
+// Never write this fixture anew. It is what a user of 0.1.0 has, and every later migration must open it.
+const FIXTURE = 'tests/release/written-by-0.1.0';
+const dump = readFileSync(join(FIXTURE, 'database.sql'), 'utf8');
+
+const RESTORE = {
+  async PostgreSQL() {
+    const DATABASE_URL = await createDatabase(inject('postgres'));
+    await query(DATABASE_URL, dump);
+    return { DATABASE_URL };
+  },
+  async PGlite(dataDir) {
+    const database = await PGlite.create(join(dataDir, 'database'));
+    await database.exec(dump);
+    await database.close();
+  },
+};
+
+test.each(Object.keys(RESTORE))('what 0.1.0 stored opens whole on %s', { timeout: 60_000 }, async (engine) => {
+  const folder = temporaryFolder();
+  cpSync(join(FIXTURE, 'media'), join(folder.path, 'media'), { recursive: true });
+  const server = await startServer(
+    readSettings({ PORT: '0', DATA_DIR: folder.path, ...(await RESTORE[engine](folder.path)) }),
+  );
+  onTestFinished(() => server.close().then(folder.remove));
+  const user = await Client.signIn(server.url, 'Kept');
+
+  // One reply was running when the dump was made, and is refunded now.
+  await expect.poll(() => user.get('/me')).toMatchObject({ balance: 125, replyLanguage: 'es' });
+  expect((await user.all('/ledger')).map(({ delta }) => delta)).toEqual([1, -1, 100, -4, 1, -1, -1, 30]);
+  const [{ id: chat, title }] = await user.all('/conversations');
+  expect(title).toBe('Привет 世界 🦊');
+  expect((await user.messages({ chat })).reverse()).toMatchObject([
+    { role: 'user', text: 'Привет 世界 🦊', mode: 'translate' },
+    { role: 'assistant', text: '**Hello**, world', state: 'done' },
+    { text: 'Forbidden' },
+    { state: 'blocked', refunded: 1 },
+    { text: 'Running' },
+    { text: 'Half a', state: 'failed', refunded: 1 },
+  ]);
+
+  const [image] = await user.all('/images');
+  expect(image).toMatchObject({ prompt: 'A red fox', style: 'logo', size: '1024x1024', state: 'done' });
+  for (const [variant, format] of [
+    ['file', 'jpeg'],
+    ['thumbnail', 'webp'],
+  ]) {
+    const bytes = await (await user.fetch('GET', `/images/${image.id}/${variant}`)).arrayBuffer();
+    expect((await sharp(Buffer.from(bytes)).metadata()).format).toBe(format);
+  }
+
+  expect((await user.verify('token-of-0.1.0')).body).toMatchObject({ state: 'granted', credits: 100, balance: 125 });
+  expect(await (await Client.signIn(server.url, 'Deleted')).balance()).toBe(0);
+  expect((await user.chat('[demo:echo] Still works', { chat })).end).toMatchObject({ state: 'done', balance: 124 });
+});
