@@ -22,9 +22,6 @@ const projectFor = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/tests/phone/native-stand-ins.ts'],
   moduleNameMapper: {
-    // The source, as Metro takes it. In the compiled copy, the worklets plugin cannot find the gestures.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^@/(.*)$': '<rootDir>/$1',
     '\\.css$': '<rootDir>/tests/phone/no-styles.ts',
   },

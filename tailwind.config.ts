@@ -17,6 +17,8 @@ const variables = (palette: Record<string, string>): Record<string, string> =>
 export default {
   content: ['components/**/*.tsx'],
   presets: [nativewind],
+  // react-native-web has a reset of its own, and Tailwind's would grey out an empty field.
+  corePlugins: { preflight: false },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -13,6 +13,7 @@
       body,
       #root {
         height: 100%;
+        margin: 0;
         overflow: hidden;
         background: var(--ground);
       }

@@ -21,7 +21,7 @@ function Banners({ online, standIns }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const parts = standIns.map((part) => t(`banner.${part}`)).join(t('banner.separator'));
   return (
-    <>
+    <View role="banner">
       {standIns.length > 0 && (
         <Text size="caption" tone="muted" align="center" maxFontSizeMultiplier={1.4} className="bg-fill px-4 py-1">
           {t('banner.demo', { parts })}
@@ -35,7 +35,7 @@ function Banners({ online, standIns }: BannerProps): ReactElement {
           </Text>
         </View>
       )}
-    </>
+    </View>
   );
 }
 

@@ -1,25 +1,57 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { Animated, PanResponder, Platform, View } from 'react-native';
 import { useDirection } from './flow';
-import { SwipeAction, type SwipeProps } from './swipe-action';
+import { Icon } from './icon';
 
-const THRESHOLD = 120;
-const NO_FLEX = {};
+const BEGINS_AT = 12;
+const DELETES_AT = 120;
+const useNativeDriver = Platform.OS !== 'web';
 
-export function SwipeRow({ onDelete, children }: SwipeProps): ReactElement {
-  const side = useDirection() === 'rtl' ? 'renderLeftActions' : 'renderRightActions';
+interface Props {
+  /** A swipe is a shortcut: the row must offer another way. */
+  onDelete(): void;
+  children: ReactNode;
+}
+
+/** On React Native's own responder: the gesture library would add a fifth of a megabyte for this one swipe. */
+export function SwipeRow({ onDelete, children }: Props): ReactElement {
+  const towardStart = useDirection() === 'rtl' ? 1 : -1;
+  const [shift] = useState(() => new Animated.Value(0));
+  const [swiping, setSwiping] = useState(false);
+  const latest = useRef(onDelete);
+  useEffect(() => void (latest.current = onDelete));
+
+  const { panHandlers } = useMemo(() => {
+    const slideBack = (): void =>
+      Animated.timing(shift, { toValue: 0, duration: 160, useNativeDriver }).start(({ finished }) =>
+        setSwiping(!finished),
+      );
+    return PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx * towardStart > Math.max(BEGINS_AT, 2 * Math.abs(dy)),
+      onPanResponderGrant: () => setSwiping(true),
+      onPanResponderMove: (_, { dx }) => shift.setValue(towardStart * Math.max(0, dx * towardStart)),
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderTerminate: slideBack,
+      onPanResponderRelease(_, { dx }) {
+        if (dx * towardStart > DELETES_AT) latest.current();
+        slideBack();
+      },
+    });
+  }, [shift, towardStart]);
+
   return (
-    <GestureHandlerRootView style={NO_FLEX}>
-      <Swipeable
-        {...{ [side]: () => <SwipeAction className="flex-1 justify-end" /> }}
-        leftThreshold={THRESHOLD}
-        rightThreshold={THRESHOLD}
-        onSwipeableOpen={onDelete}
-      >
-        <View className="bg-surface">{children}</View>
-      </Swipeable>
-    </GestureHandlerRootView>
+    <View {...panHandlers} className="web:touch-pan-y web:select-none">
+      {swiping && (
+        <View className="absolute inset-0 items-end justify-center bg-alarm px-6">
+          <Icon name="remove" colour="white" />
+        </View>
+      )}
+      <Animated.View style={{ transform: [{ translateX: shift }] }}>
+        {/* A browser follows a mouse swipe with a click on whatever is under it. */}
+        <View pointerEvents={swiping ? 'none' : 'auto'} className="bg-surface">
+          {children}
+        </View>
+      </Animated.View>
+    </View>
   );
 }

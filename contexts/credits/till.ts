@@ -20,6 +20,7 @@ export interface TillState {
 export class Till {
   readonly state = createStore<TillState>(() => ({ buying: null, notice: null }));
   private readonly verifying = new Set<string>();
+  private readonly granted = new Set<string>();
   private retry: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -44,7 +45,10 @@ export class Till {
   buy(productId: string): void {
     if (this.state.getState().buying) return;
     this.state.setState({ buying: productId, notice: null });
-    void this.store.buy(productId, this.scope.userId);
+    void this.store.buy(productId, this.scope.userId).then(() => {
+      // iOS answers with an unfinished purchase of the same pack, if it has one, and does not announce that twice.
+      if (this.state.getState().buying && this.verifying.size === 0) return this.recover();
+    });
   }
 
   /** Verifies what was paid for and never finished. A store that is away is asked again at the next resume. */
@@ -68,7 +72,9 @@ export class Till {
       if (state === 'pending') return this.tell({ kind: waitingFor === 'approval' ? 'approval' : 'unconfirmed' });
       this.tell(null);
       creditsMoved(this.scope.queries, balance);
-      if (credits > 0)
+      const isNews = credits > 0 && !this.granted.has(request.purchaseToken);
+      this.granted.add(request.purchaseToken);
+      if (isNews)
         showToast({ text: i18n.t('purchase.granted', { amount: i18n.t('credits.amount', { count: credits }) }) });
       // If this fails, the store delivers the purchase again, and the server answers as before.
       await finish().catch(() => {});

@@ -10,6 +10,19 @@ export const useCurrentScope = create<UserScope | null>(() => null);
 
 let wiping: Promise<unknown> = Promise.resolve();
 
+/** Null when there is none, and undefined when the store cannot be read. */
+function storedSession(): Promise<Session | null | undefined> {
+  return orElse(undefined, async () => JSON.parse((await secretStore.read()) ?? 'null') as Session | null);
+}
+
+async function forget(token: string): Promise<void> {
+  const stored = await storedSession();
+  // In a browser, another tab may have signed in since.
+  if (stored && stored.token !== token) return;
+  await orElse(undefined, secretStore.clear);
+  await wipeUserData();
+}
+
 /** Does nothing for a session that is over, so a late 401 cannot sign the next user out. */
 export function endSession(token: string): void {
   const scope = useCurrentScope.getState();
@@ -17,16 +30,13 @@ export function endSession(token: string): void {
   useCurrentScope.setState(null, true);
   scope.close();
   hideToast();
-  wiping = orElse(undefined, secretStore.clear).then(wipeUserData);
+  wiping = forget(token);
 }
 
 const open = (session: Session): Promise<UserScope> => openScope(session, () => endSession(session.token));
 
 export async function restoreSession(): Promise<void> {
-  const session = await orElse(
-    undefined,
-    async () => JSON.parse((await secretStore.read()) ?? 'null') as Session | null,
-  );
+  const session = await storedSession();
   if (session) useCurrentScope.setState(await open(session), true);
   // The app may have been killed halfway through a sign-out.
   else if (session === null) wiping = wipeUserData();

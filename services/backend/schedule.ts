@@ -13,9 +13,12 @@ const HOUR_MS = 3_600_000;
 export function scheduleChores(parts: Parts): void {
   const { chores, db, runner, media, liveReplies, settings } = parts;
   const sweepMs = (settings.LEASE_SECONDS * 1000) / 6;
-  chores.repeat('save progress', SHARE_MS, () => saveProgress(db, liveReplies));
-  chores.repeat('obey stops', SHARE_MS, () => runner.obeyStops());
-  chores.repeat('renew leases', sweepMs, () => runner.renewLeases());
+  // In turn, because each of the two updates would pass over the rows that the other has locked.
+  chores.repeat('tend running work', SHARE_MS, async () => {
+    await chores.run('save progress', () => saveProgress(db, liveReplies));
+    await runner.renewLeases();
+    await runner.obeyStops();
+  });
   chores.repeat('refund abandoned work', sweepMs, () => sweepExpired(db));
   chores.repeat('remove files', sweepMs, () => media.sweep());
   chores.repeat('purge chats', sweepMs, () => purgeDeletedConversations(db));

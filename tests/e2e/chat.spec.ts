@@ -184,6 +184,11 @@ test('a swipe deletes a chat, Undo brings it back, and the menu deletes it for g
   await app.press('Undo');
   await expect(row).toBeInViewport();
 
+  await page.mouse.move(250, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(180, y + 20, { steps: 5 });
+  await page.mouse.up();
+
   await app.press(/^Options for/);
   await app.press('Delete');
   const api = await app.api();

@@ -1,5 +1,4 @@
 // Stand-ins for native code, which cannot run in Jest. They show our side of each call, and nothing of the phone's.
-import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -37,6 +37,7 @@ interface Running {
   ended: Promise<void>;
 }
 
+const RENEWALS_PER_LEASE = 6;
 const STOPPED = new WorkError('stopped');
 
 /** Runs every paid action of this instance, from its charge to its one ending. */
@@ -45,6 +46,7 @@ export class ActionRunner {
   private readonly running = new Map<string, Running>();
   private readonly opening = new Set<Promise<unknown>>();
   private draining = false;
+  private renewedAt = 0;
 
   constructor(
     private readonly db: Db,
@@ -92,11 +94,13 @@ export class ActionRunner {
   }
 
   async renewLeases(): Promise<void> {
-    if (this.running.size === 0) return;
+    const due = performance.now() - this.renewedAt > (this.settings.LEASE_SECONDS * 1000) / RENEWALS_PER_LEASE;
+    if (this.running.size === 0 || !due) return;
     await this.db
       .update(actions)
       .set({ leaseUntil: inSeconds(this.settings.LEASE_SECONDS) })
       .where(stillRunning([...this.running.keys()]));
+    this.renewedAt = performance.now();
   }
 
   refuseWhenDraining(): void {

@@ -50,10 +50,13 @@ export async function saveProgress(db: Db, live: LiveReplies): Promise<void> {
     .map(([id, reply]) => ({ id, reply, text: reply.text.value }));
   if (grown.length === 0) return;
   const texts = JSON.stringify(grown.map(({ id, text }) => ({ id, text })));
-  await db.execute(sql`
+  const { rows } = (await db.execute(sql`
     with running as (update ${actions} set delivered = true where ${stillRunning(grown.map(({ id }) => id))} returning id)
     update ${messages} set text = progress.text
     from json_to_recordset(${texts}::text::json) as progress(id uuid, text text) join running using (id)
-    where ${messages.turnId} = progress.id and ${messages.role} = 'assistant'`);
-  for (const { reply, text } of grown) reply.savedLength = text.length;
+    where ${messages.turnId} = progress.id and ${messages.role} = 'assistant' returning progress.id`)) as {
+    rows: { id: string }[];
+  };
+  const saved = new Set(rows.map(({ id }) => id));
+  for (const { id, reply, text } of grown) if (saved.has(id)) reply.savedLength = text.length;
 }
