@@ -1,9 +1,10 @@
+import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
-import { expoExport } from './expo';
+import { EXPO_CLI, EXPO_ENV } from './expo';
 
 const SHARED = ['package.json', 'services/contract', 'scripts/build.ts'];
 const SERVER = [...SHARED, 'services/backend'];
@@ -62,7 +63,11 @@ await buildIfChanged('server', SERVER, async (outdir) => {
 });
 
 await buildIfChanged('web', WEB, (folder) => {
-  expoExport(['web'], folder);
+  // Its output goes to standard error, which keeps that of `npm pack` to the file's name.
+  execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', folder], {
+    env: { ...EXPO_ENV, NODE_ENV: 'production' },
+    stdio: ['ignore', 2, 2],
+  });
   for (const file of filesIn(folder).filter((name) => /\.(js|css)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
     writeFileSync(`${file}.br`, brotliCompressSync(readFileSync(file)));

@@ -1,4 +1,4 @@
-export const FAN_OUT = 16;
+const FAN_OUT = 16;
 
 /**
  * A list in groups of groups. Changing its tail copies only the last groups, so the others keep their identity,

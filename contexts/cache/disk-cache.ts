@@ -3,7 +3,7 @@ import { storage } from '@/services/device/storage';
 import { firstPages, KEPT_PAGES, type Pages } from './lists';
 
 // In characters, of up to three bytes each. Android's storage fails near 2 MB an entry and 6 MB in all.
-export const ENTRY_BUDGET = 500_000;
+const ENTRY_BUDGET = 500_000;
 export const TOTAL_BUDGET = 1_500_000;
 
 interface Entry {

@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, type ReactElement, type ReactNode } from 'react';
-import { useRequired } from '../required-context';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import type { UserScope } from './user-scope';
 
 const ScopeContext = createContext<UserScope | null>(null);
@@ -14,5 +13,7 @@ export function ScopeProvider({ scope, children }: { scope: UserScope; children:
 }
 
 export function useScope(): UserScope {
-  return useRequired(ScopeContext);
+  const scope = useContext(ScopeContext);
+  if (!scope) throw new Error('Only screens of a signed-in user have a scope');
+  return scope;
 }
