@@ -17,6 +17,8 @@ const variables = (palette: Record<string, string>): Record<string, string> =>
 export default {
   content: ['components/**/*.tsx'],
   presets: [nativewind],
+  // With 'media', NativeWind throws in the web's dev server. The palette follows the system either way: no class has `dark:`.
+  darkMode: process.env.NATIVEWIND_OS === 'web' ? 'class' : 'media',
   // react-native-web has a reset of its own, and Tailwind's would grey out an empty field.
   corePlugins: { preflight: false },
   theme: {
