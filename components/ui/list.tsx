@@ -1,11 +1,13 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactElement, Ref } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import type { Listing } from '@/services/contract/views';
 import { NotLoaded } from './placeholder';
 import { CONTENT_WIDTH, GUTTER } from './tokens';
 
 const FILL = { flex: 1 };
+// On the web the list would pass this on to its element.
+const PHONE_ONLY = Platform.OS === 'web' ? {} : ({ keyboardShouldPersistTaps: 'handled' } as const);
 
 type Options<Item> = Omit<LegendListProps<Item>, 'data' | 'children' | 'renderItem' | 'keyExtractor'>;
 
@@ -41,7 +43,7 @@ export function List<Item>({ listing, keyOf, draw, empty, header, upward, ...opt
         paddingBottom: GUTTER,
         flexGrow: 1,
       }}
-      keyboardShouldPersistTaps="handled"
+      {...PHONE_ONLY}
       ListEmptyComponent={state === 'ready' ? empty : <NotLoaded state={state} retry={retry} />}
       ListHeaderComponent={upward ? more : header}
       ListFooterComponent={upward ? undefined : more}
