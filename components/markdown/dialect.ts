@@ -30,7 +30,7 @@ function verbatim(state: StateInline, silent: boolean): boolean {
 /** As in `**un**fair`. */
 function closesEmphasis({ delimiters }: StateInline): boolean {
   const last = delimiters.at(-1);
-  return last?.marker === 0x2a && last.open && !last.close;
+  return last?.marker === 0x2a && last.open;
 }
 
 /** A formula on lines of its own, which may look like list items or underlines. It ends at a blank line at the latest. */

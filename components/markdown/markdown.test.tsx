@@ -140,6 +140,7 @@ test.each([
   ['Lunch is **$8** and dinner is $20.', 'Lunch is $8 and dinner is $20.'],
   ['**5$** or **6$**, $7 or *$8*', '5$ or 6$, $7 or $8'],
   ['**un**fair', 'unfair'],
+  ['请看**API**key', '请看APIkey'],
   ['1. a\n1. b\n\n3) c', '1.a2.b3)c'],
 ])('%j shows as %j', (text, expected) => {
   expect(shown(text)).toBe(expected);
