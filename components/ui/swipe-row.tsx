@@ -13,7 +13,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** On React Native's own responder: the gesture library would add a fifth of a megabyte for this one swipe. */
+/** On React Native's own responder: with the gesture library, the Android bundle would be over its size limit. */
 export function SwipeRow({ onDelete, children }: Props): ReactElement {
   const towardStart = useDirection() === 'rtl' ? 1 : -1;
   const [shift] = useState(() => new Animated.Value(0));

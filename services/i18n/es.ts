@@ -154,8 +154,8 @@ export const es = {
   },
   size: {
     '1024x1024': 'Cuadrada',
-    '1024x1536': 'Vertical',
-    '1536x1024': 'Horizontal',
+    '1024x1536': 'Alta',
+    '1536x1024': 'Ancha',
   },
   report: {
     action: 'Denunciar',

@@ -8,6 +8,7 @@ const LOOKS = {
   tablet: { use: { viewport: { width: 900, height: 1100 } } },
   'large-text': { textSize: '150%' },
   arabic: { use: { locale: 'ar' }, language: 'ar' },
+  spanish: { use: { locale: 'es' }, language: 'es' },
 };
 
 /** Links inside a sentence are exempt from the size rule, as in WCAG. */
