@@ -41,6 +41,8 @@ export function useList<Item>(
   });
   useEffect(
     () => () => {
+      // A screen underneath may be scrolled far into the same list.
+      if (queries.getQueryCache().find({ queryKey: key })?.getObserversCount()) return;
       const { data, dataUpdatedAt: updatedAt } = queries.getQueryState<Pages<Item>>(key) ?? {};
       if (data && data.pages.length > KEPT_PAGES)
         queries.setQueryData(key, firstPages(data, KEPT_PAGES), { updatedAt });
