@@ -89,3 +89,13 @@ export function editList<Item>(queries: QueryClient, key: QueryKey, { add = [], 
   });
   if (wasFetching) void queries.invalidateQueries({ queryKey: key });
 }
+
+/** Null drops the item. */
+export function replaceItem<Item extends { id: string }>(
+  queries: QueryClient,
+  key: QueryKey,
+  id: string,
+  item: Item | null,
+): void {
+  editList<Item>(queries, key, { change: (old) => (old.id === id ? item : old) });
+}

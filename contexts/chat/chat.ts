@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Message } from '@/services/contract/chat';
 import type { ChatSession, Listing, Question, ShownMessage } from '@/services/contract/views';
-import { editList, useList } from '../cache/lists';
+import { replaceItem, useList } from '../cache/lists';
 import { useSaved } from '../cache/saved-values';
 import { creditsMoved } from '../credits/balance';
 import { useScope } from '../session/scope';
@@ -70,7 +70,7 @@ export function useChat(chatId: string): ChatSession {
     async remove({ id }) {
       try {
         await api.deleteMessage(chatId, id);
-        editList<Message>(queries, messagesKey(chatId), { change: (old) => (old.id === id ? null : old) });
+        replaceItem(queries, messagesKey(chatId), id, null);
         creditsMoved(queries);
       } catch (error) {
         showFailure(error);

@@ -4,7 +4,7 @@ import { failureOf } from '@/services/api/http';
 import type { Conversation } from '@/services/contract/chat';
 import type { Listing } from '@/services/contract/views';
 import { i18n } from '@/services/i18n';
-import { editList, useList } from '../cache/lists';
+import { replaceItem, useList } from '../cache/lists';
 import { onBackground } from '../connectivity';
 import { creditsMoved } from '../credits/balance';
 import { useScope } from '../session/scope';
@@ -27,7 +27,7 @@ async function deleteNow({ api, queries, drafts }: UserScope, id: string): Promi
   await api.deleteConversation(id).catch((error: unknown) => {
     if (failureOf(error) !== 'not_found') throw error;
   });
-  editList<Conversation>(queries, CONVERSATIONS_KEY, { change: (old) => (old.id === id ? null : old) });
+  replaceItem(queries, CONVERSATIONS_KEY, id, null);
   queries.removeQueries({ queryKey: messagesKey(id) });
   drafts.byChat.set(id, undefined);
   creditsMoved(queries);

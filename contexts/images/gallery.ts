@@ -2,7 +2,7 @@ import { type QueryKey, useMutation, useQueries, useQuery, type UseQueryOptions 
 import { failureOf } from '@/services/api/http';
 import type { GeneratedImage } from '@/services/contract/images';
 import type { Listing, Loaded } from '@/services/contract/views';
-import { editList, itemsOf, type Pages, useList } from '../cache/lists';
+import { itemsOf, type Pages, replaceItem, useList } from '../cache/lists';
 import { removePictures } from '../cache/picture-cache';
 import { loadedOf } from '../cache/queries';
 import { creditsMoved } from '../credits/balance';
@@ -16,7 +16,7 @@ const POLL_MS = 600;
 const imageKey = (id: string): QueryKey => ['image', id];
 
 function replaceInGallery({ queries }: UserScope, id: string, image: GeneratedImage | null): void {
-  editList<GeneratedImage>(queries, GALLERY_KEY, { change: (old) => (old.id === id ? image : old) });
+  replaceItem(queries, GALLERY_KEY, id, image);
   creditsMoved(queries);
 }
 
