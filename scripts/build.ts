@@ -59,7 +59,7 @@ await buildIfChanged('server', SERVER, async (outdir) => {
     target: 'node20',
     packages: 'external',
   });
-  cpSync('services/backend/db/migrations', join(outdir, 'migrations'), { recursive: true });
+  cpSync('services/backend/core/db/migrations', join(outdir, 'migrations'), { recursive: true });
 });
 
 await buildIfChanged('web', WEB, (folder) => {

@@ -5,7 +5,7 @@ import { parseArgs, parseEnv } from 'node:util';
 import { setFlagsFromString } from 'node:v8';
 import { name, version } from '../../package.json';
 import { STAND_INS } from '../contract/choices';
-import { readSettings, SETTING_NAMES, StartError } from './settings';
+import { readSettings, SETTING_NAMES, StartError } from './core/settings';
 
 const HELP = `Usage: ${name} [--help] [--version]
 

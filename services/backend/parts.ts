@@ -1,11 +1,11 @@
-import type { ActionRunner } from './actions/runner';
-import type { LiveReplies } from './chat/live-replies';
-import type { Chores } from './chores';
-import type { Db } from './db/database';
-import type { MediaFolder } from './images/media-folder';
-import type { Logger } from './log';
-import type { Providers } from './providers/choose';
-import type { Settings } from './settings';
+import type { ActionRunner } from './core/actions/runner';
+import type { LiveReplies } from './core/text/live-text';
+import type { Chores } from './core/chores';
+import type { Db } from './core/db/database';
+import type { MediaFolder } from './core/media/media-folder';
+import type { Logger } from './core/log';
+import type { Providers } from './setup/providers';
+import type { Settings } from './core/settings';
 
 /** What the features are built from. */
 export interface Parts {

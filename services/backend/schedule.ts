@@ -1,10 +1,10 @@
-import { purgeDeletedAccounts } from './account/deletion';
-import { sweepExpired } from './actions/book';
-import { removeExpiredSessions } from './auth/sessions';
-import { purgeDeletedConversations } from './chat/conversations';
-import { saveProgress } from './chat/live-replies';
+import { purgeDeletedAccounts } from './features/account/deletion';
+import { sweepExpired } from './core/actions/lifecycle';
+import { removeExpiredSessions } from './core/sessions';
+import { purgeDeletedConversations } from './features/chat/conversations';
+import { saveProgress } from './core/text/live-text';
 import type { Parts } from './parts';
-import { consumeDue } from './purchases/consumption';
+import { consumeDue } from './features/purchases/consumption';
 
 const SHARE_MS = 500;
 const HOUR_MS = 3_600_000;

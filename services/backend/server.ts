@@ -1,16 +1,16 @@
 import { join, resolve } from 'node:path';
 import { getRequestListener } from '@hono/node-server';
-import { ActionRunner } from './actions/runner';
-import { Chores } from './chores';
-import type { OpenDatabase } from './db/database';
-import { createApp } from './http/app';
-import { listen } from './http/listen';
-import { MediaFolder } from './images/media-folder';
-import { createLogger, type Logger } from './log';
+import { ActionRunner } from './core/actions/runner';
+import { Chores } from './core/chores';
+import type { OpenDatabase } from './core/db/database';
+import { createApp } from './core/http/app';
+import { listen } from './core/http/listen';
+import { MediaFolder } from './core/media/media-folder';
+import { createLogger, type Logger } from './core/log';
 import type { Parts } from './parts';
-import { chooseProviders, type OnClose, type Providers } from './providers/choose';
+import { chooseProviders, type OnClose, type Providers } from './setup/providers';
 import { scheduleChores } from './schedule';
-import { type Settings, StartError } from './settings';
+import { type Settings, StartError } from './core/settings';
 
 const CLOSE_GRACE_MS = 2000;
 const STALLED_SOCKET_MS = 60_000;
@@ -30,8 +30,8 @@ export interface RunningServer {
 }
 
 async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Logger): Promise<OpenDatabase> {
-  if (DATABASE_URL) return (await import('./db/postgres')).openPostgres(DATABASE_URL, log);
-  return (await import('./db/embedded')).openEmbedded(resolve(DATA_DIR, 'database'));
+  if (DATABASE_URL) return (await import('./core/db/postgres')).openPostgres(DATABASE_URL, log);
+  return (await import('./core/db/embedded')).openEmbedded(resolve(DATA_DIR, 'database'));
 }
 
 async function assemble(settings: Settings, options: Options, onClose: OnClose): Promise<Parts> {

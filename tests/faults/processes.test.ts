@@ -38,7 +38,7 @@ test('instances that start together migrate once', async () => {
   const DATABASE_URL = await createDatabase(inject('postgres'));
   const { launch } = workplace();
   await Promise.all([1, 2, 3].map(() => launch({ DATABASE_URL })));
-  const migrations = readdirSync('services/backend/db/migrations').filter((name) => name.endsWith('.sql'));
+  const migrations = readdirSync('services/backend/core/db/migrations').filter((name) => name.endsWith('.sql'));
   expect(await query(DATABASE_URL, 'select from drizzle.__drizzle_migrations')).toHaveLength(migrations.length);
 });
 

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { Writable } from 'node:stream';
 import { expect, test, vi } from 'vitest';
-import { watchReply } from '../../services/backend/chat/watch';
+import { watchReply } from '../../services/backend/core/text/watch';
 import { auditAtRest, filesIn } from '../support/audit';
 import { drain } from '../support/client';
 import { startWorld } from '../support/world';

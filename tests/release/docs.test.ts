@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { SETTING_NAMES } from '../../services/backend/settings';
+import { SETTING_NAMES } from '../../services/backend/core/settings';
 import { ERROR_STATUS } from '../../services/contract/errors';
 
 const missingFrom = (page, names) =>

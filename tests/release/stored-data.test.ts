@@ -4,7 +4,7 @@ import { PGlite } from '@electric-sql/pglite';
 import sharp from 'sharp';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { startServer } from '../../services/backend/server';
-import { readSettings } from '../../services/backend/settings';
+import { readSettings } from '../../services/backend/core/settings';
 import { Client } from '../support/client';
 import { createDatabase, query } from '../support/postgres';
 import { temporaryFolder } from '../support/server-process';

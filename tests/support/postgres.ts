@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
 import { findPostgres } from '../../scripts/programs';
-import { listen } from '../../services/backend/http/listen';
+import { listen } from '../../services/backend/core/http/listen';
 
 export async function freePort() {
   const probe = await listen(() => {});

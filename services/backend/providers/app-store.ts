@@ -6,7 +6,7 @@ import {
   VerificationException,
   VerificationStatus,
 } from '@apple/app-store-server-library';
-import { invalidPurchase, type VerifyPurchase } from '../purchases/store';
+import { invalidPurchase, type VerifyPurchase } from './store';
 
 export interface AppStoreAccess {
   bundleId: string;

@@ -1,6 +1,6 @@
 import { OAuth2Client } from 'google-auth-library';
 import { storable } from '../../contract/limits';
-import { Refusal } from '../http/errors';
+import { Refusal } from '../core/http/errors';
 
 export interface Identity {
   provider: string;

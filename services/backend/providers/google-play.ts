@@ -1,5 +1,5 @@
 import { androidpublisher, type androidpublisher_v3, auth } from '@googleapis/androidpublisher';
-import { invalidPurchase, playKey, type PlayStore, type Receipt } from '../purchases/store';
+import { invalidPurchase, playKey, type PlayStore, type Receipt } from './store';
 
 type Purchase = androidpublisher_v3.Schema$ProductPurchaseV2;
 

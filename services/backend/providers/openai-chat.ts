@@ -1,9 +1,9 @@
 import { finished } from 'node:stream/promises';
 import { createParser } from 'eventsource-parser';
 import OpenAI from 'openai';
-import { sha256 } from '../hash';
-import { WorkError } from '../log';
-import type { Settings } from '../settings';
+import { sha256 } from '../core/hash';
+import { WorkError } from '../core/log';
+import type { Settings } from '../core/settings';
 import { isSafetyBlock } from './openai-client';
 import { type StreamedResponse, streamFetch } from './stream-fetch';
 

@@ -1,8 +1,8 @@
 import type OpenAI from 'openai';
 import type { ImageSize } from '../../contract/choices';
-import { sha256 } from '../hash';
-import { WorkError } from '../log';
-import type { Settings } from '../settings';
+import { sha256 } from '../core/hash';
+import { WorkError } from '../core/log';
+import type { Settings } from '../core/settings';
 import { isSafetyBlock } from './openai-client';
 
 export interface ImageCall {

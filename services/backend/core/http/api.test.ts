@@ -1,0 +1,157 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { Client, drain, uuid } from '../../../../tests/support/client';
+import { startWorld } from '../../../../tests/support/world';
+import { ROUTES } from '../../../contract/routes';
+
+const world = await startWorld({ env: { WEB_ORIGINS: 'http://localhost:8081/' } });
+const routes = Object.values(ROUTES);
+const nameOf = ({ method, path }) => `${method.toUpperCase()} ${path}`;
+
+async function sendRaw(user, body) {
+  const headers = { Authorization: `Bearer ${user.token}` };
+  const response = await fetch(`${world.url}/api/conversations/${uuid()}/messages`, {
+    method: 'POST',
+    headers,
+    body,
+    duplex: 'half',
+  });
+  return [response.status, await response.text()];
+}
+
+test.each(routes.filter((route) => !route.open).map(nameOf))('%s needs a token', async (name) => {
+  const [method, path] = name.split(' ');
+  expect(await new Client(world.url, 'wrong').call(method, path)).toMatchObject({
+    status: 401,
+    body: { error: { code: 'signed_out' } },
+  });
+});
+
+test.each(routes.filter((route) => route.params).map(nameOf))("%s answers 404 for someone else's id", async (name) => {
+  const [owner, other] = [await world.signIn(), await world.signIn()];
+  const turn = await owner.chat('Private');
+  const image = await owner.image();
+  const [method, pattern] = name.split(' ');
+  const values = {
+    id: pattern.startsWith('/images') ? image.id : turn.chat,
+    turnId: turn.id,
+    messageId: turn.id,
+    variant: 'file',
+  };
+  const path = pattern.replace(/:(\w+)/g, (_, key) => values[key]);
+  const body = method === 'POST' ? { id: uuid(), text: 'Hello' } : undefined;
+
+  expect(await other.call(method, path, body)).toMatchObject({ status: 404, body: { error: { code: 'not_found' } } });
+  expect([await other.balance(), (await owner.messages(turn)).length, (await owner.all('/images')).length]).toEqual([
+    30, 2, 1,
+  ]);
+  expect((await owner.call(method, path, body)).status).toBeLessThan(300);
+});
+
+test("someone else's id is of no use in a body, or under one's own chat", async () => {
+  const [owner, other] = [await world.signIn(), await world.signIn()];
+  const image = await owner.image();
+  const turn = await world.ask(owner, 'Private');
+  const [reply] = await owner.messages(turn);
+  const { chat } = await other.chat('Mine');
+  const answers = [
+    await other.orderImage({ id: image.id }),
+    await other.call('POST', `/conversations/${turn.chat}/messages`, { id: turn.id, text: 'Private' }),
+    await other.call('GET', `/conversations/${chat}/replies/${turn.id}`),
+    await other.stop({ chat, id: turn.id }),
+    await other.call('DELETE', `/conversations/${chat}/messages/${reply.id}`),
+    await other.call('POST', '/reports', { kind: 'reply', targetId: reply.id, reason: 'other' }),
+    await other.call('POST', '/reports', { kind: 'image', targetId: image.id, reason: 'other' }),
+  ];
+  expect(answers.map(({ status }) => status)).toEqual(Array(7).fill(404));
+  turn.call.error(500);
+  await drain(turn.events);
+  await expect(other.ask('Private', { chat, retryOf: turn.id })).rejects.toThrow(/^409/);
+});
+
+test('bad input is named, and costs nothing', async () => {
+  const user = await world.signIn();
+  const question = (text) => JSON.stringify({ id: uuid(), text });
+  const oversized = question('x'.repeat(70_000));
+  expect(await sendRaw(user, question('🦊'.repeat(4001)))).toEqual([
+    400,
+    expect.stringContaining('text: must be 1 to 4000 characters, but has 4001'),
+  ]);
+  expect(await sendRaw(user, question(' \0\n'))).toEqual([400, expect.stringContaining('but has 0')]);
+  expect(await sendRaw(user, '{"id":1')).toEqual([400, expect.stringContaining('must be JSON')]);
+  expect(await sendRaw(user, Buffer.from(question('café'), 'latin1'))).toEqual([400, expect.stringContaining('UTF-8')]);
+  expect(await sendRaw(user, oversized)).toEqual([413, expect.stringContaining('64 KB')]);
+  expect(await sendRaw(user, new Blob([oversized]).stream())).toEqual([413, expect.stringContaining('too_large')]);
+  expect((await user.orderImage({ prompt: ' ab ', size: '1024×1024' })).body.error.message).toMatch(
+    /^prompt: .*3 to 1000.*; size: .*1024x1024/,
+  );
+  expect((await user.get('/ledger?cursor=1e99')).error.message).toMatch(/^cursor: /);
+  expect((await user.get('/images/1')).error.message).toMatch(/^id: /);
+  expect((await user.get('/nothing')).error.code).toBe('not_found');
+  expect(await user.balance()).toBe(30);
+  expect((await sendRaw(user, `\uFEFF${question(` ${'🦊'.repeat(4000)} `)}`))[0]).toBe(200);
+});
+
+test('no body makes a 500', async () => {
+  const user = await world.signIn();
+  const text = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('\0', 'a\ud800b', 'demo:\0x', '__proto__', '..', '%', 'android', 'ios', 'reply', 'other'),
+  );
+  const value = fc.oneof({ arbitrary: text, weight: 4 }, fc.uuid(), fc.jsonValue());
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...routes.filter((route) => route.body)),
+      fc.infiniteStream(value),
+      async (route, values) => {
+        const body = Object.fromEntries(Object.keys(route.body.shape).map((key) => [key, values.next().value]));
+        expect((await user.call(route.method.toUpperCase(), route.path.replace(':id', uuid()), body)).status).not.toBe(
+          500,
+        );
+      },
+    ),
+    { seed: 1, numRuns: 400 },
+  );
+});
+
+test.each([
+  [{ Origin: 'https://elsewhere.example' }, 403],
+  [{ Origin: 'http://localhost:9' }, 403],
+  [{ Origin: 'null' }, 403],
+  [{ Host: 'rebound.example' }, 403],
+  [{ Host: 'localhost.rebound.example' }, 403],
+  [{ Host: 'localhost:3000', Origin: 'http://localhost:3000' }, 200],
+  [{ Origin: 'http://localhost:8081' }, 200],
+])('a demo answers %j with %i', async (headers, status) => {
+  const [response] = await once(get(`${world.url}/api/health`, { headers }), 'response');
+  expect(response.resume().statusCode).toBe(status);
+});
+
+test('the log holds no prompt or token, even when an error quotes them', async () => {
+  const user = await world.signIn();
+  const turn = await world.ask(user, 'Secret one');
+  turn.call.event({ error: { message: 'Bad prompt:\n    at Secret one' } });
+  await drain(turn.events);
+  await world.sql(`alter table messages add constraint refuse check (text not like '%two')`);
+  await expect(user.ask('Secret\n    at Secret two')).rejects.toThrow(/^500(?!.*Secret)/);
+  const log = world.logged.join('');
+  expect(log).toContain('"constraint":"refuse"');
+  expect(log).not.toMatch(new RegExp(`Secret|${user.token}`));
+  expect(await user.balance()).toBe(30);
+});
+
+test('a report keeps a copy of what was reported, once', async () => {
+  const user = await world.signIn();
+  const { chat, end } = await user.chat('Rude');
+  const image = await user.image();
+  for (const reason of ['other', 'offensive'])
+    await user.call('POST', '/reports', { kind: 'reply', targetId: end.replyId, reason });
+  await user.call('POST', '/reports', { kind: 'image', targetId: image.id, reason: 'harmful' });
+  await user.call('DELETE', `/conversations/${chat}`);
+  expect(await world.sql('select kind, reason, content from reports order by kind')).toEqual([
+    { kind: 'image', reason: 'harmful', content: 'A red fox' },
+    { kind: 'reply', reason: 'offensive', content: 'Reply to Rude' },
+  ]);
+});

@@ -1,0 +1,28 @@
+import sharp from 'sharp';
+import { IMAGE_FORMATS, type ImageFormat, THUMBNAIL_FORMAT } from '../../../contract/choices';
+import { WorkError } from '../log';
+
+const THUMBNAIL_EDGE = 384;
+const MAX_PIXELS = 4096 * 4096;
+
+// No picture is read twice, so a cache would only hold memory.
+sharp.cache(false);
+
+export interface Picture {
+  format: ImageFormat;
+  file: Buffer;
+  thumbnail: Buffer;
+}
+
+/** Keeps the provider's bytes as they are. Making the thumbnail decodes them all, so a cut file is caught. */
+export async function checkPicture(file: Buffer): Promise<Picture> {
+  const image = sharp(file, { limitInputPixels: MAX_PIXELS });
+  const metadata = await image.metadata();
+  const format = IMAGE_FORMATS.find((known) => known === metadata.format);
+  if (!format) throw new WorkError('not a JPEG, PNG or WebP');
+  const thumbnail = await image
+    .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'outside' })
+    .toFormat(THUMBNAIL_FORMAT)
+    .toBuffer();
+  return { format, file, thumbnail };
+}

@@ -1,0 +1,58 @@
+import { storable } from '../../../contract/limits';
+import { cutWhole } from './cutting';
+
+/** In UTF-16 units. Some compatible servers ignore the token limit, so we keep our own. */
+export const REPLY_MAX = 32_000;
+
+const THINK_OPEN = '<think>';
+const THINK_CLOSE = '</think>';
+
+/** Turns a model's fragments into text that can be shown and stored, and that only ever grows. */
+export class ReplyText {
+  value = '';
+  full = false;
+  private held = '';
+  private thinking = false;
+
+  add(fragment: string): void {
+    if (this.full) return;
+    let text = this.held + fragment;
+    this.held = '';
+    if (this.value === '') text = this.skipPreamble(text);
+    if (/[\uD800-\uDBFF]$/.test(text)) {
+      this.held = text.slice(-1);
+      text = text.slice(0, -1);
+    }
+    this.append(storable(text));
+  }
+
+  /** A reply that is only `<` or `<th` was held back as a possible tag. */
+  finish(): void {
+    if (!this.thinking) this.append(storable(this.held));
+    this.held = '';
+  }
+
+  private append(text: string): void {
+    const room = REPLY_MAX - this.value.length;
+    this.full ||= text.length > room;
+    this.value += this.full ? cutWhole(text, room) : text;
+  }
+
+  /** Drops leading space, and the thinking that some local models put before their answer. */
+  private skipPreamble(fragment: string): string {
+    const text = fragment.replace(/^[\s\0]+/, '');
+    this.thinking ||= text.startsWith(THINK_OPEN);
+    if (!this.thinking) {
+      if (!THINK_OPEN.startsWith(text)) return text;
+      this.held = text;
+      return '';
+    }
+    const close = text.indexOf(THINK_CLOSE);
+    if (close < 0) {
+      this.held = text.slice(-THINK_CLOSE.length);
+      return '';
+    }
+    this.thinking = false;
+    return this.skipPreamble(text.slice(close + THINK_CLOSE.length));
+  }
+}

@@ -1,0 +1,42 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import type { Page } from '../../../contract/fields';
+import type { GeneratedImage } from '../../../contract/images';
+import type { Db } from '../../core/db/database';
+import { readPage } from '../../core/db/paging';
+import { actions, images } from '../../core/db/tables';
+import { found } from '../../core/http/errors';
+
+export type ImageRow = typeof images.$inferSelect & Pick<GeneratedImage, 'state' | 'refunded'>;
+
+const COLUMNS = { ...getTableColumns(images), state: actions.state, refunded: actions.refunded };
+const ofItsAction = eq(actions.id, images.id);
+
+export function describeImage({
+  id,
+  prompt,
+  style,
+  size,
+  state,
+  format,
+  refunded,
+  fileId,
+  createdAt,
+}: ImageRow): GeneratedImage {
+  const url = fileId && `/api/images/${id}/file`;
+  const thumbnailUrl = fileId && `/api/images/${id}/thumbnail`;
+  return { id, prompt, style, size, state, format, url, thumbnailUrl, refunded, createdAt: createdAt.toISOString() };
+}
+
+export async function requireImage(db: Db, userId: string, id: string): Promise<ImageRow> {
+  const owned = and(eq(images.id, id), eq(images.userId, userId));
+  return found(await db.select(COLUMNS).from(images).innerJoin(actions, ofItsAction).where(owned), 'image');
+}
+
+export function listImages(db: Db, userId: string, cursor: number | undefined): Promise<Page<GeneratedImage>> {
+  return readPage(db.select(COLUMNS).from(images).innerJoin(actions, ofItsAction), {
+    filter: eq(images.userId, userId),
+    position: images.position,
+    cursor,
+    toItem: describeImage,
+  });
+}

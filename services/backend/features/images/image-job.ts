@@ -1,0 +1,57 @@
+import { eq } from 'drizzle-orm';
+import type { ImageFormat, ImageStyle } from '../../../contract/choices';
+import type { ImageRequest } from '../../../contract/images';
+import type { Ending } from '../../core/actions/lifecycle';
+import type { Job } from '../../core/actions/runner';
+import type { Db } from '../../core/db/database';
+import { images } from '../../core/db/tables';
+import type { Parts } from '../../parts';
+import { checkPicture } from '../../core/media/picture';
+
+// The image models have no style parameter.
+const STYLE_NOTES: Record<ImageStyle, string> = {
+  none: '',
+  logo: 'Style: a clean, flat vector logo, centred on a plain background.',
+  portrait: 'Style: a photographic portrait with soft light and a shallow depth of field.',
+  anime: 'Style: an anime illustration with crisp line art and cel shading.',
+  wallpaper: 'Style: an edge-to-edge wallpaper with calm space and no text.',
+  art: 'Style: an expressive fine-art painting with visible brushwork.',
+};
+
+export class ImageJob implements Job {
+  readonly delivered = false;
+  private readonly fileId = crypto.randomUUID();
+  private format: ImageFormat | undefined;
+
+  constructor(
+    private readonly parts: Parts,
+    private readonly userId: string,
+    private readonly request: ImageRequest,
+  ) {}
+
+  async prepare(tx: Db): Promise<void> {
+    await tx.insert(images).values({ ...this.request, userId: this.userId });
+  }
+
+  async work(signal: AbortSignal): Promise<'done' | 'blocked'> {
+    const { prompt, style, size } = this.request;
+    const styled = `${prompt}\n\n${STYLE_NOTES[style]}`.trimEnd();
+    const bytes = await this.parts.providers.generateImage({ prompt: styled, size, userId: this.userId, signal });
+    if (bytes === 'blocked') return 'blocked';
+    const picture = await checkPicture(bytes);
+    this.format = picture.format;
+    await this.parts.media.write(this.fileId, picture);
+    signal.throwIfAborted();
+    return 'done';
+  }
+
+  async keep(tx: Db, { state }: Ending): Promise<void> {
+    if (state !== 'done') return;
+    await this.parts.media.claim(tx, this.fileId);
+    await tx.update(images).set({ fileId: this.fileId, format: this.format }).where(eq(images.id, this.request.id));
+  }
+
+  async release(): Promise<void> {
+    if (this.format) await this.parts.chores.run('discard a picture', () => this.parts.media.discard(this.fileId));
+  }
+}

@@ -1,0 +1,68 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { auditAtRest, filesIn } from '../../../../tests/support/audit';
+import { uuid } from '../../../../tests/support/client';
+import { smallPicture } from '../../../../tests/support/pictures';
+import { startWorld } from '../../../../tests/support/world';
+import { IMAGE_SIZES } from '../../../contract/choices';
+import { GeneratedImage } from '../../../contract/images';
+import { drawPicture } from '../../stand-ins/picture';
+import { checkPicture } from '../../core/media/picture';
+
+const world = await startWorld();
+const download = async (user, url) =>
+  Buffer.from(await (await user.fetch('GET', url.replace('/api', ''))).arrayBuffer());
+
+test.each(IMAGE_SIZES)('a %s image is stored byte for byte, and is still served eight days later', async (size) => {
+  const user = await world.signIn();
+  const { id, call } = await world.order(user, { style: 'wallpaper', size });
+  expect(call.request).toMatchObject({
+    size,
+    quality: 'medium',
+    prompt: expect.stringMatching(/^A red fox\n\nStyle: .*wallpaper/),
+  });
+  expect(Object.keys(call.request)).not.toContain('style');
+  const bytes = await drawPicture(call.prompt, size);
+  call.picture(bytes);
+  await user.endedImage(id);
+  await world.sql(`update images set created_at = now() - interval '8 days'`);
+
+  const image = GeneratedImage.strict().parse((await user.all('/images'))[0]);
+  expect((await download(user, image.url)).equals(bytes)).toBe(true);
+  const { width, height } = await sharp(bytes).metadata();
+  expect(`${width}x${height}`).toBe(size);
+  const thumbnail = await sharp(await download(user, image.thumbnailUrl)).metadata();
+  expect([thumbnail.format, Math.min(thumbnail.width, thumbnail.height)]).toEqual(['webp', 384]);
+  expect((await fetch(world.url + image.url)).status).toBe(401);
+});
+
+test('deleting a finished image removes its files and refunds nothing', async () => {
+  const user = await world.signIn();
+  const before = filesIn(world.dataDir);
+  const { id } = await user.image();
+  expect(filesIn(world.dataDir)).toHaveLength(before.length + 2);
+  await user.call('DELETE', `/images/${id}`);
+  expect(filesIn(world.dataDir)).toEqual(before);
+  expect((await user.orderImage({ id })).status).toBe(404);
+  expect(await user.balance()).toBe(26);
+});
+
+test('deleting a pending image refunds it', async () => {
+  const user = await world.signIn();
+  const { id, call } = await world.order(user);
+  await user.call('DELETE', `/images/${id}`);
+  call.picture(await smallPicture());
+  expect([await user.balance(), await user.all('/images')]).toEqual([30, []]);
+});
+
+test('files that a crash left unclaimed are removed after their grace, and can then not be claimed', async () => {
+  const { media, db } = world.parts;
+  const fileId = uuid();
+  await media.write(fileId, await checkPicture(await smallPicture()));
+  await media.sweep();
+  expect(filesIn(world.dataDir)).toContain(`${fileId}.file`);
+  await world.sql('update loose_files set remove_at = now()');
+  await expect(media.claim(db, fileId)).rejects.toThrow();
+  await media.sweep();
+  await expect.poll(() => auditAtRest(world.sql, world.dataDir)).toEqual([]);
+});

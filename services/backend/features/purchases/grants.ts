@@ -1,0 +1,69 @@
+import { and, eq, sum } from 'drizzle-orm';
+import type { PurchaseAnswer, PurchaseRequest } from '../../../contract/credits';
+import { asUser, post } from '../../core/ledger';
+import type { Db } from '../../core/db/database';
+import { playConsumptions, purchases } from '../../core/db/tables';
+import { sha256 } from '../../core/hash';
+import { Refusal } from '../../core/http/errors';
+import type { Parts } from '../../parts';
+import { invalidPurchase, type Receipt } from '../../providers/store';
+
+function ofAnotherAccount(): Refusal {
+  return new Refusal('purchase_of_other_account', 'This purchase was made by another account.');
+}
+
+/** A repeat succeeds, so that the app can finish the purchase. One of a deleted account is worth nothing now. */
+export async function earlierGrant(
+  db: Db,
+  userId: string,
+  key: string,
+  balance: number,
+): Promise<PurchaseAnswer | undefined> {
+  const [earlier] = await db
+    .select()
+    .from(purchases)
+    .where(eq(purchases.keyHash, sha256(key)));
+  if (!earlier) return undefined;
+  if (earlier.userId !== null && earlier.userId !== userId) throw ofAnotherAccount();
+  return { state: 'granted', credits: earlier.userId ? earlier.credits : 0, balance, waitingFor: null };
+}
+
+async function checkTestCap(tx: Db, userId: string, credits: number, cap: number): Promise<void> {
+  const [had] = await tx
+    .select({ credits: sum(purchases.credits) })
+    .from(purchases)
+    .where(and(eq(purchases.userId, userId), eq(purchases.test, true)));
+  if (Number(had?.credits) + credits > cap) {
+    throw new Refusal('test_purchase_limit', `Test purchases are limited to ${cap} credits an account.`);
+  }
+}
+
+export function grant(
+  { db, settings }: Parts,
+  userId: string,
+  receipt: Receipt,
+  request: PurchaseRequest,
+): Promise<PurchaseAnswer> {
+  const { key, productId, quantity, test } = receipt;
+  return asUser(db, userId, async (tx, balance) => {
+    const earlier = await earlierGrant(tx, userId, key, balance);
+    if (earlier) return earlier;
+    if (receipt.buyerId?.toLowerCase() !== userId) throw ofAnotherAccount();
+    if (!receipt.paid) return { state: 'pending', credits: 0, balance, waitingFor: 'approval' };
+
+    const pack = settings.PACKS.find((candidate) => candidate.productId === productId);
+    if (!pack) throw invalidPurchase('its product is not one of the packs');
+    const credits = pack.credits * quantity;
+    if (test) await checkTestCap(tx, userId, credits, settings.TEST_PURCHASE_CAP);
+
+    await tx.insert(purchases).values({ keyHash: sha256(key), userId, credits, test });
+    if (request.platform === 'android')
+      await tx.insert(playConsumptions).values({ productId, token: request.purchaseToken });
+    return {
+      state: 'granted',
+      credits,
+      balance: await post(tx, { userId, delta: credits, reason: 'purchase' }),
+      waitingFor: null,
+    };
+  });
+}
