@@ -1,18 +1,31 @@
-import { OpenApiGeneratorV31, type ResponseConfig, type RouteConfig } from '@asteasolutions/zod-to-openapi';
+import {
+  OpenApiGeneratorV31,
+  type ResponseConfig,
+  type RouteConfig,
+  type ZodRequestBody,
+} from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 import { name, version } from '../package.json';
-import { DeltaEvent, EndEvent } from '../services/contract/chat';
+import { DeltaEvent, EndEvent } from '../services/contract/actions';
 import { ERROR_STATUS } from '../services/contract/errors';
-import { type Route, ROUTES } from '../services/contract/routes';
+import type { Route } from '../services/contract/route';
+import { ROUTES } from '../services/contract/routes';
 
 const ErrorAnswer = z
-  .object({ error: z.object({ code: z.enum(Object.keys(ERROR_STATUS)), message: z.string() }) })
+  .object({
+    error: z.object({
+      code: z.enum(Object.keys(ERROR_STATUS)),
+      message: z.string(),
+      retryAfter: z.int().optional(),
+      accountDeleted: z.literal(true).optional(),
+    }),
+  })
   .meta({ id: 'Error' });
 const Event = z.union([DeltaEvent, EndEvent]).meta({ id: 'ReplyEvent' });
 
 function answerOf({ answer, status }: Route): Record<number, ResponseConfig> {
   if (!answer) return { 204: { description: 'Done' } };
-  if (answer === 'file') return { 200: { description: 'The image', content: { 'image/*': {} } } };
+  if (answer === 'file') return { 200: { description: 'The file', content: { '*/*': {} } } };
   if (answer === 'events')
     return {
       200: { description: '`delta` events, then one `end`', content: { 'text/event-stream': { schema: Event } } },
@@ -20,15 +33,20 @@ function answerOf({ answer, status }: Route): Record<number, ResponseConfig> {
   return { [status ?? 200]: { description: 'The answer', content: { 'application/json': { schema: answer } } } };
 }
 
+function bodyOf({ body, bytes }: Route): ZodRequestBody | undefined {
+  if (bytes) return { required: true, content: { '*/*': { schema: { type: 'string', format: 'binary' } } } };
+  return body && { required: true, content: { 'application/json': { schema: body } } };
+}
+
 function describe(operationId: string, route: Route): RouteConfig {
-  const { method, path, summary, open, params, query, body } = route;
+  const { method, path, summary, open, params, query } = route;
   return {
     operationId,
     method,
     summary,
     path: path.replace(/:(\w+)/g, '{$1}'),
     security: open ? [] : [{ session: [] }],
-    request: { params, query, body: body && { required: true, content: { 'application/json': { schema: body } } } },
+    request: { params, query, body: bodyOf(route) },
     responses: {
       ...answerOf(route),
       default: { description: 'An error', content: { 'application/json': { schema: ErrorAnswer } } },

@@ -8,7 +8,8 @@ import { listen } from './core/http/listen';
 import { MediaFolder } from './core/media/media-folder';
 import { createLogger, type Logger } from './core/log';
 import type { Parts } from './parts';
-import { chooseProviders, type OnClose, type Providers } from './setup/providers';
+import type { OnClose } from './setup/on-close';
+import { chooseProviders, type Providers } from './setup/providers';
 import { scheduleChores } from './schedule';
 import { type Settings, StartError } from './core/settings';
 

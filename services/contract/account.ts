@@ -1,16 +1,18 @@
 import { z } from 'zod';
-import { STAND_INS } from './choices';
+import { ACTION_KINDS, STAND_INS } from './choices';
 import { Credits } from './fields';
 import { AUTO_LANGUAGE, REPLY_LANGUAGES } from './languages';
+import type { Routes } from './route';
 
 export const ServerConfig = z.object({
-  costs: z.object({ chat: Credits, image: Credits }),
+  costs: z.partialRecord(z.enum(ACTION_KINDS), Credits).describe('A kind that is switched off is missing.'),
   welcomeCredits: Credits,
   packs: z.array(z.object({ productId: z.string(), credits: Credits })),
   standIns: z.array(z.enum(STAND_INS)).describe('The parts that are stand-ins. Empty in production.'),
   modelProvider: z.string().nullable().describe('Who receives prompts. Null when the model is a stand-in.'),
   googleWebClientId: z.string().nullable(),
   privacyPolicyUrl: z.string().nullable(),
+  supportContact: z.string().nullable().describe('An email address or a web page.'),
 });
 export type ServerConfig = z.infer<typeof ServerConfig>;
 
@@ -33,3 +35,39 @@ export const AccountChange = z.object({
   replyLanguage: z.enum([AUTO_LANGUAGE, ...REPLY_LANGUAGES.map(({ code }) => code)]),
 });
 export type AccountChange = z.infer<typeof AccountChange>;
+
+export const ACCOUNT_ROUTES = {
+  health: {
+    method: 'get',
+    path: '/health',
+    summary: '200 when ready',
+    open: true,
+    answer: z.object({ ready: z.boolean() }),
+  },
+  config: {
+    method: 'get',
+    path: '/config',
+    summary: 'Costs, packs and public settings',
+    open: true,
+    answer: ServerConfig,
+  },
+
+  signIn: {
+    method: 'post',
+    path: '/auth/google',
+    summary: 'Trade a Google ID token for a session',
+    open: true,
+    body: SignInRequest,
+    answer: SignInAnswer,
+  },
+  signOut: { method: 'post', path: '/auth/sign-out', summary: 'Revoke this session' },
+  account: { method: 'get', path: '/me', summary: 'The account and its balance', answer: Account },
+  changeAccount: {
+    method: 'patch',
+    path: '/me',
+    summary: 'Set the reply language',
+    body: AccountChange,
+    answer: Account,
+  },
+  deleteAccount: { method: 'delete', path: '/me', summary: 'Delete the account and all its data' },
+} as const satisfies Routes;

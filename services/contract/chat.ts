@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { Reason, Refunded, Truncated } from './actions';
 import { ACTION_STATES, CHAT_MODES, ROLES } from './choices';
-import { Credits, Id, Moment, typedText } from './fields';
+import { Id, Moment, pageOf, typedText } from './fields';
 import { CHAT_TEXT } from './limits';
+import { byId, fromOffset, paged, type Routes } from './route';
 
 export const Conversation = z.object({ id: z.uuid(), title: z.string(), updatedAt: Moment });
 export type Conversation = z.infer<typeof Conversation>;
@@ -13,8 +15,9 @@ export const Message = z.object({
   text: z.string(),
   state: z.enum(ACTION_STATES).describe('Always `done` for a question.'),
   mode: z.enum(CHAT_MODES).nullable(),
-  truncated: z.boolean().describe('The length cap cut the reply.'),
-  refunded: Credits.describe('Credits given back for this reply.'),
+  truncated: Truncated,
+  refunded: Refunded,
+  reason: Reason,
   createdAt: Moment,
 });
 export type Message = z.infer<typeof Message>;
@@ -27,18 +30,51 @@ export const SendRequest = z.object({
 });
 export type SendRequest = z.infer<typeof SendRequest>;
 
-export const DeltaEvent = z.object({
-  offset: z.int().nonnegative().describe('Where the text starts in the reply, in UTF-16 code units.'),
-  text: z.string(),
-});
-export type DeltaEvent = z.infer<typeof DeltaEvent>;
+const byTurn = z.object({ id: Id, turnId: Id });
 
-export const EndEvent = z.object({
-  state: z.enum(ACTION_STATES).exclude(['pending']),
-  balance: Credits,
-  replyId: z.uuid().nullable().describe('Null when the reply was deleted meanwhile.'),
-  length: z.int().nonnegative().describe('Of the stored reply. A reader that holds more drops the rest.'),
-  truncated: Message.shape.truncated,
-  refunded: Message.shape.refunded,
-});
-export type EndEvent = z.infer<typeof EndEvent>;
+export const CHAT_ROUTES = {
+  conversations: {
+    method: 'get',
+    path: '/conversations',
+    summary: 'Chats, by latest activity',
+    query: paged,
+    answer: pageOf(Conversation),
+  },
+  deleteConversation: { method: 'delete', path: '/conversations/:id', summary: 'Delete a chat', params: byId },
+  messages: {
+    method: 'get',
+    path: '/conversations/:id/messages',
+    summary: 'Messages of a chat',
+    params: byId,
+    query: paged,
+    answer: pageOf(Message),
+  },
+  send: {
+    method: 'post',
+    path: '/conversations/:id/messages',
+    summary: 'Ask a question and watch the reply (paid)',
+    params: byId,
+    body: SendRequest,
+    answer: 'events',
+  },
+  deleteMessage: {
+    method: 'delete',
+    path: '/conversations/:id/messages/:messageId',
+    summary: 'Delete a message',
+    params: z.object({ id: Id, messageId: Id }),
+  },
+  watchReply: {
+    method: 'get',
+    path: '/conversations/:id/replies/:turnId',
+    summary: 'Watch a reply again, from an offset',
+    params: byTurn,
+    query: fromOffset,
+    answer: 'events',
+  },
+  stopReply: {
+    method: 'post',
+    path: '/conversations/:id/replies/:turnId/stop',
+    summary: 'Stop a reply',
+    params: byTurn,
+  },
+} as const satisfies Routes;

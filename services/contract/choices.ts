@@ -4,12 +4,27 @@ export const ACTION_STATES = ['pending', 'done', 'stopped', 'blocked', 'failed']
 export type ActionState = (typeof ACTION_STATES)[number];
 export type EndState = Exclude<ActionState, 'pending'>;
 
-export const ACTION_KINDS = ['chat', 'image'] as const;
+/** The service failed, it took too long, its answer was cut off, or the server restarted. */
+export const FAILURE_REASONS = ['service', 'timeout', 'cut_off', 'restart'] as const;
+export type FailureReason = (typeof FAILURE_REASONS)[number];
+
+export const ACTION_KINDS = [
+  'chat',
+  'image',
+  'video',
+  'writing',
+  'resume_rewrite',
+  'resume_import',
+  'roadmap',
+  'voice',
+  'dictation',
+] as const;
 export type ActionKind = (typeof ACTION_KINDS)[number];
 
 export const LEDGER_REASONS = ['welcome', 'purchase', 'spend', 'refund'] as const;
 export const ROLES = ['user', 'assistant'] as const;
 export const REPORT_KINDS = ['reply', 'image'] as const;
+export type ReportKind = (typeof REPORT_KINDS)[number];
 
 export const CHAT_MODES = ['essay', 'email', 'homework', 'code', 'translate', 'summarize'] as const;
 export type ChatMode = (typeof CHAT_MODES)[number];

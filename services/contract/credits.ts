@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { Reason } from './actions';
 import { ACTION_KINDS, ACTION_STATES, DEMO_STORE_BEHAVIOURS, LEDGER_REASONS } from './choices';
-import { Credits, Moment } from './fields';
+import { Credits, Moment, pageOf } from './fields';
+import { paged, type Routes } from './route';
 
 export const LedgerEntry = z.object({
   id: z.uuid(),
@@ -8,6 +10,7 @@ export const LedgerEntry = z.object({
   reason: z.enum(LEDGER_REASONS),
   action: z.enum(ACTION_KINDS).nullable().describe('What a spend or a refund was for.'),
   outcome: z.enum(ACTION_STATES).nullable().describe('For a refund, how the action ended.'),
+  failureReason: Reason,
   createdAt: Moment,
 });
 export type LedgerEntry = z.infer<typeof LedgerEntry>;
@@ -46,3 +49,35 @@ export const DemoCheckout = z.discriminatedUnion('outcome', [
   z.object({ outcome: z.enum(['cancelled', 'unreachable']) }),
 ]);
 export type DemoCheckout = z.infer<typeof DemoCheckout>;
+
+export const CREDIT_ROUTES = {
+  ledger: { method: 'get', path: '/ledger', summary: 'Credit history', query: paged, answer: pageOf(LedgerEntry) },
+  verifyPurchase: {
+    method: 'post',
+    path: '/purchases/verify',
+    summary: 'Verify a store purchase and grant it once',
+    body: PurchaseRequest,
+    answer: PurchaseAnswer,
+    perMinute: 60,
+  },
+  demoStore: {
+    method: 'get',
+    path: '/demo/store',
+    summary: 'Demo only: prices and unfinished purchases',
+    answer: DemoStore,
+  },
+  changeDemoStore: {
+    method: 'put',
+    path: '/demo/store',
+    summary: 'Demo only: set how the store treats this user',
+    body: DemoStoreChange,
+    answer: DemoStore,
+  },
+  demoCheckout: {
+    method: 'post',
+    path: '/demo/store/purchases',
+    summary: 'Demo only: buy a pack',
+    body: DemoCheckoutRequest,
+    answer: DemoCheckout,
+  },
+} as const satisfies Routes;

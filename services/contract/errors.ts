@@ -10,17 +10,30 @@ export const ERROR_STATUS = {
   conflict: 409,
   purchase_of_other_account: 409,
   test_purchase_limit: 409,
+  too_many_active: 409,
+  test_needed: 409,
   too_large: 413,
+  unsupported_format: 415,
   too_fast: 429,
+  allowance_used: 429,
+  daily_limit: 429,
   internal: 500,
   unavailable: 503,
   store_not_configured: 503,
+  tool_off: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
+export interface ErrorDetail {
+  /** With a 429: the seconds to wait. */
+  retryAfter?: number;
+  /** With a 401: the token's account was deleted. */
+  accountDeleted?: true;
+}
+
 export interface ErrorBody {
-  error: { code: ErrorCode; message: string };
+  error: { code: ErrorCode; message: string } & ErrorDetail;
 }
 
 /** Why a call failed, as the app sees it. */

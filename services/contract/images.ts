@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { Reason, Refunded } from './actions';
 import { ACTION_STATES, IMAGE_FORMATS, IMAGE_SIZES, IMAGE_STYLES } from './choices';
-import { Credits, Id, Moment, typedText } from './fields';
+import { Credits, Id, Moment, pageOf, typedText } from './fields';
 import { IMAGE_PROMPT } from './limits';
+import { byId, paged, type Routes } from './route';
 
 export const ImageRequest = z.object({
   id: Id,
@@ -25,10 +27,39 @@ export const GeneratedImage = z.object({
   format: z.enum(IMAGE_FORMATS).nullable(),
   url: FilePath,
   thumbnailUrl: FilePath,
-  refunded: Credits.describe('Credits given back for this image.'),
+  refunded: Refunded,
+  reason: Reason,
   createdAt: Moment,
 });
 export type GeneratedImage = z.infer<typeof GeneratedImage>;
 
 export const AcceptedImage = GeneratedImage.extend({ balance: Credits });
 export type AcceptedImage = z.infer<typeof AcceptedImage>;
+
+export const IMAGE_ROUTES = {
+  generateImage: {
+    method: 'post',
+    path: '/images',
+    summary: 'Start an image (paid)',
+    body: ImageRequest,
+    answer: AcceptedImage,
+    status: 202,
+  },
+  images: { method: 'get', path: '/images', summary: 'The gallery', query: paged, answer: pageOf(GeneratedImage) },
+  image: {
+    method: 'get',
+    path: '/images/:id',
+    summary: 'One image and its state',
+    params: byId,
+    answer: GeneratedImage,
+  },
+  imageFile: {
+    method: 'get',
+    path: '/images/:id/:variant',
+    summary: 'The bytes of an image',
+    params: z.object({ id: Id, variant: z.enum(['file', 'thumbnail']) }),
+    answer: 'file',
+    perMinute: 3000,
+  },
+  deleteImage: { method: 'delete', path: '/images/:id', summary: 'Delete an image', params: byId },
+} as const satisfies Routes;

@@ -9,6 +9,9 @@ export const DEMO_NAME: TextLimit = { min: 1, max: 100 };
 export const TITLE_MAX = 60;
 export const BODY_MAX_BYTES = 64 * 1024;
 export const PAID_ACTIONS_PER_MINUTE = 120;
+/** For each user, route and instance. */
+export const READS_PER_MINUTE = 1200;
+export const WRITES_PER_MINUTE = 300;
 export const PAGE_SIZE = 20;
 
 /** A quiet reply stream carries a comment this often, so that a reader can tell it from a dead one. */

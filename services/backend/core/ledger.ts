@@ -51,12 +51,13 @@ export function listLedger(db: Db, userId: string, cursor: number | undefined): 
     filter: eq(ledger.userId, userId),
     position: ledger.position,
     cursor,
-    toItem: ({ id, delta, reason, actionKind, outcome, createdAt }) => ({
+    toItem: ({ id, delta, reason, actionKind, outcome, failureReason, createdAt }) => ({
       id,
       delta,
       reason,
       action: actionKind,
       outcome,
+      failureReason,
       createdAt: createdAt.toISOString(),
     }),
   });

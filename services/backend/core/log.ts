@@ -1,22 +1,42 @@
 import { type DestinationStream, type Logger, pino } from 'pino';
+import type { FailureReason } from '../../contract/choices';
 
 export type { Logger };
 
-/** A fault that we name ourselves, so its reason is safe to log. */
-export class WorkError extends Error {
-  constructor(readonly reason: string) {
-    super(reason);
+/** An error whose message we wrote. The message is logged, so it must quote no prompt, token or key. */
+export class OwnError extends Error {}
+
+/** Fails a paid action, for the reason that its user is given. Any other error counts as `service`. */
+export class WorkError extends OwnError {
+  constructor(
+    message: string,
+    readonly reason: FailureReason = 'service',
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
   }
 }
 
-/** Messages are left out: those of Drizzle, Google and OpenAI can quote prompts, tokens and keys. */
+/** A reason not to start, worded for the operator. */
+export class StartError extends OwnError {}
+
+// The folder of our own code, both as source and as a bundle.
+const OUR_CODE = new URL('..', import.meta.url).pathname;
+const ENGINE_ERRORS: unknown[] = [Error, TypeError, RangeError, ReferenceError];
+
+/** Libraries' messages are left out: those of Drizzle, Google, OpenAI and `JSON.parse` quote their input. */
+function hasSafeMessage(error: Error, thrownAt = ''): boolean {
+  if (error instanceof OwnError || 'syscall' in error) return true;
+  return ENGINE_ERRORS.includes(error.constructor) && thrownAt.includes(OUR_CODE);
+}
+
 function describeError(error: unknown): Record<string, unknown> | undefined {
   if (!(error instanceof Error)) return undefined;
   const { code, status, constraint } = error as Error & Record<string, unknown>;
-  const reason = error instanceof WorkError ? error.reason : undefined;
   const frames = error.stack?.replace(error.message, '').match(/(?<=^ +at ).*/gm);
+  const message = hasSafeMessage(error, frames?.[0]) ? error.message : undefined;
   const cause = describeError(error.cause);
-  return { type: error.constructor.name, code, status, constraint, reason, at: frames?.slice(0, 4), cause };
+  return { type: error.constructor.name, message, code, status, constraint, at: frames?.slice(0, 4), cause };
 }
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {

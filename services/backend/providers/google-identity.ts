@@ -1,15 +1,7 @@
 import { OAuth2Client } from 'google-auth-library';
 import { storable } from '../../contract/limits';
 import { Refusal } from '../core/http/errors';
-
-export interface Identity {
-  provider: string;
-  subject: string;
-  displayName: string;
-  email: string | null;
-}
-
-export type Identify = (idToken: string) => Promise<Identity>;
+import type { Identify } from '../core/identity';
 
 /** Without an audience, the library would accept a token that was issued to any other app. */
 export function googleIdentity(audience: [string, ...string[]], certificatesUrl?: string): Identify {

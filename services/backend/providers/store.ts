@@ -20,6 +20,12 @@ export interface PlayStore {
   consume(productId: string, token: string): Promise<void>;
 }
 
+/** A store that is not set up is missing. */
+export interface Stores {
+  play?: PlayStore;
+  verifyAppStore?: VerifyPurchase;
+}
+
 export function playKey(token: string): string {
   return `play:${token}`;
 }

@@ -53,7 +53,7 @@ export class ActionRunner {
     private readonly settings: Settings,
     private readonly log: Logger,
   ) {
-    this.costs = { chat: settings.COST_CHAT, image: settings.COST_IMAGE };
+    this.costs = { chat: settings.COST_CHAT ?? 1, image: settings.COST_IMAGE ?? 4 } as Record<ActionKind, number>;
   }
 
   /** Charges and starts the job, unless the intent is a repeat. Gives the balance. */

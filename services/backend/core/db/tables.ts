@@ -4,6 +4,8 @@ import {
   bigserial,
   boolean,
   check,
+  date,
+  doublePrecision,
   index,
   integer,
   pgTable,
@@ -13,24 +15,9 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {
-  ACTION_KINDS,
-  ACTION_STATES,
-  CHAT_MODES,
-  IMAGE_FORMATS,
-  IMAGE_SIZES,
-  IMAGE_STYLES,
-  LEDGER_REASONS,
-  REPORT_KINDS,
-  REPORT_REASONS,
-  ROLES,
-} from '../../../contract/choices';
+import { ACTION_KINDS, ACTION_STATES, FAILURE_REASONS, LEDGER_REASONS } from '../../../contract/choices';
 import { AUTO_LANGUAGE } from '../../../contract/languages';
-
-const ZONED = { withTimezone: true } as const;
-const NUMBER = { mode: 'number' } as const;
-const CASCADE = { onDelete: 'cascade' } as const;
-const UNLINK = { onDelete: 'set null' } as const;
+import { CASCADE, NUMBER, ZONED } from './columns';
 
 export const users = pgTable(
   'users',
@@ -39,6 +26,8 @@ export const users = pgTable(
     provider: text().notNull(),
     /** Null once the account is deleted, while its rows are being purged. */
     subject: text(),
+    /** A keyed hash of provider and subject. Null for an account of 0.1.0 until its next request. */
+    identityHash: text(),
     displayName: text().notNull(),
     email: text(),
     replyLanguage: text().notNull().default(AUTO_LANGUAGE),
@@ -67,7 +56,11 @@ export const sessions = pgTable(
   (t) => [index('sessions_user').on(t.userId), index('sessions_expiry').on(t.expiresAt)],
 );
 
-export const welcomeGrants = pgTable('welcome_grants', { identityHash: text().primaryKey() });
+/** The sessions of deleted accounts, for a while, so that a device can tell a deletion from an expiry. */
+export const endedSessions = pgTable('ended_sessions', {
+  tokenHash: text().primaryKey(),
+  expiresAt: timestamp(ZONED).notNull(),
+});
 
 export const ledger = pgTable(
   'ledger',
@@ -81,6 +74,7 @@ export const ledger = pgTable(
     actionId: uuid(),
     actionKind: text({ enum: ACTION_KINDS }),
     outcome: text({ enum: ACTION_STATES }),
+    failureReason: text({ enum: FAILURE_REASONS }),
     createdAt: timestamp(ZONED).notNull().defaultNow(),
   },
   (t) => [
@@ -103,6 +97,9 @@ export const actions = pgTable(
     cost: integer().notNull(),
     refunded: integer().notNull().default(0),
     state: text({ enum: ACTION_STATES }).notNull().default('pending'),
+    reason: text({ enum: FAILURE_REASONS }),
+    /** The work waits at a provider and holds no process. Its lease is then its deadline. */
+    waiting: boolean().notNull().default(false),
     /** Some of the result is stored, so a stop is charged. */
     delivered: boolean().notNull().default(false),
     stopRequested: boolean().notNull().default(false),
@@ -117,99 +114,48 @@ export const actions = pgTable(
   ],
 );
 
-export const conversations = pgTable(
-  'conversations',
+/** The text of a running action, saved a piece at a time. It moves to its feature's table when the action ends. */
+export const textPieces = pgTable(
+  'text_pieces',
   {
-    id: uuid().primaryKey(),
-    /** Null once the chat is deleted, while its messages are being purged. */
-    userId: uuid().references(() => users.id),
-    title: text().notNull(),
-    /** Drawn anew with each question. */
-    position: bigserial(NUMBER),
-    updatedAt: timestamp(ZONED).notNull().defaultNow(),
-  },
-  (t) => [index('conversations_page').on(t.userId, t.position)],
-);
-
-export const messages = pgTable(
-  'messages',
-  {
-    id: uuid().primaryKey(),
-    conversationId: uuid()
-      .notNull()
-      .references(() => conversations.id, CASCADE),
-    turnId: uuid()
+    actionId: uuid()
       .notNull()
       .references(() => actions.id, CASCADE),
-    position: bigserial(NUMBER),
-    role: text({ enum: ROLES }).notNull(),
+    /** In UTF-16 units. */
+    start: integer().notNull(),
     text: text().notNull(),
-    mode: text({ enum: CHAT_MODES }),
-    truncated: boolean().notNull().default(false),
-    createdAt: timestamp(ZONED).notNull().defaultNow(),
   },
-  (t) => [index('messages_page').on(t.conversationId, t.position), unique('messages_turn').on(t.turnId, t.role)],
+  (t) => [primaryKey({ columns: [t.actionId, t.start] })],
 );
 
-export const images = pgTable(
-  'images',
+/** Kept by identity, so that deleting the account resets no quota. */
+export const quotaUses = pgTable(
+  'quota_uses',
   {
-    id: uuid()
-      .primaryKey()
-      .references(() => actions.id),
-    userId: uuid()
+    identityHash: text().notNull(),
+    quota: text().notNull(),
+    expiresAt: timestamp(ZONED).notNull(),
+  },
+  (t) => [
+    index('quota_uses_latest').on(t.identityHash, t.quota, t.expiresAt),
+    index('quota_uses_expiry').on(t.expiresAt),
+  ],
+);
+
+/** What providers reported, added up by day. It names no user. */
+export const providerUsage = pgTable(
+  'provider_usage',
+  {
+    day: date()
       .notNull()
-      .references(() => users.id),
-    position: bigserial(NUMBER),
-    prompt: text().notNull(),
-    style: text({ enum: IMAGE_STYLES }).notNull(),
-    size: text({ enum: IMAGE_SIZES }).notNull(),
-    /** The server names files itself, so no name comes from a user. */
-    fileId: uuid(),
-    format: text({ enum: IMAGE_FORMATS }),
-    createdAt: timestamp(ZONED).notNull().defaultNow(),
+      .default(sql`(now() at time zone 'utc')::date`),
+    /** A kind of paid action, or the name of a free call. */
+    tool: text().notNull(),
+    model: text().notNull(),
+    calls: bigint(NUMBER).notNull(),
+    inputTokens: bigint(NUMBER).notNull(),
+    outputTokens: bigint(NUMBER).notNull(),
+    seconds: doublePrecision().notNull(),
   },
-  (t) => [index('images_page').on(t.userId, t.position)],
-);
-
-/** Files that no image owns: not yet, or no longer. */
-export const looseFiles = pgTable('loose_files', {
-  fileId: uuid().primaryKey(),
-  removeAt: timestamp(ZONED).notNull().defaultNow(),
-});
-
-export const purchases = pgTable(
-  'purchases',
-  {
-    keyHash: text().primaryKey(),
-    userId: uuid().references(() => users.id, UNLINK),
-    credits: integer().notNull(),
-    test: boolean().notNull(),
-  },
-  (t) => [index('purchases_user').on(t.userId)],
-);
-
-/** Granted purchases that Google Play has yet to hear of. */
-export const playConsumptions = pgTable('play_consumptions', {
-  id: bigint(NUMBER).primaryKey().generatedAlwaysAsIdentity(),
-  productId: text().notNull(),
-  token: text().notNull(),
-  attempts: integer().notNull().default(0),
-  dueAt: timestamp(ZONED).notNull().defaultNow(),
-});
-
-export const reports = pgTable(
-  'reports',
-  {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    targetId: uuid().notNull(),
-    kind: text({ enum: REPORT_KINDS }).notNull(),
-    reason: text({ enum: REPORT_REASONS }).notNull(),
-    /** A copy of the reply, or of the image's prompt. */
-    content: text().notNull(),
-    createdAt: timestamp(ZONED).notNull().defaultNow(),
-  },
-  (t) => [primaryKey({ columns: [t.userId, t.targetId] })],
+  (t) => [primaryKey({ columns: [t.day, t.tool, t.model] })],
 );

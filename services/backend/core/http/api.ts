@@ -5,7 +5,7 @@ import { type Context, Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type { z } from 'zod';
 import { BODY_MAX_BYTES } from '../../../contract/limits';
-import type { Route } from '../../../contract/routes';
+import type { Route } from '../../../contract/route';
 import { authenticate, type Caller } from '../sessions';
 import type { Db } from '../db/database';
 import { Refusal } from './errors';

@@ -31,6 +31,7 @@ function statusRoutes(api: Api, { db, settings, providers, runner }: Parts): voi
     modelProvider: providers.modelProvider,
     googleWebClientId: settings.GOOGLE_WEB_CLIENT_ID ?? null,
     privacyPolicyUrl: settings.PRIVACY_POLICY_URL ?? null,
+    supportContact: settings.SUPPORT_CONTACT ?? null,
   }));
 }
 

@@ -2,7 +2,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import { type Db, inSeconds, only, PURGE_BATCH } from '../db/database';
-import { looseFiles } from '../db/tables';
+import { looseFiles } from './tables';
 import type { Picture } from './picture';
 
 const VARIANTS = ['file', 'thumbnail'] as const;

@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { stillRunning } from '../actions/lifecycle';
 import type { Db } from '../db/database';
-import { actions, messages } from '../db/tables';
+import { actions } from '../db/tables';
+import { messages } from '../../features/chat/tables';
 import { ReplyText } from './clean-text';
 
 const JOIN_MS = 50;

@@ -1,6 +1,6 @@
 import type { ServerResponse } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { DeltaEvent, EndEvent } from '../../../contract/chat';
+import type { DeltaEvent, EndEvent } from '../../../contract/actions';
 import { HEARTBEAT_MS } from '../../../contract/limits';
 import type { Parts } from '../../parts';
 import type { LiveReply } from './live-text';

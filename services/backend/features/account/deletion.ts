@@ -2,7 +2,10 @@ import { eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { AUTO_LANGUAGE } from '../../../contract/languages';
 import { type Db, PURGE_BATCH } from '../../core/db/database';
-import { actions, conversations, images, ledger, reports, sessions, users } from '../../core/db/tables';
+import { actions, ledger, sessions, users } from '../../core/db/tables';
+import { conversations } from '../chat/tables';
+import { images } from '../images/tables';
+import { reports } from '../reports/tables';
 import type { MediaFolder } from '../../core/media/media-folder';
 import type { Parts } from '../../parts';
 

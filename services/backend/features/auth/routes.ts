@@ -3,10 +3,11 @@ import { eq } from 'drizzle-orm';
 import { ROUTES } from '../../../contract/routes';
 import { post } from '../../core/ledger';
 import { type Db, only } from '../../core/db/database';
-import { users, welcomeGrants } from '../../core/db/tables';
+import { users } from '../../core/db/tables';
+import { welcomeGrants } from './tables';
 import type { Api } from '../../core/http/api';
 import type { Parts } from '../../parts';
-import type { Identity } from '../../providers/google-identity';
+import type { Identity } from '../../core/identity';
 import type { Settings } from '../../core/settings';
 import { ACCOUNT_COLUMNS, createSession, revokeSession } from '../../core/sessions';
 

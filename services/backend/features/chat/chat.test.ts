@@ -2,7 +2,8 @@ import { setImmediate as tick } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { drain, uuid } from '../../../../tests/support/client';
 import { startWorld } from '../../../../tests/support/world';
-import { EndEvent, Message } from '../../../contract/chat';
+import { EndEvent } from '../../../contract/actions';
+import { Message } from '../../../contract/chat';
 
 const world = await startWorld({ env: { WELCOME_CREDITS: '100' } });
 const lastPrompt = () => world.model.calls.at(-1).request.messages;

@@ -3,7 +3,7 @@ import type { Conversation } from '../../../contract/chat';
 import type { Page } from '../../../contract/fields';
 import { type Db, PURGE_BATCH } from '../../core/db/database';
 import { readPage } from '../../core/db/paging';
-import { conversations, messages } from '../../core/db/tables';
+import { conversations, messages } from './tables';
 import { found } from '../../core/http/errors';
 import { titleOf } from '../../core/text/cutting';
 

@@ -1,10 +1,12 @@
 import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import type { EndEvent, Message } from '../../../contract/chat';
+import type { EndEvent } from '../../../contract/actions';
+import type { Message } from '../../../contract/chat';
 import type { ActionState } from '../../../contract/choices';
 import type { Page } from '../../../contract/fields';
 import type { Db } from '../../core/db/database';
 import { readPage } from '../../core/db/paging';
-import { actions, messages, users } from '../../core/db/tables';
+import { actions, users } from '../../core/db/tables';
+import { messages } from './tables';
 import { Refusal } from '../../core/http/errors';
 import type { PromptMessage } from '../../providers/openai-chat';
 
@@ -18,14 +20,19 @@ export function turnsOf(conversationId: string): SQL {
 }
 
 export function listMessages(db: Db, conversationId: string, cursor: number | undefined): Promise<Page<Message>> {
-  const columns = { ...getTableColumns(messages), state: actions.state, refunded: actions.refunded };
+  const columns = {
+    ...getTableColumns(messages),
+    state: actions.state,
+    refunded: actions.refunded,
+    reason: actions.reason,
+  };
   return readPage(db.select(columns).from(messages).innerJoin(actions, ofItsTurn), {
     filter: eq(messages.conversationId, conversationId),
     position: messages.position,
     cursor,
-    toItem: ({ id, turnId, role, text, mode, truncated, state, refunded, createdAt }) => ({
+    toItem: ({ id, turnId, role, text, mode, truncated, state, refunded, reason, createdAt }) => ({
       ...{ id, turnId, role, text, mode, truncated, createdAt: createdAt.toISOString() },
-      ...(role === 'user' ? { state: 'done', refunded: 0 } : { state, refunded }),
+      ...(role === 'user' ? { state: 'done', refunded: 0, reason: null } : { state, refunded, reason }),
     }),
   });
 }
@@ -64,14 +71,23 @@ export interface ReplyKey {
 export type StoredReply = Omit<EndEvent, 'state' | 'length'> & { state: ActionState; text: string };
 
 /** What a watcher is told of a reply whose account was deleted under it. */
-const GONE: StoredReply = { state: 'stopped', balance: 0, replyId: null, text: '', truncated: false, refunded: 0 };
+const GONE: StoredReply = {
+  state: 'stopped',
+  balance: 0,
+  replyId: null,
+  text: '',
+  truncated: false,
+  refunded: 0,
+  reason: null,
+};
 
 export async function readReply(db: Db, { userId, conversationId, turnId }: ReplyKey): Promise<StoredReply> {
-  const { state, refunded } = actions;
+  const { state, refunded, reason } = actions;
   const [row] = await db
     .select({
       state,
       refunded,
+      reason,
       balance: users.balance,
       replyId: messages.id,
       text: messages.text,

@@ -4,7 +4,7 @@ import type { Ending } from '../../core/actions/lifecycle';
 import type { Job } from '../../core/actions/runner';
 import type { Caller } from '../../core/sessions';
 import type { Db } from '../../core/db/database';
-import { messages } from '../../core/db/tables';
+import { messages } from './tables';
 import { WorkError } from '../../core/log';
 import type { Parts } from '../../parts';
 import type { PromptMessage } from '../../providers/openai-chat';
@@ -47,7 +47,7 @@ export class ReplyJob implements Job {
     const { liveReplies, providers, settings } = this.parts;
     const { reply, request, user } = this;
     liveReplies.set(request.id, reply);
-    const finish = await providers.streamChat({
+    const finish = await providers.model.streamChat({
       userId: user.id,
       signal,
       messages: promptFor({

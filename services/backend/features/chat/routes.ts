@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { ROUTES } from '../../../contract/routes';
-import { actions, messages } from '../../core/db/tables';
+import { actions } from '../../core/db/tables';
+import { messages } from './tables';
 import type { Api } from '../../core/http/api';
 import { found, notFound } from '../../core/http/errors';
 import type { Parts } from '../../parts';

@@ -3,12 +3,18 @@ import type { Page } from '../../../contract/fields';
 import type { GeneratedImage } from '../../../contract/images';
 import type { Db } from '../../core/db/database';
 import { readPage } from '../../core/db/paging';
-import { actions, images } from '../../core/db/tables';
+import { actions } from '../../core/db/tables';
+import { images } from './tables';
 import { found } from '../../core/http/errors';
 
-export type ImageRow = typeof images.$inferSelect & Pick<GeneratedImage, 'state' | 'refunded'>;
+export type ImageRow = typeof images.$inferSelect & Pick<GeneratedImage, 'state' | 'refunded' | 'reason'>;
 
-const COLUMNS = { ...getTableColumns(images), state: actions.state, refunded: actions.refunded };
+const COLUMNS = {
+  ...getTableColumns(images),
+  state: actions.state,
+  refunded: actions.refunded,
+  reason: actions.reason,
+};
 const ofItsAction = eq(actions.id, images.id);
 
 export function describeImage({
@@ -19,12 +25,25 @@ export function describeImage({
   state,
   format,
   refunded,
+  reason,
   fileId,
   createdAt,
 }: ImageRow): GeneratedImage {
   const url = fileId && `/api/images/${id}/file`;
   const thumbnailUrl = fileId && `/api/images/${id}/thumbnail`;
-  return { id, prompt, style, size, state, format, url, thumbnailUrl, refunded, createdAt: createdAt.toISOString() };
+  return {
+    id,
+    prompt,
+    style,
+    size,
+    state,
+    format,
+    url,
+    thumbnailUrl,
+    refunded,
+    reason,
+    createdAt: createdAt.toISOString(),
+  };
 }
 
 export async function requireImage(db: Db, userId: string, id: string): Promise<ImageRow> {

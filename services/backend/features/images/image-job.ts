@@ -4,7 +4,7 @@ import type { ImageRequest } from '../../../contract/images';
 import type { Ending } from '../../core/actions/lifecycle';
 import type { Job } from '../../core/actions/runner';
 import type { Db } from '../../core/db/database';
-import { images } from '../../core/db/tables';
+import { images } from './tables';
 import type { Parts } from '../../parts';
 import { checkPicture } from '../../core/media/picture';
 
@@ -36,7 +36,7 @@ export class ImageJob implements Job {
   async work(signal: AbortSignal): Promise<'done' | 'blocked'> {
     const { prompt, style, size } = this.request;
     const styled = `${prompt}\n\n${STYLE_NOTES[style]}`.trimEnd();
-    const bytes = await this.parts.providers.generateImage({ prompt: styled, size, userId: this.userId, signal });
+    const bytes = await this.parts.providers.model.generateImage({ prompt: styled, size, userId: this.userId, signal });
     if (bytes === 'blocked') return 'blocked';
     const picture = await checkPicture(bytes);
     this.format = picture.format;

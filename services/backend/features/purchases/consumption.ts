@@ -1,6 +1,6 @@
 import { eq, inArray, lte, sql } from 'drizzle-orm';
 import { inSeconds } from '../../core/db/database';
-import { playConsumptions } from '../../core/db/tables';
+import { playConsumptions } from './tables';
 import type { Parts } from '../../parts';
 
 const { id, attempts, dueAt } = playConsumptions;

@@ -2,7 +2,7 @@ import { and, eq, sum } from 'drizzle-orm';
 import type { PurchaseAnswer, PurchaseRequest } from '../../../contract/credits';
 import { asUser, post } from '../../core/ledger';
 import type { Db } from '../../core/db/database';
-import { playConsumptions, purchases } from '../../core/db/tables';
+import { playConsumptions, purchases } from './tables';
 import { sha256 } from '../../core/hash';
 import { Refusal } from '../../core/http/errors';
 import type { Parts } from '../../parts';

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { httpUrl, type SettingsGroup, text, whole } from './fields';
+
+export const MODEL = {
+  fields: {
+    OPENAI_API_KEY: text,
+    OPENAI_BASE_URL: httpUrl.optional(),
+    OPENAI_CHAT_MODEL: text,
+    OPENAI_IMAGE_MODEL: z.string().default('gpt-image-2.6-flare'),
+    OPENAI_IMAGE_QUALITY: z.enum(['low', 'medium', 'high']).default('medium'),
+    OPENAI_REASONING_EFFORT: z.enum(['none', 'minimal', 'low', 'medium', 'high']).optional(),
+    OPENAI_TOKEN_LIMIT_FIELD: z.enum(['max_completion_tokens', 'max_tokens']).default('max_completion_tokens'),
+    MODEL_PROVIDER_NAME: text,
+    CHAT_HISTORY_CHARACTERS: whole(0, 1_000_000).default(32_000),
+    CHAT_IDLE_SECONDS: whole(1, 600).default(45),
+  },
+  neededInProduction: [['OPENAI_API_KEY', 'OPENAI_BASE_URL']],
+} satisfies SettingsGroup;

@@ -1,0 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { type Settings, StartError } from '../core/settings';
+
+export function readSettingFile(name: keyof Settings, path: string): Buffer {
+  try {
+    return readFileSync(path);
+  } catch {
+    throw new StartError(`${name}: can't read ${path}`);
+  }
+}

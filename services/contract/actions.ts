@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { ACTION_KINDS, ACTION_STATES, FAILURE_REASONS } from './choices';
+import { Credits } from './fields';
+import { byId, fromOffset, type Routes } from './route';
+
+export const Reason = z.enum(FAILURE_REASONS).nullable().describe('Why the work failed. Null in any other state.');
+export const Refunded = Credits.describe('Credits given back for this work.');
+export const Truncated = z.boolean().describe('The length cap cut the text.');
+
+export const Action = z.object({
+  id: z.uuid(),
+  kind: z.enum(ACTION_KINDS),
+  state: z.enum(ACTION_STATES),
+  reason: Reason,
+  refunded: Refunded,
+  balance: Credits,
+});
+export type Action = z.infer<typeof Action>;
+
+export const DeltaEvent = z.object({
+  offset: z.int().nonnegative().describe('Where the text starts in the whole, in UTF-16 code units.'),
+  text: z.string(),
+});
+export type DeltaEvent = z.infer<typeof DeltaEvent>;
+
+export const EndEvent = z.object({
+  state: z.enum(ACTION_STATES).exclude(['pending']),
+  balance: Credits,
+  replyId: z.uuid().nullable().describe('The id of the stored result. Null when it was deleted meanwhile.'),
+  length: z.int().nonnegative().describe('Of the stored text. A reader that holds more drops the rest.'),
+  truncated: Truncated,
+  refunded: Refunded,
+  reason: Reason,
+});
+export type EndEvent = z.infer<typeof EndEvent>;
+
+export const ACTION_ROUTES = {
+  action: {
+    method: 'get',
+    path: '/actions/:id',
+    summary: 'What became of a paid action of any kind. 404 if the server never took it',
+    params: byId,
+    answer: Action,
+  },
+  watchText: {
+    method: 'get',
+    path: '/actions/:id/text',
+    summary: 'Watch the text that an action writes, from an offset',
+    params: byId,
+    query: fromOffset,
+    answer: 'events',
+  },
+  stopText: { method: 'post', path: '/actions/:id/stop', summary: 'Stop an action that writes text', params: byId },
+} as const satisfies Routes;

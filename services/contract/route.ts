@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { Id } from './fields';
+
+export interface Route {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  path: string;
+  summary: string;
+  /** Needs no token. */
+  open?: true;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  /** JSON. */
+  body?: z.ZodType;
+  /** Takes a body that is not ours to parse, such as a file or a signed notice. The handler reads and limits it. */
+  bytes?: true;
+  /** With none, the route answers 204. */
+  answer?: z.ZodType | 'events' | 'file';
+  status?: 202;
+  /** How often one user may call it, where the default for its method does not suit. */
+  perMinute?: number;
+}
+
+export type Routes = Record<string, Route>;
+
+const digits = (message: string): z.ZodType<number, string> =>
+  z
+    .string()
+    .regex(/^\d{1,15}$/, message)
+    .transform(Number);
+
+export const byId = z.object({ id: Id });
+export const paged = z.object({ cursor: digits('must be the nextCursor of a page').optional() });
+export const fromOffset = z.object({ offset: digits('must be a whole number').optional() });
