@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const {
@@ -12,6 +13,12 @@ if (EAS_BUILD_PROFILE && !EXPO_PUBLIC_API_URL?.startsWith('https://')) {
   throw new Error("A phone build needs EXPO_PUBLIC_API_URL, the server's https address.");
 }
 
+// Apple's upload check wants a reason for each API that a library links, even one that the app never calls.
+const photosPermission = 'Choose a photo to use in a chat, an image or a video.';
+const savePhotosPermission = 'Save the images and videos that you make to your photos.';
+const cameraPermission = 'Take a photo to use in a chat, an image or a video.';
+const microphonePermission = 'Record what you say to the voice assistant or dictate into a chat.';
+
 // Google's plugin sets up iOS alone, and refuses to run without a client id.
 const googleOnIos: ExpoConfig['plugins'] = GOOGLE_IOS_CLIENT_ID
   ? [
@@ -22,6 +29,12 @@ const googleOnIos: ExpoConfig['plugins'] = GOOGLE_IOS_CLIENT_ID
     ]
   : [];
 
+/** It runs only when the iOS project is generated, so Android and the web build without the id. */
+const refuseIosBuild: ConfigPlugin = (config) =>
+  withInfoPlist(config, () => {
+    throw new Error("An iOS build needs GOOGLE_IOS_CLIENT_ID, the id of Google's OAuth iOS client.");
+  });
+
 const config: ExpoConfig = {
   name: 'AI Chat Media',
   version,
@@ -29,13 +42,19 @@ const config: ExpoConfig = {
   scheme: 'aichatmedia',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#0A66E4' },
     // A backup would carry the cached chats off the phone.
     allowBackup: false,
     blockedPermissions: [
+      'CAMERA',
       'SYSTEM_ALERT_WINDOW',
       'VIBRATE',
       'READ_EXTERNAL_STORAGE',
@@ -47,19 +66,15 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-iap',
+    'expo-apple-authentication',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'es', 'ar'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: '#0A66E4' }],
-    [
-      'expo-media-library',
-      {
-        photosPermission: false,
-        savePhotosPermission: 'Save the images that you make to your photos.',
-        granularPermissions: [],
-      },
-    ],
+    ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
+    ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ...googleOnIos,
   ],
 };
 
-export default config;
+export default GOOGLE_IOS_CLIENT_ID ? config : refuseIosBuild(config);

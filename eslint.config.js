@@ -25,7 +25,7 @@ export default defineConfig(
   { ignores: ['dist', '.expo', '.data', 'test-results'] },
   typescript.configs.recommended,
   { rules: { eqeqeq: 'error' } },
-  { files: ['*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: [...SOURCE, 'scripts'].map((folder) => `${folder}/**/*.{ts,tsx}`),
     ignores: TESTS,

@@ -20,12 +20,12 @@ const projectFor = (platform) => ({
     '<rootDir>/{components,contexts,services/api,services/device,services/i18n,tests/phone}/**/*.test.{ts,tsx}',
   ],
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFilesAfterEnv: ['<rootDir>/tests/phone/native-stand-ins.ts'],
-  moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/$1',
-    '\\.css$': '<rootDir>/tests/phone/no-styles.ts',
+  setupFilesAfterEnv: ['<rootDir>/tests/phone/native-stand-ins.ts', '<rootDir>/components/ui/styles.css'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: {
+    '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    '\\.css$': ['<rootDir>/tests/phone/compile-styles.cjs', { platform }],
   },
-  transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 });
 
