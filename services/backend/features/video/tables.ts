@@ -1,0 +1,49 @@
+import { bigserial, boolean, index, integer, pgTable, real, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { VIDEO_STYLES } from '../../../contract/videos.values';
+import { NUMBER, ZONED } from '../../core/db/columns';
+import { actions, users } from '../../core/db/tables';
+
+export const videos = pgTable(
+  'videos',
+  {
+    id: uuid()
+      .primaryKey()
+      .references(() => actions.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    position: bigserial(NUMBER),
+    prompt: text().notNull(),
+    style: text({ enum: VIDEO_STYLES }).notNull(),
+    /** The id under which the photo was uploaded. Another video may name it again. */
+    photoId: uuid(),
+    photoFileId: uuid(),
+    fileId: uuid(),
+    width: integer(),
+    height: integer(),
+    seconds: real(),
+    createdAt: timestamp(ZONED).notNull().defaultNow(),
+  },
+  (t) => [index('videos_page').on(t.userId, t.position)],
+);
+
+/**
+ * What is still to do at the provider for a video. A row outlives a video that ended or was deleted while the
+ * provider worked on it, until that work is cancelled, so it has no foreign key and names no user.
+ */
+export const videoJobs = pgTable(
+  'video_jobs',
+  {
+    id: uuid().primaryKey(),
+    /** Set before the provider is asked to start. It is never asked again, unless it certainly did not start. */
+    submitted: boolean().notNull().default(false),
+    predictionId: text().unique('video_jobs_prediction'),
+    /** Failures in a row to keep a finished video, or to cancel. */
+    failures: integer().notNull().default(0),
+    dueAt: timestamp(ZONED).notNull().defaultNow(),
+    /** An instance is taking a step, and no other may. */
+    heldUntil: timestamp(ZONED),
+    deadline: timestamp(ZONED).notNull(),
+  },
+  (t) => [index('video_jobs_due').on(t.dueAt)],
+);
