@@ -1,109 +1,62 @@
-import { finished } from 'node:stream/promises';
-import { createParser } from 'eventsource-parser';
-import OpenAI from 'openai';
-import { sha256 } from '../core/hash';
-import { WorkError } from '../core/log';
+import pTimeout from 'p-timeout';
+import { type Dispatcher, request } from 'undici';
 import type { Settings } from '../core/settings';
-import { isSafetyBlock } from './openai-client';
-import { type StreamedResponse, streamFetch } from './stream-fetch';
+import type { WorkContext } from '../core/work';
+import { type Finish, usageOf } from './openai-answers';
+import type { ModelServer } from './openai-client';
+import { ModelError, orBlocked } from './openai-errors';
+import { chatModelOf, completionRequest, type Prompt } from './openai-messages';
+import { readReply } from './openai-stream';
 
-const DEFAULT_MODEL = 'gpt-6-luna';
-const MAX_TOKENS = 4096;
-const MAX_EVENT_CHARACTERS = 1_000_000;
-
-export interface PromptMessage {
-  role: 'system' | 'user' | 'assistant';
-  content: string;
-}
-
-export interface ChatCall {
-  messages: PromptMessage[];
-  userId: string;
-  signal: AbortSignal;
-  /** Answers false when it has had enough. */
+export interface ChatCall extends Prompt {
+  /** Answers false when it has had enough, which ends the reply as `length`. */
   onText(fragment: string): boolean;
 }
 
-type Finish = 'stop' | 'length' | 'blocked';
-
 /** Rejects unless the model itself finished the reply or `onText` cut it. */
-export type StreamChat = (call: ChatCall) => Promise<Finish>;
+export type StreamChat = (work: WorkContext, call: ChatCall) => Promise<Finish>;
 
-type Chunk = Partial<OpenAI.ChatCompletionChunk> & { error?: object };
-
-const FINISHES: Partial<Record<string, Finish>> = { stop: 'stop', length: 'length', content_filter: 'blocked' };
-
-function finishOf(reason: string): Finish {
-  const finish = FINISHES[reason];
-  if (!finish) throw new WorkError('unexpected finish reason');
-  return finish;
+async function errorOf({ statusCode, body }: Dispatcher.ResponseData): Promise<ModelError> {
+  // A proxy's error page is not JSON, and then the status is all that we know.
+  const sent = (await body.json().catch(() => undefined)) as { error?: unknown } | null | undefined;
+  return new ModelError(statusCode, sent?.error ?? sent);
 }
 
-/** In place of the SDK's iterator, which costs several promises for each chunk. */
-function readEvents({ incoming }: StreamedResponse, onChunk: (chunk: Chunk) => void): Promise<void> {
-  const parser = createParser({
-    maxBufferSize: MAX_EVENT_CHARACTERS,
-    onEvent: ({ data }) => data !== '[DONE]' && onChunk(JSON.parse(data) as Chunk),
-  });
-  incoming.setEncoding('utf8').on('data', (text: string) => {
-    try {
-      parser.feed(text);
-    } catch (error) {
-      incoming.destroy(error as Error);
-    }
-  });
-  return finished(incoming);
-}
+/** Uses undici directly: the OpenAI client's web streams and iterator take twice the CPU for each reply. */
+export function openAiChat(server: ModelServer, settings: Settings): StreamChat {
+  const { client, isOpenAi } = server;
+  const url = client.buildURL('/chat/completions', undefined);
+  const headers = {
+    authorization: `Bearer ${client.apiKey}`,
+    'content-type': 'application/json',
+    accept: 'text/event-stream',
+    'openai-organization': client.organization ?? undefined,
+    'openai-project': client.project ?? undefined,
+  };
+  // Any bytes count as a sign of life, hidden reasoning too.
+  const idleMs = settings.CHAT_IDLE_SECONDS * 1000;
 
-export function openAiChat(client: OpenAI, settings: Settings): StreamChat {
-  const streaming = client.withOptions({ fetch: streamFetch });
-  const model = settings.OPENAI_CHAT_MODEL ?? DEFAULT_MODEL;
-  // The default model thinks before it answers unless told not to. Others may reject the parameter.
-  const effort = settings.OPENAI_REASONING_EFFORT ?? (model === DEFAULT_MODEL ? 'none' : undefined);
-  const fixed = {
-    model,
-    stream: true,
-    store: false,
-    reasoning_effort: effort,
-    [settings.OPENAI_TOKEN_LIMIT_FIELD]: MAX_TOKENS,
-  } as const;
+  function send({ userId, signal }: WorkContext, prompt: Prompt): Promise<Dispatcher.ResponseData> {
+    const body = JSON.stringify({
+      ...completionRequest(server, settings, userId, prompt),
+      stream: true,
+      stream_options: isOpenAi ? { include_usage: true } : undefined,
+    });
+    const sent = request(url, { method: 'POST', headers, body, signal, headersTimeout: idleMs, bodyTimeout: idleMs });
+    // While it is still connecting, undici does not answer an abort.
+    return pTimeout(sent, { milliseconds: Infinity, signal });
+  }
 
-  return ({ messages, userId, signal, onText }) =>
-    new Promise<Finish>((resolve, reject) => {
-      const request = new AbortController();
-      let settled = false;
-      const finish = (how: Finish): void => {
-        settled = true;
-        resolve(how);
-      };
-      const fail = (error: unknown): void => {
-        if (isSafetyBlock(error)) finish('blocked');
-        settled = true;
-        reject(error);
-        request.abort();
-      };
-      // The SDK's timeout ends with the headers. Any chunk counts as life, hidden reasoning too.
-      const idle = setTimeout(() => fail(new WorkError('stalled')), settings.CHAT_IDLE_SECONDS * 1000).unref();
-      signal.addEventListener('abort', () => fail(signal.reason));
-
-      // What follows the finish reason is still read, unawaited, so that the connection can be used again.
-      const onChunk = ({ choices, error }: Chunk): void => {
-        if (settled) return;
-        idle.refresh();
-        if (error) throw new OpenAI.APIError(undefined, error, undefined, undefined);
-        const choice = choices?.[0];
-        const text = choice?.delta?.content;
-        if (choice?.delta?.refusal) finish('blocked');
-        else if (typeof text === 'string' && !onText(text)) finish('length');
-        if (settled) request.abort();
-        else if (choice?.finish_reason) finish(finishOf(choice.finish_reason));
-      };
-
-      streaming.chat.completions
-        .create({ ...fixed, messages, safety_identifier: sha256(userId) }, { signal: request.signal })
-        .asResponse()
-        .then((response) => readEvents(response as StreamedResponse, onChunk))
-        .then(() => settled || fail(new WorkError('cut off')), fail)
-        .finally(() => clearTimeout(idle));
+  return (work, call) =>
+    orBlocked(work.signal, async () => {
+      const response = await send(work, call);
+      if (response.statusCode >= 300) throw await errorOf(response);
+      // Some servers repeat a running total in every chunk, so only the last one counts.
+      let usage: unknown;
+      try {
+        return await readReply(response.body, { onText: call.onText, onUsage: (sent) => (usage = sent) });
+      } finally {
+        work.onUsage(usageOf(chatModelOf(settings), usage));
+      }
     });
 }

@@ -1,16 +1,18 @@
 import OpenAI from 'openai';
+import type { Settings } from '../core/settings';
 
-const SAFETY_CODES = ['invalid_prompt', 'moderation_blocked', 'content_policy_violation', 'content_filter'];
-
-export function isSafetyBlock(error: unknown): boolean {
-  return error instanceof OpenAI.APIError && SAFETY_CODES.includes(error.code ?? '');
+export interface ModelServer {
+  client: OpenAI;
+  /** Only OpenAI gets the fields that are its own. Strict compatible servers refuse a request that has them. */
+  isOpenAi: boolean;
 }
 
-export function createOpenAi(baseURL: string | undefined, apiKey: string | undefined): OpenAI {
-  return new OpenAI({
-    baseURL: baseURL ?? 'https://api.openai.com/v1',
+export function connectOpenAi(settings: Settings): ModelServer {
+  const baseURL = settings.OPENAI_BASE_URL ?? 'https://api.openai.com/v1';
+  const client = new OpenAI({
+    baseURL,
     // Local servers need no key, but the client insists on one.
-    apiKey: apiKey ?? 'none',
+    apiKey: settings.OPENAI_API_KEY ?? 'none',
     // A retry may be billed twice, and its wait cannot be stopped. The user gets a refund and a Retry button.
     maxRetries: 0,
     // The runner's deadline is the one that counts.
@@ -18,4 +20,7 @@ export function createOpenAi(baseURL: string | undefined, apiKey: string | undef
     // Its debug log would hold prompts.
     logLevel: 'off',
   });
+  // Regional addresses look like eu.api.openai.com.
+  const isOpenAiHost = /(^|\.)api\.openai\.com$/.test(new URL(baseURL).hostname);
+  return { client, isOpenAi: isOpenAiHost || settings.OPENAI_GATEWAY };
 }

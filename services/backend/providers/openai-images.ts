@@ -1,39 +1,111 @@
-import type OpenAI from 'openai';
+import { type APIPromise, type OpenAI, toFile } from 'openai';
 import type { ImageSize } from '../../contract/choices';
 import { sha256 } from '../core/hash';
 import { WorkError } from '../core/log';
 import type { Settings } from '../core/settings';
-import { isSafetyBlock } from './openai-client';
+import type { WorkContext } from '../core/work';
+import { usageOf } from './openai-answers';
+import type { ModelServer } from './openai-client';
+import { ModelError, orBlocked } from './openai-errors';
+import type { ModelFile } from './openai-messages';
+import { spool } from './openai-spool';
+
+export const MAX_IMAGE_BYTES = 20 * 1024 * 1024;
+/** Base64 takes a third more, and the JSON around it a little. */
+const MAX_ANSWER_BYTES = MAX_IMAGE_BYTES * 1.4;
 
 export interface ImageCall {
   prompt: string;
   size: ImageSize;
-  userId: string;
-  signal: AbortSignal;
+  transparent?: boolean;
 }
 
-export type GenerateImage = (call: ImageCall) => Promise<Buffer | 'blocked'>;
+export interface EditCall extends ImageCall {
+  picture: ModelFile;
+}
 
-export function openAiImages(client: OpenAI, settings: Settings): GenerateImage {
-  return async ({ prompt, size, userId, signal }) => {
-    const request = {
-      model: settings.OPENAI_IMAGE_MODEL,
+/** Checks and stores the picture. Only a few run at once, which bounds memory, so it must not keep the bytes. */
+export type KeepPicture = (bytes: Buffer) => Promise<void>;
+
+export interface ImageModel {
+  generateImage(work: WorkContext, call: ImageCall, keep: KeepPicture): Promise<'done' | 'blocked'>;
+  editImage(work: WorkContext, call: EditCall, keep: KeepPicture): Promise<'done' | 'blocked'>;
+}
+
+type SharedFields = OpenAI.ImageGenerateParamsNonStreaming & Omit<OpenAI.ImageEditParamsNonStreaming, 'image'>;
+type Answer = Partial<OpenAI.ImagesResponse> & { error?: unknown };
+
+export function openAiImages({ client, isOpenAi }: ModelServer, settings: Settings): ImageModel {
+  const model = settings.OPENAI_IMAGE_MODEL;
+
+  function requestOf(userId: string, { prompt, size, transparent }: ImageCall): SharedFields {
+    return {
+      model,
       prompt,
       size,
       // Left at `auto`, the price of an image would vary.
       quality: settings.OPENAI_IMAGE_QUALITY,
-      // A fraction of a PNG's size, which counts on a phone's connection.
-      output_format: 'jpeg',
-      output_compression: 92,
-      safety_identifier: sha256(userId),
-    } as const;
+      // A JPEG is a fraction of a PNG's size, which counts on a phone's connection, but it has no transparency.
+      ...(transparent
+        ? { background: 'transparent', output_format: 'png' }
+        : { output_format: 'jpeg', output_compression: 92 }),
+      ...(isOpenAi && { safety_identifier: sha256(userId) }),
+    };
+  }
+
+  /** Some compatible servers answer with an address in place of the bytes. */
+  async function download(address: string, signal: AbortSignal, keep: KeepPicture): Promise<void> {
+    const url = new URL(address, client.baseURL);
+    // Our key is for the model's own server. `fetch` also drops it when a redirect leads to another.
+    const isModelServer = url.origin === new URL(client.baseURL).origin;
+    const timeLimit = new AbortController();
+    const tooSlow = (): void => timeLimit.abort(new WorkError('the image took too long to download', 'timeout'));
+    const timer = setTimeout(tooSlow, settings.CHAT_IDLE_SECONDS * 1000);
     try {
-      const base64 = (await client.images.generate(request, { signal })).data?.[0]?.b64_json;
-      if (!base64) throw new WorkError('no image in the answer');
-      return Buffer.from(base64, 'base64');
-    } catch (error) {
-      if (isSafetyBlock(error)) return 'blocked';
-      throw error;
+      const response = await fetch(url, {
+        headers: isModelServer ? { authorization: `Bearer ${client.apiKey}` } : {},
+        signal: AbortSignal.any([signal, timeLimit.signal]),
+      });
+      if (!response.ok) {
+        await response.body?.cancel();
+        throw new ModelError(response.status, { code: 'image_download' });
+      }
+      await spool(response, { maxBytes: MAX_IMAGE_BYTES, signal }, keep);
+    } finally {
+      clearTimeout(timer);
     }
+  }
+
+  async function receive(
+    { signal, onUsage }: WorkContext,
+    sent: APIPromise<unknown>,
+    keep: KeepPicture,
+  ): Promise<'done'> {
+    const address = await spool(await sent.asResponse(), { maxBytes: MAX_ANSWER_BYTES, signal }, async (bytes) => {
+      const { data, usage, error } = JSON.parse(bytes.toString()) as Answer;
+      onUsage(usageOf(model, usage));
+      if (error) throw new ModelError(undefined, error);
+      const { b64_json: base64, url } = data?.[0] ?? {};
+      if (base64) return keep(Buffer.from(base64, 'base64'));
+      if (!url) throw new WorkError('the answer has no image');
+      return url;
+    });
+    if (address) await download(address, signal, keep);
+    return 'done';
+  }
+
+  return {
+    generateImage: (work, call, keep) =>
+      orBlocked(work.signal, () => {
+        return receive(work, client.images.generate(requestOf(work.userId, call), { signal: work.signal }), keep);
+      }),
+
+    editImage: (work, call, keep) =>
+      orBlocked(work.signal, async () => {
+        const { bytes, type } = call.picture;
+        const image = await toFile(bytes, type.replace('/', '.'), { type });
+        const request = { ...requestOf(work.userId, call), image };
+        return receive(work, client.images.edit(request, { signal: work.signal }), keep);
+      }),
   };
 }

@@ -1,27 +1,21 @@
 import type { Settings } from '../core/settings';
-import { openAiChat, type StreamChat } from '../providers/openai-chat';
-import { createOpenAi } from '../providers/openai-client';
-import { type GenerateImage, openAiImages } from '../providers/openai-images';
+import { type Model, openAiModel } from '../providers/openai-model';
 import type { OnClose } from './on-close';
 
 export interface ModelProviders {
-  model: { streamChat: StreamChat; generateImage: GenerateImage };
+  model: Model;
   /** Who receives prompts. Null for the stand-in. */
   modelProvider: string | null;
 }
 
 export async function chooseModel(settings: Settings, onClose: OnClose): Promise<ModelProviders> {
-  let url = settings.OPENAI_BASE_URL;
-  let modelProvider: string | null = settings.MODEL_PROVIDER_NAME ?? (url ? new URL(url).hostname : 'OpenAI');
-  if (!url && !settings.OPENAI_API_KEY) {
-    const standIn = await (await import('../stand-ins/model')).startModelStandIn();
-    onClose(standIn.close);
-    url = standIn.url;
-    modelProvider = null;
+  const { OPENAI_BASE_URL: url, OPENAI_API_KEY: key, MODEL_PROVIDER_NAME: name } = settings;
+  if (url || key) {
+    return { model: openAiModel(settings), modelProvider: name ?? (url ? new URL(url).hostname : 'OpenAI') };
   }
-  const client = createOpenAi(url, settings.OPENAI_API_KEY);
-  return {
-    model: { streamChat: openAiChat(client, settings), generateImage: openAiImages(client, settings) },
-    modelProvider,
-  };
+  const standIn = await (await import('../stand-ins/model')).startModelStandIn();
+  onClose(standIn.close);
+  // The stand-in speaks OpenAI's own protocol, so the demo sends what production would.
+  const model = openAiModel({ ...settings, OPENAI_BASE_URL: standIn.url, OPENAI_GATEWAY: true });
+  return { model, modelProvider: null };
 }

@@ -5,7 +5,9 @@ export const MODEL = {
   fields: {
     OPENAI_API_KEY: text,
     OPENAI_BASE_URL: httpUrl.optional(),
+    OPENAI_GATEWAY: z.stringbool('must be true or false').default(false),
     OPENAI_CHAT_MODEL: text,
+    OPENAI_TRANSCRIPTION_MODEL: z.string().default('gpt-transcribe'),
     OPENAI_IMAGE_MODEL: z.string().default('gpt-image-2.6-flare'),
     OPENAI_IMAGE_QUALITY: z.enum(['low', 'medium', 'high']).default('medium'),
     OPENAI_REASONING_EFFORT: z.enum(['none', 'minimal', 'low', 'medium', 'high']).optional(),

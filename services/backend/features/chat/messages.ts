@@ -8,7 +8,7 @@ import { readPage } from '../../core/db/paging';
 import { actions, users } from '../../core/db/tables';
 import { messages } from './tables';
 import { Refusal } from '../../core/http/errors';
-import type { PromptMessage } from '../../providers/openai-chat';
+import type { PromptMessage } from '../../providers/openai-messages';
 
 const HISTORY_MESSAGES = 40;
 

@@ -1,6 +1,6 @@
 import type { ChatMode } from '../../../contract/choices';
 import { REPLY_LANGUAGES } from '../../../contract/languages';
-import type { PromptMessage } from '../../providers/openai-chat';
+import type { PromptMessage } from '../../providers/openai-messages';
 
 const BASE = [
   'You are a helpful assistant in a phone app. Answer clearly and briefly, in Markdown.',

@@ -7,7 +7,7 @@ import type { Db } from '../../core/db/database';
 import { messages } from './tables';
 import { WorkError } from '../../core/log';
 import type { Parts } from '../../parts';
-import type { PromptMessage } from '../../providers/openai-chat';
+import type { PromptMessage } from '../../providers/openai-messages';
 import { touchConversation } from './conversations';
 import { LiveReply } from '../../core/text/live-text';
 import { readHistory, removeRefundedTurn } from './messages';
@@ -47,9 +47,8 @@ export class ReplyJob implements Job {
     const { liveReplies, providers, settings } = this.parts;
     const { reply, request, user } = this;
     liveReplies.set(request.id, reply);
-    const finish = await providers.model.streamChat({
-      userId: user.id,
-      signal,
+    const context = { userId: user.id, signal, onUsage(): void {} };
+    const finish = await providers.model.streamChat(context, {
       messages: promptFor({
         text: request.text,
         mode: request.mode ?? null,

@@ -36,13 +36,14 @@ export class ImageJob implements Job {
   async work(signal: AbortSignal): Promise<'done' | 'blocked'> {
     const { prompt, style, size } = this.request;
     const styled = `${prompt}\n\n${STYLE_NOTES[style]}`.trimEnd();
-    const bytes = await this.parts.providers.model.generateImage({ prompt: styled, size, userId: this.userId, signal });
-    if (bytes === 'blocked') return 'blocked';
-    const picture = await checkPicture(bytes);
-    this.format = picture.format;
-    await this.parts.media.write(this.fileId, picture);
+    const context = { userId: this.userId, signal, onUsage(): void {} };
+    const outcome = await this.parts.providers.model.generateImage(context, { prompt: styled, size }, async (bytes) => {
+      const picture = await checkPicture(bytes);
+      this.format = picture.format;
+      await this.parts.media.write(this.fileId, picture);
+    });
     signal.throwIfAborted();
-    return 'done';
+    return outcome;
   }
 
   async keep(tx: Db, { state }: Ending): Promise<void> {

@@ -1,0 +1,100 @@
+import type { Readable } from 'node:stream';
+import { StringDecoder } from 'node:string_decoder';
+import { createParser, type EventSourceMessage, type ParseError } from 'eventsource-parser';
+import { WorkError } from '../core/log';
+import { type AnswerMessage, type Finish, finishOf, isRefusal, textOf } from './openai-answers';
+import { ModelError } from './openai-errors';
+
+const MAX_EVENT_CHARACTERS = 1_000_000;
+/** How long a finished reply waits for its usage, and its connection for the end of the body. */
+const TAIL_MS = 500;
+
+interface Chunk {
+  object?: string;
+  choices?: { delta?: AnswerMessage | null; finish_reason?: string | null }[] | null;
+  usage?: unknown;
+  error?: unknown;
+}
+
+export interface ReplyListener {
+  /** Answers false when it has had enough. */
+  onText(fragment: string): boolean;
+  onUsage(sent: unknown): void;
+}
+
+/**
+ * Reads a streamed completion. It uses callbacks because a reply has hundreds of chunks, and an iterator costs
+ * several promises for each. A body that ends by itself leaves its connection for the next call; any other is closed.
+ */
+export function readReply(body: Readable, { onText, onUsage }: ReplyListener): Promise<Finish> {
+  return new Promise<Finish>((resolve, reject) => {
+    let finish: Finish | undefined;
+    let tail: NodeJS.Timeout | undefined;
+
+    function finishAs(how: Finish, waitMs: number): void {
+      finish = how;
+      tail = setTimeout(() => body.destroy(), waitMs);
+    }
+
+    /** Nothing that goes wrong after the model has finished can undo its reply. */
+    function end(error?: unknown): void {
+      clearTimeout(tail);
+      body.off('data', onData).destroy();
+      if (finish) resolve(finish);
+      else reject(error);
+    }
+
+    function onEvent({ event, data }: EventSourceMessage): void {
+      if (data.startsWith('[DONE]')) {
+        if (!finish) finishAs('stop', TAIL_MS);
+        return resolve(finish ?? 'stop');
+      }
+      if (data === '') return;
+      const chunk = JSON.parse(data) as Chunk;
+      if (chunk.usage) onUsage(chunk.usage);
+      if (finish) return;
+      if (chunk.error || chunk.object === 'error' || event === 'error') {
+        throw new ModelError(undefined, chunk.error ?? chunk);
+      }
+      const choice = chunk.choices?.[0];
+      if (choice?.delta) {
+        if (isRefusal(choice.delta)) return finishAs('blocked', 0);
+        const text = textOf(choice.delta.content);
+        if (text && !onText(text)) return finishAs('length', 0);
+      }
+      if (choice?.finish_reason) finishAs(finishOf(choice.finish_reason), TAIL_MS);
+    }
+
+    function onError(error: ParseError): void {
+      if (error.type === 'max-buffer-size-exceeded') throw new WorkError('an event of the answer is too large');
+      // Older llama.cpp servers send a failure in a field named `error`, and then `[DONE]`.
+      if (error.field === 'error') throw new ModelError(undefined, undefined);
+    }
+
+    const parser = createParser({ onEvent, onError, maxBufferSize: MAX_EVENT_CHARACTERS });
+    const decoder = new StringDecoder();
+    function onData(bytes: Buffer): void {
+      try {
+        parser.feed(decoder.write(bytes));
+      } catch (error) {
+        end(error);
+      }
+    }
+
+    const cutOff = (cause?: unknown): void => end(new WorkError('the answer was cut off', 'cut_off', { cause }));
+    body.on('data', onData);
+    body.on('error', (error: NodeJS.ErrnoException) =>
+      error.code === 'UND_ERR_BODY_TIMEOUT' ? end(error) : cutOff(error),
+    );
+    body.on('end', () => {
+      if (finish) return end();
+      try {
+        // Some servers leave out the blank line after their last event.
+        parser.feed('\n\n');
+      } catch (error) {
+        if (error instanceof WorkError) return end(error);
+      }
+      cutOff();
+    });
+  });
+}
