@@ -6,25 +6,10 @@ import { afterAll, afterEach, expect, inject } from 'vitest';
 import { createLogger } from '../../services/backend/core/log';
 import { startServer } from '../../services/backend/server';
 import { readSettings } from '../../services/backend/core/settings';
-import { startModelStandIn } from '../../services/backend/stand-ins/model';
 import { auditMoney } from './audit';
 import { Client } from './client';
-import { smallPicture } from './pictures';
+import { startModel } from './model';
 import { createDatabase } from './postgres';
-
-/** Answers at once, unless a test has asked for the next call to drive it step by step. */
-async function startModel() {
-  const takers = [];
-  const calls = [];
-  const standIn = await startModelStandIn(async (call) => {
-    calls.push(call);
-    if (takers.length > 0) return takers.shift()(call);
-    if (call.request.size) return call.picture(await smallPicture());
-    call.say(`Reply to ${call.prompt}`);
-    call.finish();
-  });
-  return { ...standIn, calls, next: () => new Promise((resolve) => takers.push(resolve)) };
-}
 
 /** A real server for one test file. The money rules are audited after every test. */
 export async function startWorld({ embedded = false, env = {}, ...options } = {}) {
@@ -41,6 +26,7 @@ export async function startWorld({ embedded = false, env = {}, ...options } = {}
       DATA_DIR: dataDir,
       DATABASE_URL,
       OPENAI_BASE_URL: model.url,
+      OPENAI_GATEWAY: 'true',
       ...env,
       ...moreEnv,
     });
