@@ -12,6 +12,9 @@ const ESM_PACKAGES = [
   'get-east-asian-width',
 ];
 
+// Metro gives import() its meaning in the app. Jest would leave it to Node, which refuses it in a test.
+const DYNAMIC_IMPORT = '@babel/plugin-transform-dynamic-import';
+
 // The app's tests run twice, once as each phone. Vitest runs the server's.
 const projectFor = (platform) => ({
   displayName: platform,
@@ -23,7 +26,10 @@ const projectFor = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/phone/native-stand-ins.ts', '<rootDir>/components/ui/styles.css'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: {
-    '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform }, plugins: [DYNAMIC_IMPORT] },
+    ],
     '\\.css$': ['<rootDir>/tests/phone/compile-styles.cjs', { platform }],
   },
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],

@@ -1,5 +1,7 @@
 import type { Token } from 'markdown-it';
 import { runsOf } from './code-runs';
+import { widthsFor } from './column-widths';
+import type { Formula } from './formula-rules';
 import { type Rope, withTail } from './rope';
 
 export interface Span {
@@ -11,6 +13,14 @@ export interface Span {
   href?: string;
   /** The link is to an image, which is never loaded. */
   image?: boolean;
+  /** The text is then its source, as written. */
+  formula?: Formula;
+}
+
+export interface Row {
+  cells: Span[][];
+  /** The width, in ems, that each column takes for this row and all those above it. */
+  widths: number[];
 }
 
 export type Alignment = 'left' | 'center' | 'right' | undefined;
@@ -18,11 +28,10 @@ export type Alignment = 'left' | 'center' | 'right' | undefined;
 /** A list is just its items in a row, so that each can settle by itself. */
 export type Block =
   | { kind: 'text'; spans: Span[]; heading?: number }
-  | { kind: 'item'; markup: string; number: number | undefined; blocks: Block[] }
+  | { kind: 'item'; markup: string; written: string; number?: number; done?: boolean; blocks: Block[] }
   | { kind: 'quote'; blocks: Block[] }
   | { kind: 'code'; language: string; runs: Rope<string> }
-  | { kind: 'formula'; text: string }
-  | { kind: 'table'; rows: Span[][][]; alignments: Alignment[] }
+  | { kind: 'table'; rows: Rope<Row>; alignments: Alignment[] }
   | { kind: 'rule' };
 
 export interface Located {
@@ -56,7 +65,7 @@ function treeOf(tokens: Token[]): Node[] {
 }
 
 /** Flat, so that no depth of emphasis can overflow a stack. */
-function spansOf({ children: [inline] }: Node): Span[] {
+function spansOf({ token: parent, children: [inline] }: Node): Span[] {
   const spans: Span[] = [];
   const marks: Partial<Span>[] = [];
   for (const token of inline?.token.children ?? []) {
@@ -66,10 +75,18 @@ function spansOf({ children: [inline] }: Node): Span[] {
     else if (nesting < 0) marks.pop();
     else if (type === 'image') spans.push({ href: String(token.attrGet('src')), ...outer, text: content, image: true });
     else if (type === 'code_inline') spans.push({ ...outer, text: content, code: true });
+    else if (type === 'formula') spans.push({ ...outer, text: content, formula: token.meta?.formula as Formula });
+    else if (type === 'break_tag_apart' && !/^t[dh]$/.test(parent.tag)) spans.push({ ...outer, text: content });
     else if (tag === 'br') spans.push({ text: '\n' });
     else if (content) spans.push({ ...outer, text: content });
   }
   return spans;
+}
+
+/** Rows that follow `above` in their table. */
+export function rowsOf(rows: Span[][][], above?: Row): Row[] {
+  let widths = above?.widths ?? [];
+  return rows.map((cells) => ({ cells, widths: (widths = widthsFor(cells, widths)) }));
 }
 
 function tableOf({ children }: Node): Block {
@@ -77,24 +94,26 @@ function tableOf({ children }: Node): Block {
   const alignmentOf = ({ token }: Node): Alignment => String(token.attrGet('style')).split(':')[1] as Alignment;
   return {
     kind: 'table',
-    rows: rows.map((row) => row.children.map(spansOf)),
+    rows: withTail([], 0, rowsOf(rows.map((row) => row.children.map(spansOf)))),
     alignments: rows[0]?.children.map(alignmentOf) ?? [],
   };
 }
 
+function itemOf({ token }: Node, blocks: Block[], previous: Block | undefined): Block {
+  const { info: written, markup } = token;
+  // A number shows as written, except in a list that numbers every item 1.
+  const countsOn =
+    written === '1' && previous?.kind === 'item' && previous.markup === markup && previous.written === '1';
+  const number = countsOn ? (previous.number ?? 0) + 1 : written ? Number(written) : undefined;
+  return { kind: 'item', markup, written, number, done: token.meta?.done as boolean | undefined, blocks };
+}
+
 function blockOf(node: Node, previous: Block | undefined): Block {
-  const { type, tag, info, markup, content } = node.token;
+  const { type, tag, info, content } = node.token;
   const inner = (): Block[] => locate(node.children).map(({ block }) => block);
   switch (type) {
-    case 'list_item_open': {
-      const before = previous?.kind === 'item' && previous.markup === markup ? previous.number : undefined;
-      return {
-        kind: 'item',
-        markup,
-        number: info ? (before === undefined ? Number(info) : before + 1) : undefined,
-        blocks: inner(),
-      };
-    }
+    case 'list_item_open':
+      return itemOf(node, inner(), previous);
     case 'blockquote_open':
       return { kind: 'quote', blocks: inner() };
     case 'fence':
@@ -102,8 +121,6 @@ function blockOf(node: Node, previous: Block | undefined): Block {
       const runs = runsOf(content).map((lines) => lines.join('\n'));
       return { kind: 'code', language: info.trim().split(/\s/)[0] ?? '', runs: withTail([], 0, runs) };
     }
-    case 'formula':
-      return { kind: 'formula', text: content };
     case 'table_open':
       return tableOf(node);
     case 'hr':

@@ -2,37 +2,41 @@ import { memo, type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import { directionOf } from '@/services/i18n/direction';
 import { Flow } from '../ui/flow';
-import { Sideways } from '../ui/sideways';
 import { Stack } from '../ui/stack';
 import { Text } from '../ui/text';
 import type { Block } from './blocks';
 import { CodeBlock, CopyContext } from './code-block';
+import { MAYBE_FORMULA } from './formula-rules';
+import { drawParagraph } from './paragraph';
 import { type ParsedReply, parseReply } from './parse-reply';
-import type { Rope } from './rope';
 import { RopeView } from './rope-view';
-import { drawSpans } from './spans';
 import { Table } from './table';
+import { TaskBox } from './task-box';
+
+const FORMULAS = new RegExp(MAYBE_FORMULA, 'g');
+const DIRECTION_SAMPLE = 800;
 
 const drawAll = (blocks: Block[]): ReactElement[] =>
   blocks.map((block, index) => <Spaced key={index} item={block} first={index === 0} />);
+
+const wordsOf = (block?: Block): string => (block?.kind === 'text' ? block.spans.map(({ text }) => text).join('') : '');
 
 function draw(block: Block): ReactElement {
   switch (block.kind) {
     case 'text': {
       const { heading, spans } = block;
-      if (!heading) return <Text className="web:block">{drawSpans(spans)}</Text>;
-      return (
-        <Text level={heading + 1} size={heading <= 2 ? 'heading' : 'body'} strong className="web:block">
-          {drawSpans(spans)}
-        </Text>
-      );
+      if (!heading) return drawParagraph({ spans });
+      return drawParagraph({ spans, level: heading + 1, size: heading <= 2 ? 'heading' : 'body', strong: true });
     }
     case 'item':
       return (
         <View className="flex-row gap-2">
-          <Text tone="muted" align="end" className="min-w-4">
-            {block.number === undefined ? '•' : `${block.number}${block.markup}`}
-          </Text>
+          {(block.number !== undefined || block.done === undefined) && (
+            <Text tone="muted" align="end" className="min-w-4">
+              {block.number === undefined ? '•' : `${block.number}${block.markup}`}
+            </Text>
+          )}
+          {block.done !== undefined && <TaskBox done={block.done} label={wordsOf(block.blocks[0])} />}
           <View className="flex-1">{drawAll(block.blocks)}</View>
         </View>
       );
@@ -45,16 +49,6 @@ function draw(block: Block): ReactElement {
       );
     case 'code':
       return <CodeBlock language={block.language} runs={block.runs} />;
-    case 'formula':
-      return (
-        <Flow direction="ltr">
-          <Sideways>
-            <Text size="detail" mono>
-              {block.text}
-            </Text>
-          </Sideways>
-        </Flow>
-      );
     case 'table':
       return <Table rows={block.rows} alignments={block.alignments} />;
     case 'rule':
@@ -74,19 +68,21 @@ interface Props {
   onCopy(code: string): void;
 }
 
-export function Blocks({ blocks }: { blocks: Rope<Block> }): ReactElement {
-  return <RopeView rope={blocks} Item={Spaced} />;
+export function ParsedMarkdown({ reply, onCopy }: { reply: ParsedReply } & Pick<Props, 'onCopy'>): ReactElement {
+  // The letters of LaTeX would outnumber those of an Arabic answer.
+  const direction = directionOf(reply.text.slice(0, DIRECTION_SAMPLE).replace(FORMULAS, ''));
+  return (
+    <Flow direction={direction} as={Stack}>
+      <CopyContext value={onCopy}>
+        <RopeView rope={reply.blocks} Item={Spaced} />
+      </CopyContext>
+    </Flow>
+  );
 }
 
 export const Markdown = memo(function Markdown({ text, streaming, onCopy }: Props): ReactElement {
   // Only a cache: any earlier parse, even one of a discarded render, gives the same result.
   const cache = useRef<ParsedReply>(undefined);
-  const { blocks } = (cache.current = parseReply(text, streaming, cache.current));
-  return (
-    <Flow direction={directionOf(text)} as={Stack}>
-      <CopyContext value={onCopy}>
-        <Blocks blocks={blocks} />
-      </CopyContext>
-    </Flow>
-  );
+  cache.current = parseReply(text, streaming, cache.current);
+  return <ParsedMarkdown reply={cache.current} onCopy={onCopy} />;
 });

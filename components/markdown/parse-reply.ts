@@ -1,7 +1,7 @@
-import { type Block, blocksOf, type Located } from './blocks';
+import { type Block, blocksOf, type Located, rowsOf } from './blocks';
 import { runsOf } from './code-runs';
 import { markdown } from './dialect';
-import { type Rope, withTail } from './rope';
+import { itemAt, type Rope, withTail } from './rope';
 
 /** The start of a reply that no later text can change. */
 interface Settled {
@@ -9,8 +9,8 @@ interface Settled {
   offset: number;
   blockCount: number;
   lastBlock?: Block;
-  /** Set when it ends inside a code block: that block's opening line, and its runs. */
-  fence?: { opener: string; runs: Rope<string>; runCount: number };
+  /** Set when it ends inside a code block or a table, which is then resumed behind its opening lines. */
+  inside?: { opener: string; block: Block; partCount: number };
 }
 
 export interface ParsedReply {
@@ -24,11 +24,23 @@ const NOTHING: ParsedReply = { text: '', blocks: [], settled: { offset: 0, block
 /** A last line of marks alone is a fence, bullet or table rule that has not fully arrived. */
 const HALF_MARKS = /^[-*_#>`~=|:+ \t]+$/;
 
+/** The header, and the rule under it. */
+const TABLE_HEAD_LINES = 2;
+
 function lineStartsOf(source: string): number[] {
   return [0, ...Array.from(source.matchAll(/\r\n?|\n/g), ({ index, 0: end }) => index + end.length)];
 }
 
 const lineOf = ({ token }: Located): number => token.map?.[0] ?? 0;
+
+/** Puts the first `count` runs or rows of `earlier` in front of those that were just parsed. */
+function resume(block: Block | undefined, earlier: Block, count: number): void {
+  if (block?.kind === 'code' && earlier.kind === 'code') block.runs = withTail(earlier.runs, count, block.runs.flat(2));
+  if (block?.kind === 'table' && earlier.kind === 'table') {
+    const [, ...body] = block.rows.flat(2).map(({ cells }) => cells);
+    block.rows = withTail(earlier.rows, count, rowsOf(body, itemAt(earlier.rows, count - 1)));
+  }
+}
 
 /** The text from the settled part on, as a document of its own. */
 class Tail {
@@ -41,15 +53,14 @@ class Tail {
     streaming: boolean,
     private readonly settled: Settled,
   ) {
-    const { offset, fence, lastBlock } = settled;
-    this.source = (fence?.opener ?? '') + text.slice(offset);
+    const { offset, inside, lastBlock } = settled;
+    this.source = (inside?.opener ?? '') + text.slice(offset);
     this.starts = lineStartsOf(this.source);
     const lastLine = this.starts.at(-1);
     const shown =
       streaming && HALF_MARKS.test(this.source.slice(lastLine)) ? this.source.slice(0, lastLine) : this.source;
     this.located = blocksOf(markdown.parse(shown, { streaming }), lastBlock);
-    const resumed = this.located[0]?.block;
-    if (fence && resumed?.kind === 'code') resumed.runs = withTail(fence.runs, fence.runCount, resumed.runs.flat(2));
+    if (inside) resume(this.located[0]?.block, inside.block, inside.partCount);
   }
 
   /** As far as can be settled now. */
@@ -65,11 +76,12 @@ class Tail {
       index === 0
         ? this.settled
         : { offset: this.offsetOf(lineOf(open)), blockCount, lastBlock: this.located[index - 1]?.block };
-    return this.settleCode(open, upToOpen);
+    if (open.token.type === 'fence') return this.settleCode(open, upToOpen);
+    return open.token.type === 'table_open' ? this.settleRows(open, upToOpen) : upToOpen;
   }
 
   private offsetOf(line: number): number {
-    return this.settled.offset + (this.starts[line] ?? 0) - (this.settled.fence?.opener.length ?? 0);
+    return this.settled.offset + (this.starts[line] ?? 0) - (this.settled.inside?.opener.length ?? 0);
   }
 
   private lineText(line: number): string {
@@ -93,23 +105,34 @@ class Tail {
     );
   }
 
-  /** Settles all but the last run of a fenced block, which is then resumed behind its opening line. */
+  /** Each with a plain line end, since a CR could join a first character of the rest into one CRLF. */
+  private openerOf(open: Located, lineCount: number): string {
+    return Array.from({ length: lineCount }, (_, line) => `${this.lineText(lineOf(open) + line).trimEnd()}\n`).join('');
+  }
+
+  /** Settles all but the last run of a fenced block. */
   private settleCode(open: Located, upToOpen: Settled): Settled {
-    const { block, token } = open;
-    if (block.kind !== 'code' || token.type !== 'fence') return upToOpen;
-    const runs = runsOf(token.content);
     let line = lineOf(open) + 1;
     let count = 0;
-    for (const { length } of runs.slice(0, -1)) {
+    for (const { length } of runsOf(open.token.content).slice(0, -1)) {
       if (!this.isComplete(line + length)) break;
       line += length;
       count++;
     }
     if (count === 0) return upToOpen;
-    const runCount = (upToOpen.fence?.runCount ?? 0) + count;
-    // Its own line end could join a first character of the rest into one CRLF.
-    const opener = `${this.lineText(lineOf(open)).trimEnd()}\n`;
-    return { ...upToOpen, offset: this.offsetOf(line), fence: { opener, runs: block.runs, runCount } };
+    const partCount = (upToOpen.inside?.partCount ?? 0) + count;
+    const inside = { opener: this.openerOf(open, 1), block: open.block, partCount };
+    return { ...upToOpen, offset: this.offsetOf(line), inside };
+  }
+
+  /** Settles the rows above the last complete one. Any later line may yet turn out to be no row. */
+  private settleRows(open: Located, upToOpen: Settled): Settled {
+    const line = Math.min(open.token.map?.[1] ?? 0, this.starts.length - 1) - 1;
+    const count = line - (lineOf(open) + TABLE_HEAD_LINES);
+    if (count <= 0) return upToOpen;
+    const partCount = (upToOpen.inside?.partCount ?? 1) + count;
+    const inside = { opener: this.openerOf(open, TABLE_HEAD_LINES), block: open.block, partCount };
+    return { ...upToOpen, offset: this.offsetOf(line), inside };
   }
 }
 

@@ -20,3 +20,7 @@ function replaceTail(node: unknown[], span: number, start: number, items: unknow
 export function withTail<Item>(rope: Rope<Item>, start: number, items: Item[]): Rope<Item> {
   return replaceTail(rope, FAN_OUT ** 2, start, items) as Rope<Item>;
 }
+
+export function itemAt<Item>(rope: Rope<Item>, index: number): Item | undefined {
+  return rope[Math.floor(index / FAN_OUT ** 2)]?.[Math.floor(index / FAN_OUT) % FAN_OUT]?.[index % FAN_OUT];
+}

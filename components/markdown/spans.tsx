@@ -29,6 +29,6 @@ const Marked = memo(function Marked(span: Span): ReactElement {
   );
 });
 
-export function drawSpans(spans: Span[]): ReactNode[] {
-  return spans.map((span, index) => (Object.keys(span).length === 1 ? span.text : <Marked key={index} {...span} />));
+export function drawSpan(span: Span, key: number): ReactNode {
+  return Object.keys(span).length === 1 ? span.text : <Marked key={key} {...span} />;
 }

@@ -1,50 +1,63 @@
-import type { ReactElement } from 'react';
-import { type DimensionValue, Platform, useWindowDimensions, View } from 'react-native';
+import { createContext, memo, type ReactElement, useContext, useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Sideways } from '../ui/sideways';
-import { Text } from '../ui/text';
-import type { Alignment, Span } from './blocks';
-import { drawSpans } from './spans';
+import { Stack } from '../ui/stack';
+import { TYPE } from '../ui/tokens';
+import type { Alignment, Row } from './blocks';
+import { drawParagraph } from './paragraph';
+import type { Rope } from './rope';
+import { RopeView } from './rope-view';
+import { scaledWithText } from './text-scale';
 
-const CHARACTER_WIDTH = 8;
 const CELL_PADDING = 24;
-const WIDEST = 240;
+const ALIGNED = { left: 'start', center: 'center', right: 'end' } as const;
 
-/** CJK characters are twice as wide. */
-const widthOf = (cell: Span[] = []): number =>
-  cell.reduce((sum, { text }) => sum + text.length + (text.match(/[\u2E80-\uD7A3]/g)?.length ?? 0), 0);
+interface Column {
+  /** In ems. */
+  width: number;
+  alignment: Alignment;
+}
 
-/** React Native has no table layout, so each column gets one width from its longest cell. */
-export function Table({ rows, alignments }: { rows: Span[][][]; alignments: Alignment[] }): ReactElement {
+const ColumnsContext = createContext<Column[]>([]);
+
+const RowView = memo(function RowView({ item, first }: { item: Row; first: boolean }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const widths = alignments.map((_, column) => {
-    const longest = rows.reduce((most, row) => Math.max(most, widthOf(row[column])), 2);
-    const points = Math.min(WIDEST, CELL_PADDING + (longest + 1) * CHARACTER_WIDTH);
-    // A browser tells its text size only through rem.
-    return Platform.OS === 'web' ? (`${points / 16}rem` as DimensionValue) : points * fontScale;
-  });
+  return (
+    <Stack
+      role="row"
+      className={first ? 'flex flex-row bg-well' : 'flex flex-row border-t border-line web:[border-top-style:solid]'}
+    >
+      {useContext(ColumnsContext).map(({ width, alignment = 'left' }, column) => (
+        <Stack
+          key={column}
+          role={first ? 'columnheader' : 'cell'}
+          className="px-3 py-2 web:box-border"
+          style={{ width: scaledWithText(width * TYPE.detail[0] + CELL_PADDING, fontScale) }}
+        >
+          {drawParagraph({
+            spans: item.cells[column] ?? [],
+            room: width,
+            size: 'detail',
+            strong: first,
+            align: ALIGNED[alignment],
+          })}
+        </Stack>
+      ))}
+    </Stack>
+  );
+});
+
+export function Table({ rows, alignments }: { rows: Rope<Row>; alignments: Alignment[] }): ReactElement {
+  const widths = rows.at(-1)?.at(-1)?.at(-1)?.widths ?? [];
+  // Through a string, so that the rows above are drawn again only when a column really changes.
+  const layout = JSON.stringify(widths.map((width, column) => ({ width, alignment: alignments[column] })));
+  const columns = useMemo(() => JSON.parse(layout) as Column[], [layout]);
   return (
     <Sideways>
       <View role="table" className="overflow-hidden rounded-small border border-line">
-        {rows.map((row, index) => (
-          <View key={index} role="row" className={index === 0 ? 'flex-row bg-well' : 'flex-row border-t border-line'}>
-            {row.map((cell, column) => (
-              <View
-                key={column}
-                role={index === 0 ? 'columnheader' : 'cell'}
-                className="px-3 py-2"
-                style={{ width: widths[column] }}
-              >
-                <Text
-                  size="detail"
-                  strong={index === 0}
-                  align={alignments[column] === 'right' ? 'end' : alignments[column] === 'center' ? 'center' : 'start'}
-                >
-                  {drawSpans(cell)}
-                </Text>
-              </View>
-            ))}
-          </View>
-        ))}
+        <ColumnsContext value={columns}>
+          <RopeView rope={rows} Item={RowView} />
+        </ColumnsContext>
       </View>
     </Sideways>
   );

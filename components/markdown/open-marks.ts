@@ -1,0 +1,68 @@
+// A reply that is still arriving, or was stopped, can end inside bold text, code or a formula. These rules keep its marks from showing.
+import type { MarkdownIt, StateCore, StateInline } from 'markdown-it';
+import { formulaIn, MAYBE_FORMULA } from './formula-rules';
+import { STAR } from './literal-rules';
+
+const TILDE = 0x7e;
+const CLOSED = new RegExp(`(?<ticks>\`+)[^\`][^]*?\\k<ticks>|${MAYBE_FORMULA}`, 'g');
+const OPEN_CODE = /(?<![\w`])`[^\s`][^`]*$/;
+const HALF_ARRIVED = new RegExp(
+  [
+    // Formulas. Most of them cannot be typeset before their end.
+    /\\[([][^]*$|\\begin\{[^]*$|(?:^|\n)\$\$[^]*$|\$\$?[^\s$\d][^$\n]{0,40}$(?<=[\\^_=].*)|\$\$?[A-Za-z]?$/,
+    // The head of a table.
+    /(?:^|\n)\|.*(?:\n\|.*)?$/,
+    // The first characters of a mark.
+    /(?<!\S)[*`~]+$|(?<!~)~$|\\$|<(?:br?)?$/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+);
+
+/** The text with its finished code and formulas blanked out, at the same length. */
+const withoutClosed = (text: string): string =>
+  text.replace(CLOSED, (source) =>
+    /^(`|\\\[)/.test(source) || formulaIn(source) ? '#'.repeat(source.length) : source,
+  );
+
+function tidyEnd({ tokens, env }: StateCore): void {
+  // A row that has half arrived is filled up with empty cells.
+  const last = tokens.findLast(
+    ({ type, nesting, content }) => nesting >= 0 && type !== 'td_open' && (type !== 'inline' || content !== ''),
+  );
+  if (last?.type !== 'inline') return;
+  env.lastInline = last.children;
+  const open = withoutClosed(last.content);
+  if (OPEN_CODE.test(open)) {
+    last.content += '`';
+  } else if (env.streaming) {
+    const shown = last.content.slice(0, HALF_ARRIVED.exec(open)?.index).trimEnd();
+    last.content = shown
+      .replace(/(?<!\S)\*+$/, '')
+      .replace(/!?\[([^[\]]*)\]\([^\s)]*$/, '$1')
+      .trimEnd();
+  } else {
+    last.content = last.content.replace(/(?<=\S)\s+\*\*$/, '');
+  }
+}
+
+/** Gives each emphasis that is still open a closing mark. In a finished reply a single star stays, since it may mark a footnote. */
+function closeEmphasis(state: StateInline): void {
+  const { delimiters, tokens, env } = state;
+  if (tokens !== env.lastInline) return;
+  for (const opener of [...delimiters].reverse()) {
+    const { marker, length = 0, open, end } = opener;
+    const closable = marker === TILDE || (marker === STAR && length <= 3 && (length > 1 || env.streaming));
+    if (!open || end >= 0 || !closable) continue;
+    const next = tokens.slice(opener.token + 1, opener.token + 4).find(({ content }) => content !== '*');
+    if (!env.streaming && /^[/.,)]/.test(next?.content ?? '')) continue;
+    state.push('text', '', 0);
+    opener.end = delimiters.length;
+    delimiters.push({ ...opener, token: tokens.length - 1, end: -1, open: false, close: true });
+  }
+}
+
+export function openMarks(markdown: MarkdownIt): void {
+  markdown.core.ruler.before('inline', 'tidy_end', tidyEnd);
+  markdown.inline.ruler2.after('balance_pairs', 'close_emphasis', closeEmphasis);
+}

@@ -1,0 +1,31 @@
+import { plainTextOf, speechOf } from './plain-text';
+
+test.each([
+  [
+    '**Subject:** Friday\n\nDear \\[Name\\],\n\nSee *you* at `10`.\n\n---\n\nBest,  \nAda',
+    'Subject: Friday\n\nDear [Name],\n\nSee you at 10.\n\nBest,\nAda',
+  ],
+  ['# Plan\r\n\r\n1. Go\r\n   - by bus\r\n2. Stay\r\n\r\n> Quoted', 'Plan\n\n1. Go\n   • by bus\n2. Stay\n\nQuoted'],
+  ['- [ ] Pack\n- [x] Book', '☐ Pack\n☑ Book'],
+  [
+    '[the **map**](https://example.com/m), https://example.com and a@example.com',
+    'the map (https://example.com/m), https://example.com and a@example.com',
+  ],
+  ['| Day | Plan |\n|-|-|\n| Mon | Swim<br>Read |', 'Day\tPlan\nMon\tSwim; Read'],
+  ['Run:\n```sh\nls *.md  # **all**\n\n  done\n```', 'Run:\n\nls *.md  # **all**\n\n  done'],
+  ['So \\(x^2\\) costs $5:\n$$\n\\frac{a}{b}\n$$', 'So x^2 costs $5:\n\n\\frac{a}{b}'],
+  ['', ''],
+])('Copy turns %j into %j', (reply, text) => {
+  expect(plainTextOf(reply)).toBe(text);
+});
+
+test.each([
+  ['Use **two** coats. See [the guide](https://example.com/a_b).', 'Use two coats. See the guide.'],
+  ['Look it up https://example.com/a?b=1. Or (www.example.com) there.', 'Look it up. Or there.'],
+  ['## Steps\n- [x] Sand\n1. Paint\n\n```js\nlet a;\n```\n---\n> `Done`', 'Steps\nSand\nPaint\nDone'],
+  ['| Day | Plan |\n|-|-|\n| Mon | Swim |', 'Day, Plan\nMon, Swim'],
+  ['So \\(\\frac{1}{2} \\times x^2 \\le \\pi\\).', 'So 1/2 × x² ≤ pi.'],
+  ['请看 https://example.com/a，谢谢', '请看 ，谢谢'],
+])('speech turns %j into %j', (reply, words) => {
+  expect(speechOf(reply)).toBe(words);
+});
