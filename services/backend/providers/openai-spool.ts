@@ -6,6 +6,8 @@ import { WorkError } from '../core/log';
 
 /** Each turn holds a picture in memory several times over, and one of Node's four worker threads. */
 const inTurn = pLimit(2);
+/** A sender is only read as fast as its chunks are written, so this keeps a burst from filling the event loop. */
+const writeInTurn = pLimit(2);
 
 /**
  * Lets a large answer arrive in a temporary file, at whatever speed it comes, and then hands its bytes to `use`, only
@@ -25,7 +27,7 @@ export async function spool<Result>(
     for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
       size += chunk.length;
       if (size > maxBytes) throw new WorkError('the answer is too large');
-      await file.appendFile(chunk);
+      await writeInTurn(() => file.appendFile(chunk));
     }
     return await inTurn(async () => {
       signal.throwIfAborted();
