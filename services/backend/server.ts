@@ -1,20 +1,20 @@
-import { join, resolve } from 'node:path';
 import { getRequestListener } from '@hono/node-server';
-import { ActionRunner } from './core/actions/runner';
-import { Chores } from './core/chores';
-import type { OpenDatabase } from './core/db/database';
+import type { Hono } from 'hono';
+import { type Core, createCore } from './core';
+import type { Env } from './core/http/api';
 import { createApp } from './core/http/app';
 import { listen } from './core/http/listen';
-import { MediaFolder } from './core/media/media-folder';
-import { createLogger, type Logger } from './core/log';
-import type { Parts } from './parts';
+import { createLogger, type Logger, StartError } from './core/log';
+import type { Settings } from './core/settings';
+import { FEATURES } from './features';
+import { openDatabase } from './setup/database';
 import type { OnClose } from './setup/on-close';
 import { chooseProviders, type Providers } from './setup/providers';
-import { scheduleChores } from './schedule';
-import { type Settings, StartError } from './core/settings';
 
 const CLOSE_GRACE_MS = 2000;
 const STALLED_SOCKET_MS = 60_000;
+/** So that the work of a dead instance is refunded soon after its lease ends. */
+const PASSES_PER_LEASE = 6;
 
 export interface Options {
   webFolder?: string;
@@ -25,26 +25,45 @@ export interface Options {
 
 export interface RunningServer {
   url: string;
-  parts: Parts;
+  /** Takes requests with no port in between. */
+  app: Hono<Env>;
+  core: Core;
+  providers: Providers;
   /** Finishes running work first. */
   close(): Promise<void>;
 }
 
-async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Logger): Promise<OpenDatabase> {
-  if (DATABASE_URL) return (await import('./core/db/postgres')).openPostgres(DATABASE_URL, log);
-  return (await import('./core/db/embedded')).openEmbedded(resolve(DATA_DIR, 'database'));
+function addFeatures(core: Core, providers: Providers, onClose: OnClose): void {
+  for (const build of FEATURES) {
+    const feature = build(core, providers);
+    core.features.push(feature);
+    for (const kind of feature.kinds ?? []) core.runner.register(kind);
+    if (feature.close) onClose(feature.close);
+  }
 }
 
-async function assemble(settings: Settings, options: Options, onClose: OnClose): Promise<Parts> {
+async function start(settings: Settings, options: Options, onClose: OnClose): Promise<Omit<RunningServer, 'close'>> {
   const log = options.log ?? createLogger(settings.LOG_LEVEL);
   const providers = { ...(await chooseProviders(settings, onClose)), ...options.providers };
-  const { db, close } = await openDatabase(settings, log);
-  onClose(close);
-  const chores = new Chores(log);
-  onClose(() => chores.close());
-  const runner = new ActionRunner(db, settings, log);
-  const media = new MediaFolder(db, join(settings.DATA_DIR, 'media'), 2 * settings.LEASE_SECONDS);
-  return { settings, log, db, providers, runner, chores, media, liveReplies: new Map() };
+  const database = await openDatabase(settings, log);
+  onClose(database.close);
+  const core = createCore(settings, database.db, log);
+  addFeatures(core, providers, onClose);
+  onClose(() => core.chores.close());
+
+  const { HOST, PORT } = settings;
+  const app = createApp(core, options.webFolder);
+  const http = await listen(getRequestListener(app.fetch), HOST, PORT).catch((error: NodeJS.ErrnoException) => {
+    throw new StartError(`Can't listen on ${HOST}:${PORT} (${error.code}). Choose another PORT or HOST.`);
+  });
+  http.server.timeout = STALLED_SOCKET_MS;
+  onClose(() => http.close(CLOSE_GRACE_MS));
+  onClose(() => core.runner.drain());
+
+  const everyMs = (settings.LEASE_SECONDS * 1000) / PASSES_PER_LEASE;
+  for (const chore of core.features.flatMap(({ chores = [] }) => chores)) core.chores.repeat({ everyMs, ...chore });
+  log.info({ url: http.url, production: settings.production, costs: core.runner.costs }, 'the server started');
+  return { url: http.url, app, core, providers };
 }
 
 export async function startServer(settings: Settings, options: Options = {}): Promise<RunningServer> {
@@ -53,20 +72,7 @@ export async function startServer(settings: Settings, options: Options = {}): Pr
     for (const closer of closers.splice(0).reverse()) await closer();
   };
   try {
-    const parts = await assemble(settings, options, (closer) => closers.push(closer));
-    const handle = getRequestListener(createApp(parts, options.webFolder).fetch);
-    const http = await listen(handle, settings.HOST, settings.PORT).catch((error: NodeJS.ErrnoException) => {
-      throw new StartError(
-        `Can't listen on ${settings.HOST}:${settings.PORT} (${error.code}). Choose another PORT or HOST.`,
-      );
-    });
-    http.server.timeout = STALLED_SOCKET_MS;
-    closers.push(
-      () => http.close(CLOSE_GRACE_MS),
-      () => parts.runner.drain(),
-    );
-    scheduleChores(parts);
-    return { url: http.url, parts, close };
+    return { ...(await start(settings, options, (closer) => closers.push(closer))), close };
   } catch (error) {
     await close();
     throw error;

@@ -41,8 +41,8 @@ function damagedServer(...edits) {
   return join(folder, 'main.js');
 }
 
-const NO_REFUND = ['if (ended && !charged)', 'if (false)'];
-const NO_LOCK = ['isNotNull(users.subject))).for("no key update")', 'isNotNull(users.subject)))'];
+const NO_REFUND = ['const balance = charged ?', 'const balance = true ?'];
+const NO_LOCK = ['.where(eq(users.id, id)).for("no key update")', '.where(eq(users.id, id))'];
 const NO_CONSTRAINT = ['"users"."balance" >= 0', 'true'];
 
 test.each([

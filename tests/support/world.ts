@@ -34,7 +34,7 @@ export async function startWorld({ embedded = false, env = {}, ...options } = {}
     return servers.at(-1);
   }
   const server = await addInstance();
-  const run = async (text) => (await server.parts.db.execute(sql.raw(text))).rows;
+  const run = async (text) => (await server.core.db.execute(sql.raw(text))).rows;
 
   afterEach(async () => expect(await auditMoney(run)).toEqual([]));
   afterAll(async () => {
@@ -44,7 +44,18 @@ export async function startWorld({ embedded = false, env = {}, ...options } = {}
   });
 
   return {
-    ...{ url: server.url, parts: server.parts, dataDir, DATABASE_URL, model, logged, addInstance, sql: run },
+    ...{
+      url: server.url,
+      core: server.core,
+      providers: server.providers,
+      app: server.app,
+      dataDir,
+      DATABASE_URL,
+      model,
+      logged,
+      addInstance,
+      sql: run,
+    },
     signIn: (name?) => Client.signIn(server.url, name),
 
     /** A question whose reply the test writes itself. */

@@ -1,6 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from './log';
 
+/** Every instance runs every chore, so a pass must be safe to run twice at once. */
+export interface Chore {
+  name: string;
+  /** The pause between passes. By default a sixth of a lease, which is 5 s. */
+  everyMs?: number;
+  /** Answers true when it has more to do, and then runs again at once. */
+  pass(): Promise<boolean | void>;
+}
+
 /** Background work that the server waits for before it closes the database. */
 export class Chores {
   private readonly closing = new AbortController();
@@ -8,6 +17,7 @@ export class Chores {
 
   constructor(private readonly log: Logger) {}
 
+  /** Never rejects: a failure is logged. */
   run(name: string, chore: () => Promise<unknown>): Promise<void> {
     const run: Promise<void> = chore()
       .catch((error: unknown) => this.log.error({ chore: name, error }, 'a chore failed'))
@@ -16,15 +26,25 @@ export class Chores {
     return run;
   }
 
-  /** Runs a pass now and after each pause. A pass that answers true has more to do, and runs again at once. */
-  repeat(name: string, pauseMs: number, pass: () => Promise<boolean | void>): void {
+  /** Handles the items in turn, so that one that fails holds up no other. True if any of them succeeded. */
+  async runEach<Item>(name: string, items: Item[], handle: (item: Item) => Promise<unknown>): Promise<boolean> {
+    let succeeded = false;
+    for (const item of items) {
+      if (this.closing.signal.aborted) break;
+      await this.run(name, () => handle(item).then(() => (succeeded = true)));
+    }
+    return succeeded;
+  }
+
+  /** Runs a pass now, and after each pause. */
+  repeat({ name, everyMs, pass }: Required<Chore>): void {
     const { signal } = this.closing;
     const loop = async (): Promise<void> => {
       while (!signal.aborted) {
         let more: boolean | void = false;
         await this.run(name, async () => (more = await pass()));
         // Even the shortest pause lets requests in between the passes of a long job.
-        await sleep(more ? 1 : pauseMs, undefined, { ref: false });
+        await sleep(more ? 1 : everyMs, undefined, { ref: false });
       }
     };
     void loop();

@@ -1,3 +1,8 @@
+import { createHmac } from 'node:crypto';
+import type { Settings } from './settings';
+
+const DEMO_HASH_KEY = 'demo';
+
 /** Who a sign-in provider says that someone is. */
 export interface Identity {
   provider: string;
@@ -7,3 +12,13 @@ export interface Identity {
 }
 
 export type Identify = (idToken: string) => Promise<Identity>;
+
+/** What outlives an account of its person: enough to know them again, and not enough to say who they are. */
+export function hashIdentity(
+  { provider, subject }: Pick<Identity, 'provider' | 'subject'>,
+  settings: Settings,
+): string {
+  return createHmac('sha256', settings.IDENTITY_HASH_KEY ?? DEMO_HASH_KEY)
+    .update(`${provider}:${subject}`)
+    .digest('hex');
+}

@@ -1,13 +1,17 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, gt, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import type { Account } from '../../contract/account';
 import { type Db, inSeconds } from './db/database';
-import { sessions, users } from './db/tables';
+import { endedSessions, sessions, users } from './db/tables';
 import { sha256 } from './hash';
-import { signedOut } from './http/errors';
+import { type Refusal, signedOut } from './http/errors';
+import { hashIdentity } from './identity';
+import type { Settings } from './settings';
 
 const DAY = 24 * 60 * 60;
 const LIFETIME = 90 * DAY;
+const DELETION_NOTICE = 7 * DAY;
+export const SESSIONS_PER_USER = 50;
 
 export const ACCOUNT_COLUMNS = {
   id: users.id,
@@ -24,35 +28,73 @@ export interface Caller {
   tokenHash: string;
 }
 
+/** Past the limit, the sessions that were used longest ago make room. */
 export async function createSession(tx: Db, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await tx.insert(sessions).values({ tokenHash: sha256(token), userId, expiresAt: inSeconds(LIFETIME) });
+  const surplus = tx
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(eq(sessions.userId, userId))
+    .orderBy(desc(sessions.expiresAt))
+    .offset(SESSIONS_PER_USER);
+  await tx.delete(sessions).where(inArray(sessions.tokenHash, surplus));
   return token;
 }
 
-export async function authenticate(db: Db, authorization: string | undefined): Promise<Caller> {
+async function rejectionOf(db: Db, tokenHash: string): Promise<Refusal> {
+  const ofDeletedAccount = await db.$count(endedSessions, eq(endedSessions.tokenHash, tokenHash));
+  return signedOut(ofDeletedAccount ? { accountDeleted: true } : {});
+}
+
+export async function authenticate(db: Db, settings: Settings, authorization: string | undefined): Promise<Caller> {
   const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
   if (!token) throw signedOut();
   const tokenHash = sha256(token);
   const [session] = await db
-    .select({ account: ACCOUNT_COLUMNS, dayOld: sql<boolean>`${sessions.expiresAt} < ${inSeconds(LIFETIME - DAY)}` })
+    .select({
+      account: ACCOUNT_COLUMNS,
+      provider: users.provider,
+      subject: users.subject,
+      identityHash: users.identityHash,
+      dayOld: sql<boolean>`${sessions.expiresAt} < ${inSeconds(LIFETIME - DAY)}`,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, sql`now()`), isNotNull(users.subject)));
-  if (!session) throw signedOut();
+    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, sql`now()`)));
+  if (!session?.subject) throw await rejectionOf(db, tokenHash);
+
+  const { account, provider, subject } = session;
+  // The migration could not do this for the accounts of 0.1.0, as it does not have the key.
+  if (!session.identityHash) {
+    await db
+      .update(users)
+      .set({ identityHash: hashIdentity({ provider, subject }, settings) })
+      .where(eq(users.id, account.id));
+  }
   if (session.dayOld) {
     await db
       .update(sessions)
       .set({ expiresAt: inSeconds(LIFETIME) })
       .where(eq(sessions.tokenHash, tokenHash));
   }
-  return { id: session.account.id, account: session.account, tokenHash };
+  return { id: account.id, account, tokenHash };
 }
 
 export async function revokeSession(db: Db, { tokenHash }: Caller): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
+/** For a while, each of the tokens is then answered with the news that its account is gone. */
+export async function endSessionsOfDeleted(tx: Db, userId: string): Promise<void> {
+  const ended = await tx
+    .delete(sessions)
+    .where(eq(sessions.userId, userId))
+    .returning({ tokenHash: sessions.tokenHash });
+  const expiresAt = inSeconds(DELETION_NOTICE);
+  if (ended.length > 0) await tx.insert(endedSessions).values(ended.map(({ tokenHash }) => ({ tokenHash, expiresAt })));
+}
+
 export async function removeExpiredSessions(db: Db): Promise<void> {
-  await db.delete(sessions).where(lt(sessions.expiresAt, sql`now()`));
+  for (const table of [sessions, endedSessions]) await db.delete(table).where(lt(table.expiresAt, sql`now()`));
 }

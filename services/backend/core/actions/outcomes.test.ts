@@ -5,8 +5,7 @@ import { auditAtRest } from '../../../../tests/support/audit';
 import { drain, uuid } from '../../../../tests/support/client';
 import { smallPicture } from '../../../../tests/support/pictures';
 import { startWorld } from '../../../../tests/support/world';
-import { REPLY_MAX } from '../text/clean-text';
-import { sweepExpired } from './lifecycle';
+import { TEXT_MAX } from '../text/clean-text';
 
 const after = (text, then) => (call) => {
   call.say(text);
@@ -22,8 +21,8 @@ const CHAT_OUTCOMES = [
   ],
   [
     'cut by our cap',
-    (call) => call.say('x'.repeat(REPLY_MAX + 1)),
-    { state: 'done', text: 'x'.repeat(REPLY_MAX), refunded: 0, truncated: true },
+    (call) => call.say('x'.repeat(TEXT_MAX + 1)),
+    { state: 'done', text: 'x'.repeat(TEXT_MAX), refunded: 0, truncated: true },
   ],
   [
     'finished, on a socket left open',
@@ -158,7 +157,7 @@ describe.each(['PostgreSQL', 'PGlite'])('on %s', async (database) => {
     await expect
       .poll(async () => {
         await world.sql(`update actions set lease_until = now() - interval '1 second' where user_id = '${user.id}'`);
-        await Promise.all([sweepExpired(world.parts.db), sweepExpired(world.parts.db)]);
+        await Promise.all([world.core.runner.refundAbandoned(), world.core.runner.refundAbandoned()]);
         return user.balance();
       })
       .toBe(30);
@@ -166,7 +165,7 @@ describe.each(['PostgreSQL', 'PGlite'])('on %s', async (database) => {
     after(' and late', (call) => call.finish())(turn.call);
     image.call.picture(await smallPicture());
     expect((await drain(turn.events)).end).toMatchObject({ state: 'failed', balance: 30, length: 5 });
-    expect((await user.messages(turn))[0]).toMatchObject({ state: 'failed', text: 'Saved' });
+    expect((await user.messages(turn))[0]).toMatchObject({ state: 'failed', reason: 'restart', text: 'Saved' });
     expect(await user.get(`/images/${image.id}`)).toMatchObject({ state: 'failed', url: null });
     await expect.poll(() => auditAtRest(world.sql, world.dataDir)).toEqual([]);
   });
@@ -185,21 +184,31 @@ describe.each(['PostgreSQL', 'PGlite'])('on %s', async (database) => {
 
 describe('with short deadlines', async () => {
   const world = await startWorld({ env: { CHAT_IDLE_SECONDS: '1', DEADLINE_SECONDS: '3', LEASE_SECONDS: '2' } });
-  const reasons = () => world.logged.map((line) => JSON.parse(line).error?.reason);
+  const lastCause = () => world.logged.map((line) => JSON.parse(line)).findLast(({ error }) => error);
 
   test('a stream that stalls after its headers is refunded', async () => {
     const turn = await world.ask(await world.signIn());
     turn.call.say('Hi');
-    expect(await drain(turn.events)).toMatchObject({ text: 'Hi', end: { state: 'failed', balance: 30 } });
-    expect(reasons().at(-1)).toBe('stalled');
+    expect(await drain(turn.events)).toMatchObject({
+      text: 'Hi',
+      end: { state: 'failed', reason: 'timeout', balance: 30 },
+    });
+    expect(lastCause()).toMatchObject({
+      action: turn.id,
+      reason: 'timeout',
+      error: { message: 'the model went silent' },
+    });
   });
 
   test('endless hidden reasoning outlives the idle time and its first lease, but not the deadline', async () => {
     const turn = await world.ask(await world.signIn());
     const thinking = setInterval(() => turn.call.chunk({ reasoning_content: 'Hmm' }), 100);
-    expect(await drain(turn.events)).toMatchObject({ text: '', end: { state: 'failed', balance: 30 } });
+    expect(await drain(turn.events)).toMatchObject({
+      text: '',
+      end: { state: 'failed', reason: 'timeout', balance: 30 },
+    });
     clearInterval(thinking);
-    expect(reasons().at(-1)).toBe('deadline');
+    expect(lastCause()).toMatchObject({ action: turn.id, reason: 'timeout', error: { message: 'past the deadline' } });
   });
 
   test('a media folder that cannot be written refunds', async () => {

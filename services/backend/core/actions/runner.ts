@@ -1,59 +1,50 @@
-import { and, inArray, not, type SQL } from 'drizzle-orm';
-import pRetry from 'p-retry';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { and, inArray, not, sql } from 'drizzle-orm';
+import type { Action } from '../../../contract/actions';
 import type { ActionKind } from '../../../contract/choices';
-import { asUser, lockUser } from '../ledger';
+import type { Chores } from '../chores';
 import { type Db, inSeconds } from '../db/database';
 import { actions } from '../db/tables';
-import { sha256 } from '../hash';
 import { Refusal } from '../http/errors';
-import { type Logger, WorkError } from '../log';
-import type { Settings } from '../settings';
-import { endAction, type Ending, endRunning, IS_RUNNING, openAction, runningOf, stillRunning } from './lifecycle';
-
-/** The part of a paid action that is particular to its feature. It holds no money logic. */
-export interface Job {
-  /** The user has been given some of the result. */
-  readonly delivered: boolean;
-  /** Stores the request and a placeholder result, in the transaction that takes the credits. */
-  prepare(tx: Db): Promise<unknown>;
-  /** Calls the provider, outside any transaction. A throw fails the action. */
-  work(signal: AbortSignal): Promise<'done' | 'blocked'>;
-  /** Stores the result, in the transaction that ends the action. */
-  keep(tx: Db, ending: Ending): Promise<unknown>;
-  /** Called last for a job whose work began, whether or not its result was kept. */
-  release(): Promise<void> | void;
-}
-
-export interface Intent {
-  id: string;
-  userId: string;
-  kind: ActionKind;
-  /** What makes two requests with one id the same request. */
-  input: unknown[];
-}
-
-interface Running {
-  controller: AbortController;
-  ended: Promise<void>;
-}
+import { OwnError } from '../log';
+import type { Quota } from '../quotas';
+import { costSettingOf } from '../settings/credits';
+import { asUser, type LockedUser } from '../user-lock';
+import { charge } from './charge';
+import { Endings } from './endings';
+import type { Intent, Job } from './job';
+import type { Outcome, PaidKind } from './kinds';
+import { requireAction } from './read';
+import { IS_RUNNING, lockStillRunning, runningOf, type Scope } from './running';
+import { type RunningJob, startJob, type WorkerParts } from './worker';
 
 const RENEWALS_PER_LEASE = 6;
-const STOPPED = new WorkError('stopped');
+const POLL_MS = 200;
 
 /** Runs every paid action of this instance, from its charge to its one ending. */
 export class ActionRunner {
-  readonly costs: Record<ActionKind, number>;
-  private readonly running = new Map<string, Running>();
+  /** Of the kinds that are switched on. */
+  readonly costs: Partial<Record<ActionKind, number>> = {};
+  private readonly kinds = new Map<ActionKind, PaidKind>();
+  private readonly running = new Map<string, RunningJob>();
   private readonly opening = new Set<Promise<unknown>>();
+  private readonly db: Db;
+  private readonly allowance: Quota;
+  private readonly endings: Endings;
   private draining = false;
   private renewedAt = 0;
 
-  constructor(
-    private readonly db: Db,
-    private readonly settings: Settings,
-    private readonly log: Logger,
-  ) {
-    this.costs = { chat: settings.COST_CHAT ?? 1, image: settings.COST_IMAGE ?? 4 } as Record<ActionKind, number>;
+  constructor(private readonly parts: WorkerParts & { chores: Chores }) {
+    const limit = parts.settings.UNPAID_ACTIONS_PER_HOUR;
+    const rule = `At most ${limit} actions an hour may be stopped, deleted or blocked at no charge.`;
+    this.db = parts.db;
+    this.allowance = { name: 'unpaid', limit, seconds: 3600, refusal: { code: 'allowance_used', rule } };
+    this.endings = new Endings(parts.db, parts.log, this.kinds, this.allowance);
+  }
+
+  register(kind: PaidKind): void {
+    this.kinds.set(kind.name, kind);
+    if (!kind.off) this.costs[kind.name] = this.parts.settings[costSettingOf(kind.name)] ?? kind.defaultCost;
   }
 
   /** Charges and starts the job, unless the intent is a repeat. Gives the balance. */
@@ -64,20 +55,40 @@ export class ActionRunner {
     return opening.finally(() => this.opening.delete(opening));
   }
 
+  /** For a route that answers with the result. A repeat may find its work on another instance. */
+  async waitForEnd(userId: string, id: string): Promise<Action> {
+    await this.running.get(id)?.finished;
+    for (;;) {
+      const action = await requireAction(this.db, userId, id);
+      if (action.state !== 'pending') return action;
+      await sleep(POLL_MS);
+    }
+  }
+
+  /** Ends work that waited outside, from any instance, and stores its result. False if it had ended. */
+  async settle(userId: string, id: string, outcome: Outcome, keep?: (tx: Db) => Promise<unknown>): Promise<boolean> {
+    const ending = { ...outcome, delivered: false, keep: (tx: Db) => keep?.(tx) };
+    return (await this.endings.settle(userId, id, ending)) !== undefined;
+  }
+
   /** Stops a user's running actions. One on another instance stops at that instance's next `obeyStops`. */
-  async stop(userId: string, scope?: SQL): Promise<void> {
+  async stop(userId: string, scope?: Scope): Promise<void> {
     const flagged = await asUser(this.db, userId, (tx) =>
       tx.update(actions).set({ stopRequested: true }).where(runningOf(userId, scope)).returning({ id: actions.id }),
     );
-    await Promise.all(flagged.map(({ id }) => this.abort(id)));
+    await Promise.all(flagged.map(({ id }) => this.running.get(id)?.stop()));
   }
 
-  /** Deletes something of a user's, after the running actions in `scope` have ended. */
-  async endThen(userId: string, scope: SQL | undefined, remove: (tx: Db) => Promise<unknown>): Promise<void> {
+  /** Deletes something of a user's, once the running actions in `scope` have ended. */
+  async stopAndDelete(
+    userId: string,
+    scope: Scope,
+    remove: (tx: Db, user: LockedUser) => Promise<unknown>,
+  ): Promise<void> {
     await this.stop(userId, scope);
-    await asUser(this.db, userId, async (tx) => {
-      await endRunning(tx, userId, scope);
-      await remove(tx);
+    await asUser(this.db, userId, async (tx, user) => {
+      await this.endings.stopRunning(tx, user, scope);
+      await remove(tx, user);
     });
   }
 
@@ -88,19 +99,25 @@ export class ActionRunner {
     const wanted = await this.db
       .select({ id: actions.id })
       .from(actions)
-      .where(and(inArray(actions.id, ids), IS_RUNNING, not(actions.stopRequested)));
+      .where(and(sql`${actions.id} = any(${sql.param(ids)}::uuid[])`, IS_RUNNING, not(actions.stopRequested)));
     const goesOn = new Set(wanted.map(({ id }) => id));
-    for (const id of ids) if (!goesOn.has(id)) void this.abort(id);
+    for (const id of ids) if (!goesOn.has(id)) void this.running.get(id)?.stop();
   }
 
   async renewLeases(): Promise<void> {
-    const due = performance.now() - this.renewedAt > (this.settings.LEASE_SECONDS * 1000) / RENEWALS_PER_LEASE;
+    const { LEASE_SECONDS } = this.parts.settings;
+    const due = performance.now() - this.renewedAt > (LEASE_SECONDS * 1000) / RENEWALS_PER_LEASE;
     if (this.running.size === 0 || !due) return;
     await this.db
       .update(actions)
-      .set({ leaseUntil: inSeconds(this.settings.LEASE_SECONDS) })
-      .where(stillRunning([...this.running.keys()]));
+      .set({ leaseUntil: inSeconds(LEASE_SECONDS) })
+      .where(inArray(actions.id, sql`(${lockStillRunning([...this.running.keys()])})`));
     this.renewedAt = performance.now();
+  }
+
+  /** True if there may be more. */
+  refundAbandoned(): Promise<boolean> {
+    return this.endings.failExpired(this.parts.chores);
   }
 
   refuseWhenDraining(): void {
@@ -111,59 +128,27 @@ export class ActionRunner {
   async drain(): Promise<void> {
     this.draining = true;
     await Promise.allSettled(this.opening);
-    await Promise.all([...this.running.values()].map(({ ended }) => ended));
+    await Promise.all([...this.running.values()].map(({ finished }) => finished));
   }
 
   private async open(intent: Intent, job: Job): Promise<number> {
-    const { id, userId, kind, input } = intent;
-    const order = { id, userId, kind, cost: this.costs[kind], inputHash: sha256(JSON.stringify([kind, input])) };
-    const { balance, repeat } = await asUser(this.db, userId, async (tx, before) => {
-      const after = await openAction(tx, order, before, this.settings.LEASE_SECONDS);
+    const kind = this.kinds.get(intent.kind);
+    const cost = this.costs[intent.kind];
+    if (!kind) throw new OwnError(`No feature lists the kind ${intent.kind}`);
+    if (cost === undefined) throw new Refusal('tool_off', `This server is not set up for ${kind.name}.`);
+
+    const { maxActive } = kind;
+    const terms = { cost, maxActive, allowance: this.allowance, leaseSeconds: this.parts.settings.LEASE_SECONDS };
+    const { balance, repeat } = await asUser(this.db, intent.userId, async (tx, user) => {
+      const after = await charge(tx, user, intent, terms);
       if (after !== undefined) await job.prepare(tx);
-      return { balance: after ?? before, repeat: after === undefined };
+      return { balance: after ?? user.balance, repeat: after === undefined };
     });
     if (!repeat) {
-      const controller = new AbortController();
-      const ended = this.run(intent, job, controller).finally(() => this.running.delete(id));
-      this.running.set(id, { controller, ended });
+      const running = startJob(this.parts, this.endings, kind, intent, job);
+      this.running.set(intent.id, running);
+      void running.finished.then(() => this.running.delete(intent.id));
     }
     return balance;
-  }
-
-  private abort(id: string): Promise<void> | undefined {
-    const running = this.running.get(id);
-    running?.controller.abort(STOPPED);
-    return running?.ended;
-  }
-
-  private async run({ id, userId, kind }: Intent, job: Job, controller: AbortController): Promise<void> {
-    const { signal } = controller;
-    const deadline = setTimeout(
-      () => controller.abort(new WorkError('deadline')),
-      this.settings.DEADLINE_SECONDS * 1000,
-    );
-    const state = await job.work(signal).catch((error: unknown) => {
-      if (signal.reason === STOPPED) return 'stopped' as const;
-      this.log.warn({ kind, error: signal.aborted ? signal.reason : error }, 'an action failed and is refunded');
-      return 'failed' as const;
-    });
-    clearTimeout(deadline);
-
-    const ending = { state, delivered: job.delivered };
-    const settle = (): Promise<void> =>
-      this.db.transaction(async (tx) => {
-        await lockUser(tx, userId);
-        if (await endAction(tx, id, ending)) await job.keep(tx, ending);
-      });
-    // The retries ride out a database restart. Past them the lease runs out, and the sweeper refunds.
-    const patience = {
-      forever: true,
-      minTimeout: 100,
-      maxTimeout: 1000,
-      maxRetryTime: this.settings.LEASE_SECONDS * 1000,
-    };
-    await pRetry(settle, patience)
-      .finally(() => job.release())
-      .catch((error: unknown) => this.log.error({ kind, error }, 'an action could not be settled'));
   }
 }

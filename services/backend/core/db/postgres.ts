@@ -1,11 +1,15 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pTimeout from 'p-timeout';
 import pg from 'pg';
-import type { Logger } from '../log';
-import { StartError } from '../settings';
+import { type Logger, StartError } from '../log';
 import { type Db, DRIZZLE_OPTIONS, MIGRATIONS, type OpenDatabase } from './database';
+import { isLockTimeout, isOutage } from './faults';
 
 const POOL_SIZE = 10;
+const CLOSE_MS = 1000;
+/** A frozen instance must not keep a user's lock from the sweeper. */
+const IDLE_IN_TRANSACTION_MS = 5000;
 
 async function migrateOnce(connectionString: string): Promise<void> {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
@@ -21,31 +25,58 @@ async function migrateOnce(connectionString: string): Promise<void> {
   }
 }
 
-export async function openPostgres(connectionString: string, log: Logger): Promise<OpenDatabase> {
-  await migrateOnce(connectionString);
+function openPool(connectionString: string, timeoutMs: number, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
     max: POOL_SIZE,
     min: POOL_SIZE,
-    connectionTimeoutMillis: 10_000,
     keepAlive: true,
-    // A frozen instance must not keep a user's lock from the sweeper.
-    idle_in_transaction_session_timeout: 5000,
+    // These two run on our side, so they also hold when the database is frozen.
+    connectionTimeoutMillis: timeoutMs,
+    query_timeout: timeoutMs,
+    // Not as the pool's options, which become start-up parameters that a default PgBouncer refuses.
+    onConnect: (client) =>
+      client.query(`set statement_timeout = ${timeoutMs}; set lock_timeout = ${timeoutMs / 2};
+        set idle_in_transaction_session_timeout = ${IDLE_IN_TRANSACTION_MS}`),
   });
   // An 'error' event with no listener ends the process. The pool repeats those of its idle clients.
   pool.on('connect', (client) => client.on('error', (error) => log.warn({ error }, 'lost a database connection')));
   pool.on('error', () => {});
+  return pool;
+}
 
-  const db: Db = drizzle(pool, DRIZZLE_OPTIONS);
-  // Drizzle never gives a connection back when BEGIN fails, so a database restart could empty the pool.
-  db.transaction = async (work) => {
+/** Drizzle's own keeps the connection when BEGIN fails, and waits for a ROLLBACK from a database that is gone. */
+function transactionsOn(pool: pg.Pool): Db['transaction'] {
+  const connections = new WeakMap<pg.PoolClient, Db>();
+  return async (work) => {
     const client = await pool.connect();
+    const tx = connections.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    connections.set(client, tx);
+    let broken = false;
     try {
-      const connection: Db = drizzle(client, DRIZZLE_OPTIONS);
-      return await connection.transaction(work);
+      await client.query('begin');
+      const result = await work(tx as Parameters<typeof work>[0]);
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      broken = isOutage(error) && !isLockTimeout(error);
+      if (!broken) await client.query('rollback').catch(() => (broken = true));
+      throw error;
     } finally {
-      client.release();
+      client.release(broken);
     }
   };
-  return { db, close: () => pool.end() };
+}
+
+export async function openPostgres(
+  connectionString: string,
+  timeoutSeconds: number,
+  log: Logger,
+): Promise<OpenDatabase> {
+  await migrateOnce(connectionString);
+  const pool = openPool(connectionString, timeoutSeconds * 1000, log);
+  const db: Db = drizzle(pool, DRIZZLE_OPTIONS);
+  db.transaction = transactionsOn(pool);
+  // A frozen database never answers a goodbye.
+  return { db, close: () => pTimeout(pool.end(), { milliseconds: CLOSE_MS, message: false }) };
 }

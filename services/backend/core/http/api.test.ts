@@ -4,6 +4,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Client, drain, uuid } from '../../../../tests/support/client';
 import { startWorld } from '../../../../tests/support/world';
+import { ACTION_ROUTES } from '../../../contract/actions';
+import { CHAT_ROUTES } from '../../../contract/chat';
+import { IMAGE_ROUTES } from '../../../contract/images';
 import { ROUTES } from '../../../contract/routes';
 
 const world = await startWorld({ env: { WEB_ORIGINS: 'http://localhost:8081/' } });
@@ -29,13 +32,18 @@ test.each(routes.filter((route) => !route.open).map(nameOf))('%s needs a token',
   });
 });
 
-test.each(routes.filter((route) => route.params).map(nameOf))("%s answers 404 for someone else's id", async (name) => {
+// The other features try their own routes with a second user.
+test.each(
+  Object.values({ ...ACTION_ROUTES, ...CHAT_ROUTES, ...IMAGE_ROUTES })
+    .filter((route) => route.params)
+    .map(nameOf),
+)("%s answers 404 for someone else's id", async (name) => {
   const [owner, other] = [await world.signIn(), await world.signIn()];
   const turn = await owner.chat('Private');
   const image = await owner.image();
   const [method, pattern] = name.split(' ');
   const values = {
-    id: pattern.startsWith('/images') ? image.id : turn.chat,
+    id: pattern.startsWith('/images') ? image.id : pattern.startsWith('/actions') ? turn.id : turn.chat,
     turnId: turn.id,
     messageId: turn.id,
     variant: 'file',
@@ -152,6 +160,6 @@ test('a report keeps a copy of what was reported, once', async () => {
   await user.call('DELETE', `/conversations/${chat}`);
   expect(await world.sql('select kind, reason, content from reports order by kind')).toEqual([
     { kind: 'image', reason: 'harmful', content: 'A red fox' },
-    { kind: 'reply', reason: 'offensive', content: 'Reply to Rude' },
+    { kind: 'reply', reason: 'other', content: 'Reply to Rude' },
   ]);
 });

@@ -1,16 +1,15 @@
-import type { ServerResponse } from 'node:http';
 import type { HttpBindings } from '@hono/node-server';
-import { RESPONSE_ALREADY_SENT } from '@hono/node-server/utils/response';
 import { type Context, Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type { z } from 'zod';
-import { BODY_MAX_BYTES } from '../../../contract/limits';
+import { BODY_MAX_BYTES, READS_PER_MINUTE, WRITES_PER_MINUTE } from '../../../contract/limits';
 import type { Route } from '../../../contract/route';
-import { authenticate, type Caller } from '../sessions';
-import type { Db } from '../db/database';
+import type { Caller } from '../sessions';
 import { Refusal } from './errors';
+import { limitPerMinute } from './rate-limit';
 
-export type Env = { Bindings: HttpBindings };
+/** A request that came with no socket, as in a test, has no bindings. */
+export type Env = { Bindings: Partial<HttpBindings> };
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
@@ -19,12 +18,17 @@ export interface Call<R extends Route> {
   params: Parsed<R['params']>;
   query: Parsed<R['query']>;
   body: Parsed<R['body']>;
-  /** Streams and files go straight to the socket, which costs far less than a web stream. */
-  response: ServerResponse;
+  /** For headers, and for the body of a route that takes bytes. */
+  request: Request;
 }
 
-type Answer<R extends Route> = R['answer'] extends z.ZodType ? z.output<R['answer']> : void;
+type Answer<R extends Route> = R['answer'] extends z.ZodType
+  ? z.output<R['answer']>
+  : R['answer'] extends string
+    ? Response
+    : void;
 
+const NO_STORE = { 'Cache-Control': 'no-store' };
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
 const limitBody = bodyLimit({
@@ -53,22 +57,25 @@ function parse(schema: z.ZodType, value: unknown): unknown {
 export class Api {
   readonly hono = new Hono<Env>();
 
-  constructor(private readonly db: Db) {}
+  constructor(private readonly authenticate: (authorization: string | undefined) => Promise<Caller>) {}
 
   on<R extends Route>(route: R, handle: (call: Call<R>) => Promise<Answer<R>> | Answer<R>): void {
+    const limit = limitPerMinute(route.perMinute ?? (route.method === 'get' ? READS_PER_MINUTE : WRITES_PER_MINUTE));
     if (route.body) this.hono.on(route.method, route.path, limitBody);
     this.hono.on(route.method, route.path, async (c) => {
-      const response = c.env.outgoing;
-      response.setHeader('Cache-Control', 'no-store');
+      // The adapter makes the signal when it is first read, and one that is made after the caller left never fires.
+      if (route.bytes || route.answer === 'file') void c.req.raw.signal;
+      const user = route.open ? undefined : await this.authenticate(c.req.header('Authorization'));
+      if (user) await limit(user.id);
       const answer = await handle({
-        user: route.open ? undefined : await authenticate(this.db, c.req.header('Authorization')),
+        user,
         params: route.params && parse(route.params, c.req.param()),
         query: route.query && parse(route.query, c.req.query()),
         body: route.body && parse(route.body, await readJson(c)),
-        response,
+        request: c.req.raw,
       } as Call<R>);
-      if (typeof route.answer === 'string') return RESPONSE_ALREADY_SENT;
-      return answer ? c.json(answer, route.status ?? 200) : c.body(null, 204);
+      if (typeof route.answer === 'string') return answer as Response;
+      return answer ? c.json(answer, route.status ?? 200, NO_STORE) : c.body(null, 204, NO_STORE);
     });
   }
 }

@@ -1,12 +1,12 @@
-import type { Context } from 'hono';
-import { ERROR_STATUS, type ErrorBody, type ErrorCode } from '../../../contract/errors';
-import type { Logger } from '../log';
+import type { ErrorCode, ErrorDetail } from '../../../contract/errors';
+import { OwnError } from '../log';
 
 /** An answer for the caller: its message goes on the wire. */
-export class Refusal extends Error {
+export class Refusal extends OwnError {
   constructor(
     readonly code: ErrorCode,
     message: string,
+    readonly detail: ErrorDetail = {},
   ) {
     super(message);
   }
@@ -22,15 +22,10 @@ export function found<Row>([row]: Row[], what: string): Row {
   return row;
 }
 
-export function signedOut(): Refusal {
-  return new Refusal('signed_out', 'Sign in, and send the token as "Authorization: Bearer <token>".');
+export function signedOut(detail?: ErrorDetail): Refusal {
+  return new Refusal('signed_out', 'Sign in, and send the token as "Authorization: Bearer <token>".', detail);
 }
 
-export function answerError(error: Error, c: Context, log: Logger): Response {
-  if (!(error instanceof Refusal)) {
-    log.error({ error, method: c.req.method, route: c.req.routePath }, 'a request failed');
-    return answerError(new Refusal('internal', 'The server could not do that. Try again.'), c, log);
-  }
-  const body: ErrorBody = { error: { code: error.code, message: error.message } };
-  return c.json(body, ERROR_STATUS[error.code]);
+export function databaseDown(): Refusal {
+  return new Refusal('unavailable', 'The database does not answer. Try again.');
 }

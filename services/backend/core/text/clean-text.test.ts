@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { titleOf } from './cutting';
-import { REPLY_MAX, ReplyText } from './clean-text';
+import { TEXT_MAX, CleanText } from './clean-text';
 
 test.each([
   ['\n\n Привет 世界 🦊', 'Привет 世界 🦊'],
@@ -14,7 +13,7 @@ test.each([
 ])('%j gives %j however it is split, and only ever grows', (raw, clean) => {
   fc.assert(
     fc.property(fc.uniqueArray(fc.nat(raw.length)), (points) => {
-      const reply = new ReplyText();
+      const reply = new CleanText();
       const cuts = [0, ...points.sort((a, b) => a - b), raw.length];
       for (const [index, start] of cuts.entries()) {
         reply.add(raw.slice(start, cuts[index + 1]));
@@ -28,17 +27,7 @@ test.each([
 });
 
 test('the length cap falls between whole characters', () => {
-  const reply = new ReplyText();
-  reply.add(`${'x'.repeat(REPLY_MAX - 1)}🦊`);
-  expect([reply.value.length, reply.full]).toEqual([REPLY_MAX - 1, true]);
-});
-
-test.each([
-  [`${'a'.repeat(59)}🦊`, 'a'.repeat(59)],
-  [`${'a'.repeat(55)}👩‍👩‍👧‍👦`, 'a'.repeat(55)],
-  [`${'a'.repeat(59)}e\u0301`, 'a'.repeat(59)],
-  [`${'a'.repeat(58)}🦊`, `${'a'.repeat(58)}🦊`],
-  [`e${'\u0301'.repeat(99)}`, 'e'],
-])('the title of %j is cut between whole characters', (question, title) => {
-  expect(titleOf(question)).toBe(title);
+  const reply = new CleanText();
+  reply.add(`${'x'.repeat(TEXT_MAX - 1)}🦊`);
+  expect([reply.value.length, reply.full]).toEqual([TEXT_MAX - 1, true]);
 });

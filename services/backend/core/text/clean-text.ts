@@ -2,13 +2,13 @@ import { storable } from '../../../contract/limits';
 import { cutWhole } from './cutting';
 
 /** In UTF-16 units. Some compatible servers ignore the token limit, so we keep our own. */
-export const REPLY_MAX = 32_000;
+export const TEXT_MAX = 32_000;
 
 const THINK_OPEN = '<think>';
 const THINK_CLOSE = '</think>';
 
 /** Turns a model's fragments into text that can be shown and stored, and that only ever grows. */
-export class ReplyText {
+export class CleanText {
   value = '';
   full = false;
   private held = '';
@@ -33,7 +33,7 @@ export class ReplyText {
   }
 
   private append(text: string): void {
-    const room = REPLY_MAX - this.value.length;
+    const room = TEXT_MAX - this.value.length;
     this.full ||= text.length > room;
     this.value += this.full ? cutWhole(text, room) : text;
   }

@@ -1,22 +1,21 @@
-import { sql } from 'drizzle-orm';
-import { stillRunning } from '../actions/lifecycle';
-import type { Db } from '../db/database';
-import { actions } from '../db/tables';
-import { messages } from '../../features/chat/tables';
-import { ReplyText } from './clean-text';
+import type { EndEvent } from '../../../contract/actions';
+import { CleanText } from './clean-text';
 
 const JOIN_MS = 50;
 
 export interface Follower {
   grew(text: string): void;
-  ended(): void;
+  /** With no event when the action was ended elsewhere, so that only the database knows how. */
+  ended(event: EndEvent | undefined): void;
 }
 
-/** A reply that this instance is writing. Its first text goes out at once, and later text every 50 ms. */
-export class LiveReply {
-  readonly text = new ReplyText();
+/** A text that this instance is writing. Its first part goes out at once, and later parts every 50 ms. */
+export class LiveText {
+  readonly text = new CleanText();
   readonly followers = new Set<Follower>();
   savedLength = 0;
+  /** A save was tried, so the database may hold pieces of it. */
+  hasPieces = false;
   private toldLength = 0;
   private pause: NodeJS.Timeout | undefined;
 
@@ -25,9 +24,9 @@ export class LiveReply {
     if (!this.pause) this.tell();
   }
 
-  end(): void {
+  end(event: EndEvent | undefined): void {
     clearTimeout(this.pause);
-    for (const follower of this.followers) follower.ended();
+    for (const follower of this.followers) follower.ended(event);
   }
 
   private readonly tell = (): void => {
@@ -40,24 +39,4 @@ export class LiveReply {
     this.pause = this.pause?.refresh() ?? setTimeout(this.tell, JOIN_MS);
     for (const follower of this.followers) follower.grew(value);
   };
-}
-
-export type LiveReplies = Map<string, LiveReply>;
-
-/** Stores the text so far of every live reply in one statement, for other instances and in case of a crash. */
-export async function saveProgress(db: Db, live: LiveReplies): Promise<void> {
-  const grown = [...live]
-    .filter(([, reply]) => reply.text.value.length > reply.savedLength)
-    .map(([id, reply]) => ({ id, reply, text: reply.text.value }));
-  if (grown.length === 0) return;
-  const texts = JSON.stringify(grown.map(({ id, text }) => ({ id, text })));
-  const { rows } = (await db.execute(sql`
-    with running as (update ${actions} set delivered = true where ${stillRunning(grown.map(({ id }) => id))} returning id)
-    update ${messages} set text = progress.text
-    from json_to_recordset(${texts}::text::json) as progress(id uuid, text text) join running using (id)
-    where ${messages.turnId} = progress.id and ${messages.role} = 'assistant' returning progress.id`)) as {
-    rows: { id: string }[];
-  };
-  const saved = new Set(rows.map(({ id }) => id));
-  for (const { id, reply, text } of grown) if (saved.has(id)) reply.savedLength = text.length;
 }

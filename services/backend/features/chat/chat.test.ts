@@ -30,7 +30,7 @@ test('the reply is finished and stored after the socket drops, for one charge', 
     await turn.events.next();
   }
   socket.abort();
-  await expect.poll(() => world.parts.liveReplies.get(turn.id).followers.size).toBe(0);
+  await expect.poll(() => world.core.texts.live.get(turn.id).followers.size).toBe(0);
   turn.call.say('three');
   turn.call.finish();
   expect(await drain(await user.watch(turn, 8))).toMatchObject({ text: 'three', end: { state: 'done', balance: 99 } });
@@ -77,10 +77,10 @@ test('a long chat comes page by page, and a bounded window of it goes to the mod
   expect((await user.get(`/conversations/${chat}/messages`)).items).toHaveLength(20);
   const questions = (await user.messages({ chat })).filter(({ role }) => role === 'user');
   expect(questions.map(({ text }) => text)).toEqual(Array.from({ length: 30 }, (_, index) => `Q${30 - index}`));
-  expect(lastPrompt()).toHaveLength(42);
+  expect(lastPrompt()).toHaveLength(60);
   expect(lastPrompt().slice(1, 3)).toEqual([
-    { role: 'user', content: 'Q10' },
-    { role: 'assistant', content: 'Reply to Q10' },
+    { role: 'user', content: 'Q1' },
+    { role: 'assistant', content: 'Reply to Q1' },
   ]);
 
   for (let count = 0; count < 6; count++) await user.chat('x'.repeat(4000), { chat });

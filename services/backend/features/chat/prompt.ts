@@ -1,5 +1,5 @@
 import type { ChatMode } from '../../../contract/choices';
-import { REPLY_LANGUAGES } from '../../../contract/languages';
+import { replyLanguageName } from '../../core/reply-language';
 import type { PromptMessage } from '../../providers/openai-messages';
 
 const BASE = [
@@ -22,33 +22,12 @@ interface Request {
   text: string;
   mode: ChatMode | null;
   replyLanguage: string;
-  /** Newest first. */
   history: PromptMessage[];
-  historyCharacters: number;
 }
 
-function languageRule(code: string): string {
-  const language = REPLY_LANGUAGES.find((candidate) => candidate.code === code)?.english;
-  return `Reply in ${language ?? 'the language of the last message'}, unless the user explicitly asks for another language.`;
-}
-
-function windowOf(history: PromptMessage[], characters: number): PromptMessage[] {
-  let room = characters;
-  const fitting = history.filter(({ content }) => (room -= content.length) >= 0).reverse();
-  const window: PromptMessage[] = [];
-  // The chat templates of many local models refuse anything but strict turns that open with the user.
-  for (const [index, message] of fitting.entries()) {
-    const next = fitting[index + 1];
-    if (message.role === 'user' && next?.role === 'assistant') window.push(message, next);
-  }
-  return window;
-}
-
-export function promptFor({ text, mode, replyLanguage, history, historyCharacters }: Request): PromptMessage[] {
-  const rules = [...BASE, languageRule(replyLanguage), ...(mode ? [MODES[mode]] : [])];
-  return [
-    { role: 'system', content: rules.join('\n') },
-    ...windowOf(history, historyCharacters),
-    { role: 'user', content: text },
-  ];
+export function promptFor({ text, mode, replyLanguage, history }: Request): PromptMessage[] {
+  const language = replyLanguageName(replyLanguage) ?? 'the language of the last message';
+  const languageRule = `Reply in ${language}, unless the user explicitly asks for another language.`;
+  const rules = [...BASE, languageRule, ...(mode ? [MODES[mode]] : [])];
+  return [{ role: 'system', content: rules.join('\n') }, ...history, { role: 'user', content: text }];
 }

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Page } from '../../../contract/fields';
 import type { GeneratedImage } from '../../../contract/images';
+import { OUTCOME_COLUMNS } from '../../core/actions/read';
 import type { Db } from '../../core/db/database';
 import { readPage } from '../../core/db/paging';
 import { actions } from '../../core/db/tables';
@@ -9,12 +10,7 @@ import { found } from '../../core/http/errors';
 
 export type ImageRow = typeof images.$inferSelect & Pick<GeneratedImage, 'state' | 'refunded' | 'reason'>;
 
-const COLUMNS = {
-  ...getTableColumns(images),
-  state: actions.state,
-  refunded: actions.refunded,
-  reason: actions.reason,
-};
+const COLUMNS = { ...getTableColumns(images), ...OUTCOME_COLUMNS };
 const ofItsAction = eq(actions.id, images.id);
 
 export function describeImage({

@@ -1,11 +1,13 @@
 import { eq } from 'drizzle-orm';
 import type { ImageFormat, ImageStyle } from '../../../contract/choices';
 import type { ImageRequest } from '../../../contract/images';
-import type { Ending } from '../../core/actions/lifecycle';
-import type { Job } from '../../core/actions/runner';
+import type { Core } from '../../core';
+import type { Job } from '../../core/actions/job';
+import type { Outcome } from '../../core/actions/kinds';
 import type { Db } from '../../core/db/database';
 import { images } from './tables';
-import type { Parts } from '../../parts';
+import type { WorkContext } from '../../core/work';
+import type { Model } from '../../providers/openai-model';
 import { checkPicture } from '../../core/media/picture';
 
 // The image models have no style parameter.
@@ -19,12 +21,12 @@ const STYLE_NOTES: Record<ImageStyle, string> = {
 };
 
 export class ImageJob implements Job {
-  readonly delivered = false;
   private readonly fileId = crypto.randomUUID();
   private format: ImageFormat | undefined;
 
   constructor(
-    private readonly parts: Parts,
+    private readonly core: Core,
+    private readonly model: Model,
     private readonly userId: string,
     private readonly request: ImageRequest,
   ) {}
@@ -33,26 +35,25 @@ export class ImageJob implements Job {
     await tx.insert(images).values({ ...this.request, userId: this.userId });
   }
 
-  async work(signal: AbortSignal): Promise<'done' | 'blocked'> {
+  async work(context: WorkContext): Promise<'done' | 'blocked'> {
     const { prompt, style, size } = this.request;
     const styled = `${prompt}\n\n${STYLE_NOTES[style]}`.trimEnd();
-    const context = { userId: this.userId, signal, onUsage(): void {} };
-    const outcome = await this.parts.providers.model.generateImage(context, { prompt: styled, size }, async (bytes) => {
+    const outcome = await this.model.generateImage(context, { prompt: styled, size }, async (bytes) => {
       const picture = await checkPicture(bytes);
       this.format = picture.format;
-      await this.parts.media.write(this.fileId, picture);
+      await this.core.media.write(this.fileId, picture);
     });
-    signal.throwIfAborted();
+    context.signal.throwIfAborted();
     return outcome;
   }
 
-  async keep(tx: Db, { state }: Ending): Promise<void> {
+  async keep(tx: Db, { state }: Outcome): Promise<void> {
     if (state !== 'done') return;
-    await this.parts.media.claim(tx, this.fileId);
+    await this.core.media.claim(tx, this.fileId);
     await tx.update(images).set({ fileId: this.fileId, format: this.format }).where(eq(images.id, this.request.id));
   }
 
   async release(): Promise<void> {
-    if (this.format) await this.parts.chores.run('discard a picture', () => this.parts.media.discard(this.fileId));
+    if (this.format) await this.core.chores.run('discard a picture', () => this.core.media.discard(this.fileId));
   }
 }

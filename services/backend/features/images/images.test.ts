@@ -56,7 +56,7 @@ test('deleting a pending image refunds it', async () => {
 });
 
 test('files that a crash left unclaimed are removed after their grace, and can then not be claimed', async () => {
-  const { media, db } = world.parts;
+  const { media, db } = world.core;
   const fileId = uuid();
   await media.write(fileId, await checkPicture(await smallPicture()));
   await media.sweep();

@@ -1,14 +1,14 @@
 import { eq, inArray, lte, sql } from 'drizzle-orm';
 import { inSeconds } from '../../core/db/database';
 import { playConsumptions } from './tables';
-import type { Parts } from '../../parts';
+import type { Core } from '../../core';
+import type { Stores } from '../../providers/store';
 
 const { id, attempts, dueAt } = playConsumptions;
 const BACKOFF_SECONDS = sql`least(3600, 5 * power(2, least(${attempts}, 10)))`;
 
 /** Play refunds a purchase that is left unconsumed for three days, so this goes on until it holds. */
-export async function consumeDue({ db, providers, log }: Parts): Promise<void> {
-  const { play } = providers;
+export async function consumeDue({ db, log }: Core, { play }: Stores): Promise<void> {
   if (!play) return;
   // Moving the due time first claims the rows, so the store is called outside any transaction.
   const due = db

@@ -1,11 +1,14 @@
-import { and, eq, sum } from 'drizzle-orm';
+import { and, eq, or, sql, sum } from 'drizzle-orm';
 import type { PurchaseAnswer, PurchaseRequest } from '../../../contract/credits';
-import { asUser, post } from '../../core/ledger';
+import type { Core } from '../../core';
+import type { Purge } from '../../core/db/purge';
+import { users } from '../../core/db/tables';
+import { post } from '../../core/ledger';
+import { asUser, type LockedUser } from '../../core/user-lock';
 import type { Db } from '../../core/db/database';
 import { playConsumptions, purchases } from './tables';
 import { sha256 } from '../../core/hash';
 import { Refusal } from '../../core/http/errors';
-import type { Parts } from '../../parts';
 import { invalidPurchase, type Receipt } from '../../providers/store';
 
 function ofAnotherAccount(): Refusal {
@@ -28,24 +31,27 @@ export async function earlierGrant(
   return { state: 'granted', credits: earlier.userId ? earlier.credits : 0, balance, waitingFor: null };
 }
 
-async function checkTestCap(tx: Db, userId: string, credits: number, cap: number): Promise<void> {
+async function checkTestCap(tx: Db, user: LockedUser, credits: number, cap: number): Promise<void> {
   const [had] = await tx
     .select({ credits: sum(purchases.credits) })
     .from(purchases)
-    .where(and(eq(purchases.userId, userId), eq(purchases.test, true)));
+    .where(
+      and(or(eq(purchases.userId, user.id), eq(purchases.testerHash, user.identityHash)), eq(purchases.test, true)),
+    );
   if (Number(had?.credits) + credits > cap) {
-    throw new Refusal('test_purchase_limit', `Test purchases are limited to ${cap} credits an account.`);
+    throw new Refusal('test_purchase_limit', `Test purchases are limited to ${cap} credits a person.`);
   }
 }
 
 export function grant(
-  { db, settings }: Parts,
+  { db, settings }: Core,
   userId: string,
   receipt: Receipt,
   request: PurchaseRequest,
 ): Promise<PurchaseAnswer> {
   const { key, productId, quantity, test } = receipt;
-  return asUser(db, userId, async (tx, balance) => {
+  return asUser(db, userId, async (tx, user) => {
+    const { balance } = user;
     const earlier = await earlierGrant(tx, userId, key, balance);
     if (earlier) return earlier;
     if (receipt.buyerId?.toLowerCase() !== userId) throw ofAnotherAccount();
@@ -54,9 +60,11 @@ export function grant(
     const pack = settings.PACKS.find((candidate) => candidate.productId === productId);
     if (!pack) throw invalidPurchase('its product is not one of the packs');
     const credits = pack.credits * quantity;
-    if (test) await checkTestCap(tx, userId, credits, settings.TEST_PURCHASE_CAP);
+    if (test) await checkTestCap(tx, user, credits, settings.TEST_PURCHASE_CAP);
 
-    await tx.insert(purchases).values({ keyHash: sha256(key), userId, credits, test });
+    await tx
+      .insert(purchases)
+      .values({ keyHash: sha256(key), userId, credits, test, testerHash: test ? user.identityHash : null });
     if (request.platform === 'android')
       await tx.insert(playConsumptions).values({ productId, token: request.purchaseToken });
     return {
@@ -67,3 +75,17 @@ export function grant(
     };
   });
 }
+
+/** A purchase stays, so that it is granted once. A test purchase of 0.1.0 gets its tester's hash here. */
+export const unlinkPurchases: Purge = {
+  table: purchases,
+  step: (tx, userId) =>
+    tx
+      .update(purchases)
+      .set({
+        userId: null,
+        testerHash: sql`case when ${purchases.test} then (select identity_hash from ${users} where id = ${userId}) end`,
+      })
+      .where(eq(purchases.userId, userId))
+      .returning({ test: purchases.test }),
+};

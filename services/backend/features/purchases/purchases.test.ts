@@ -164,7 +164,7 @@ test('the server consumes after the grant, retries until that holds, and then fo
   play.faults.consume = undefined;
   play.orders.get(theApps).consumed = true;
   await world.sql('update play_consumptions set due_at = now()');
-  await consumeDue(world.parts);
+  await consumeDue(world.core, world.providers);
   await expect.poll(waiting).toHaveLength(0);
   expect(play.orders.get(ours).consumed).toBe(true);
 });

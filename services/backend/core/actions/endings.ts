@@ -1,0 +1,101 @@
+import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
+import type { ActionKind } from '../../../contract/choices';
+import type { Chores } from '../chores';
+import { type Db, PURGE_BATCH } from '../db/database';
+import { actions } from '../db/tables';
+import { post } from '../ledger';
+import type { Logger } from '../log';
+import { countUse, type Quota } from '../quotas';
+import { type LockedUser, withUserLock } from '../user-lock';
+import type { EndedAction, Outcome, PaidKind } from './kinds';
+import { IS_RUNNING, runningOf, type Scope } from './running';
+
+/** The sweeper moves on from a user whose lock is held, and comes back on its next pass. */
+const SWEEPER_PATIENCE_MS = 1000;
+
+export interface Ending extends Outcome {
+  /** The user has some of the result. */
+  delivered: boolean;
+  /** Stores the result. An ending by the sweeper or by a deletion has none. */
+  keep?(tx: Db): Promise<unknown> | undefined;
+}
+
+/** The ways in which an action ends. Each goes through `end`, so it happens once, with a result or a refund. */
+export class Endings {
+  constructor(
+    private readonly db: Db,
+    private readonly log: Logger,
+    private readonly kinds: ReadonlyMap<ActionKind, PaidKind>,
+    private readonly allowance: Quota,
+  ) {}
+
+  /** Gives nothing if the action had ended. */
+  settle(userId: string, id: string, ending: Ending): Promise<EndedAction | undefined> {
+    return withUserLock(this.db, userId, async (tx, user) => user && this.end(tx, user, id, ending));
+  }
+
+  /** Under the user's lock, before a deletion: ends what still runs, as a stop would, by what is stored of it. */
+  async stopRunning(tx: Db, user: LockedUser, scope: Scope): Promise<void> {
+    const running = await tx
+      .select({ id: actions.id, delivered: actions.delivered })
+      .from(actions)
+      .where(runningOf(user.id, scope))
+      .for('no key update');
+    for (const { id, delivered } of running) await this.end(tx, user, id, { state: 'stopped', delivered });
+  }
+
+  /** Fails the work of instances that died, and work that has waited outside for too long. True if there may be more. */
+  async failExpired(chores: Chores): Promise<boolean> {
+    const expired = lt(actions.leaseUntil, sql`now()`);
+    const abandoned = await this.db
+      .select({ id: actions.id, userId: actions.userId, delivered: actions.delivered, waiting: actions.waiting })
+      .from(actions)
+      .where(and(IS_RUNNING, expired))
+      .orderBy(sql`random()`)
+      .limit(PURGE_BATCH);
+    const stuck = new Set<string>();
+    const refunded = await chores.runEach('refund an action', abandoned, async ({ id, userId, delivered, waiting }) => {
+      if (stuck.has(userId)) return;
+      stuck.add(userId);
+      const ending: Ending = { state: 'failed', reason: waiting ? 'timeout' : 'restart', delivered };
+      await withUserLock(
+        this.db,
+        userId,
+        async (tx, user) => user && this.end(tx, user, id, ending, expired),
+        SWEEPER_PATIENCE_MS,
+      );
+      stuck.delete(userId);
+    });
+    return refunded && stuck.size === 0 && abandoned.length === PURGE_BATCH;
+  }
+
+  private async end(
+    tx: Db,
+    user: LockedUser,
+    id: string,
+    ending: Ending,
+    condition?: SQL,
+  ): Promise<EndedAction | undefined> {
+    const { state, reason, delivered, keep } = ending;
+    const userId = user.id;
+    const charged = state === 'done' || (state === 'stopped' && delivered);
+    const [row] = await tx
+      .update(actions)
+      .set({ state, reason, delivered, refunded: charged ? 0 : actions.cost })
+      .where(and(eq(actions.id, id), eq(actions.userId, userId), IS_RUNNING, condition))
+      .returning({ kind: actions.kind, refunded: actions.refunded });
+    if (!row) return undefined;
+
+    const { kind, refunded } = row;
+    const refund = { reason: 'refund', actionId: id, actionKind: kind, outcome: state, failureReason: reason } as const;
+    const balance = charged ? user.balance : await post(tx, { ...refund, userId, delta: refunded });
+    // The provider may bill this work although the user does not pay for it.
+    if (!charged && state !== 'failed') await countUse(tx, this.allowance, user);
+
+    const ended = { id, userId, state, reason, refunded, balance, byItsFeature: keep !== undefined };
+    await keep?.(tx);
+    await this.kinds.get(kind)?.onEnded?.(tx, ended);
+    this.log.info({ action: id, kind, state, reason, refunded }, 'an action ended');
+    return ended;
+  }
+}

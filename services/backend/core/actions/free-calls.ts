@@ -1,0 +1,39 @@
+import { type Quota, returnQuota, takeQuota } from '../quotas';
+import { asUser } from '../user-lock';
+import type { WorkContext } from '../work';
+import type { WorkerParts } from './worker';
+
+export interface FreeCall {
+  userId: string;
+  /** Its name in logs and in the usage figures. */
+  tool: string;
+  deadlineSeconds: number;
+}
+
+/** Model calls that cost the user nothing, and so have a daily limit. */
+export class FreeCalls {
+  private readonly quota: Quota;
+
+  constructor(private readonly parts: WorkerParts) {
+    const limit = parts.settings.FREE_MODEL_CALLS_PER_DAY;
+    const rule = `At most ${limit} free model calls a day.`;
+    this.quota = { name: 'free call', limit, seconds: 86_400, refusal: { code: 'daily_limit', rule } };
+  }
+
+  /** Refuses with `daily_limit`, or passes on what the work gives or throws. A call that throws is not counted. */
+  async run<Result>(
+    { userId, tool, deadlineSeconds }: FreeCall,
+    work: (context: WorkContext) => Promise<Result>,
+  ): Promise<Result> {
+    const { db, log, usage } = this.parts;
+    await asUser(db, userId, (tx, user) => takeQuota(tx, this.quota, user));
+    try {
+      const signal = AbortSignal.timeout(deadlineSeconds * 1000);
+      return await work({ userId, signal, onUsage: (used) => usage.add(tool, used) });
+    } catch (error) {
+      log.warn({ tool, error }, 'a free model call failed');
+      await asUser(db, userId, (tx, user) => returnQuota(tx, this.quota, user));
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,25 @@
+import type { ReportKind } from '../../contract/choices';
+import type { PaidKind } from './actions/kinds';
+import type { Chore } from './chores';
+import type { Db } from './db/database';
+import type { Purge } from './db/purge';
+import type { Api } from './http/api';
+
+/** What the operator is shown of a reported result. */
+export interface Reported {
+  content: string;
+}
+
+/** Throws `not_found` unless the result is this user's. */
+export type FindReported = (tx: Db, userId: string, id: string) => Promise<Reported>;
+
+/** All that the rest of the server knows of a feature. */
+export interface Feature {
+  routes(api: Api): void;
+  kinds?: PaidKind[];
+  chores?: Chore[];
+  reportable?: Partial<Record<ReportKind, FindReported>>;
+  /** Run in this order when an account is deleted, before those of the features listed earlier. */
+  purge?: Purge[];
+  close?(): Promise<void>;
+}

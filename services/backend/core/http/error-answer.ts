@@ -1,0 +1,36 @@
+import type { IncomingMessage } from 'node:http';
+import { finished } from 'node:stream/promises';
+import type { Context } from 'hono';
+import { ERROR_STATUS, type ErrorBody } from '../../../contract/errors';
+import { isOutage } from '../db/faults';
+import type { Logger } from '../log';
+import type { Env } from './api';
+import { databaseDown, Refusal } from './errors';
+
+const DISCARD_MS = 400;
+
+/** An unread body would reset the next request on its connection. False if the rest of it did not come in time. */
+function discardBody(incoming: IncomingMessage): Promise<boolean> {
+  // A half-read web stream would pause it again.
+  incoming.unpipe().removeAllListeners('data').resume();
+  return finished(incoming, { signal: AbortSignal.timeout(DISCARD_MS) }).then(
+    () => true,
+    () => false,
+  );
+}
+
+function refusalFor(error: Error, c: Context<Env>, log: Logger): Refusal {
+  if (error instanceof Refusal) return error;
+  log.error({ error, method: c.req.method, route: c.req.routePath }, 'a request failed');
+  return isOutage(error) ? databaseDown() : new Refusal('internal', 'The server could not do that. Try again.');
+}
+
+export async function answerError(error: Error, c: Context<Env>, log: Logger): Promise<Response> {
+  const { code, message, detail } = refusalFor(error, c, log);
+  const incoming = c.env?.incoming;
+  if (incoming && !incoming.readableEnded && !(await discardBody(incoming))) c.header('Connection', 'close');
+  if (detail.retryAfter) c.header('Retry-After', String(detail.retryAfter));
+  c.header('Cache-Control', 'no-store');
+  const body: ErrorBody = { error: { code, message, ...detail } };
+  return c.json(body, ERROR_STATUS[code]);
+}

@@ -1,0 +1,12 @@
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+import { Refusal } from './errors';
+
+/** Counts on this instance alone, so that a flood costs the database nothing. It refuses with the wait. */
+export function limitPerMinute(calls: number): (key: string) => Promise<unknown> {
+  const limiter = new RateLimiterMemory({ points: calls, duration: 60 });
+  return (key) =>
+    limiter.consume(key).catch(({ msBeforeNext }: RateLimiterRes) => {
+      const retryAfter = Math.max(1, Math.ceil(msBeforeNext / 1000));
+      throw new Refusal('too_fast', `At most ${calls} of these requests a minute.`, { retryAfter });
+    });
+}

@@ -1,0 +1,51 @@
+import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
+import type { ErrorCode } from '../../contract/errors';
+import { type Db, inSeconds, only } from './db/database';
+import { quotaUses } from './db/tables';
+import { Refusal } from './http/errors';
+import type { LockedUser } from './user-lock';
+
+/** At most `limit` uses in any `seconds`, for one identity and across instances. */
+export interface Quota {
+  name: string;
+  limit: number;
+  seconds: number;
+  refusal: { code: ErrorCode; rule: string };
+}
+
+const usesOf = (quota: Quota, user: LockedUser): SQL | undefined =>
+  and(eq(quotaUses.identityHash, user.identityHash), eq(quotaUses.quota, quota.name));
+
+/** The seconds until the quota has room again, or null while it has. */
+export function waitFor(quota: Quota, { identityHash }: LockedUser): SQL<number | null> {
+  if (quota.limit === 0) return sql`${quota.seconds}::int`;
+  return sql`(select ceil(extract(epoch from expires_at - now()))::int from ${quotaUses}
+    where identity_hash = ${identityHash} and quota = ${quota.name} and expires_at > now()
+    order by expires_at desc offset ${quota.limit - 1} limit 1)`;
+}
+
+export function quotaRefusal({ refusal }: Quota, retryAfter: number): Refusal {
+  return new Refusal(refusal.code, `${refusal.rule} Try again in ${retryAfter} s.`, { retryAfter });
+}
+
+export async function countUse(tx: Db, quota: Quota, { identityHash }: LockedUser): Promise<void> {
+  await tx.insert(quotaUses).values({ identityHash, quota: quota.name, expiresAt: inSeconds(quota.seconds) });
+}
+
+/** Under the user's lock: counts one use, or refuses with the wait. */
+export async function takeQuota(tx: Db, quota: Quota, user: LockedUser): Promise<void> {
+  const { wait } = only(await tx.select({ wait: waitFor(quota, user) }).from(sql`(select) as one_row`));
+  if (wait !== null) throw quotaRefusal(quota, wait);
+  await countUse(tx, quota, user);
+}
+
+/** Under the user's lock: takes back the latest use. */
+export async function returnQuota(tx: Db, quota: Quota, user: LockedUser): Promise<void> {
+  await tx
+    .delete(quotaUses)
+    .where(sql`ctid = (select ctid from ${quotaUses} where ${usesOf(quota, user)} order by expires_at desc limit 1)`);
+}
+
+export async function removeSpentQuotas(db: Db): Promise<void> {
+  await db.delete(quotaUses).where(lt(quotaUses.expiresAt, sql`now()`));
+}

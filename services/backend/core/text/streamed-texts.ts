@@ -1,0 +1,106 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { and, eq, sql } from 'drizzle-orm';
+import type { EndEvent } from '../../../contract/actions';
+import type { ActionKind } from '../../../contract/choices';
+import type { Intent, Job } from '../actions/job';
+import type { PaidKind } from '../actions/kinds';
+import { OUTCOME_COLUMNS, requireAction } from '../actions/read';
+import type { Db } from '../db/database';
+import { actions, users } from '../db/tables';
+import { notFound } from '../http/errors';
+import { type Logger, OwnError } from '../log';
+import type { LiveText } from './live-text';
+import { savePieces, takePieces, textSoFar } from './pieces';
+import { type TextHome, TextJob, type TextWriter } from './text-job';
+import { Watcher } from './watcher';
+
+const POLL_MS = 200;
+
+export type TextKey = Pick<Intent, 'id' | 'userId' | 'kind'>;
+
+/** What a watcher is told of a text whose account was deleted under it. */
+const GONE: EndEvent = {
+  state: 'stopped',
+  balance: 0,
+  replyId: null,
+  length: 0,
+  truncated: false,
+  refunded: 0,
+  reason: null,
+};
+
+/** Texts that a model writes bit by bit. Each outlives its readers, and can be read on from any offset and instance. */
+export class StreamedTexts {
+  readonly live = new Map<string, LiveText>();
+  private readonly homes = new Map<ActionKind, TextHome>();
+
+  constructor(
+    private readonly db: Db,
+    private readonly log: Logger,
+  ) {}
+
+  /** Makes a paid kind one that writes text. What was saved before a crash or a deletion goes to its home too. */
+  kind(kind: Omit<PaidKind, 'onEnded'>, home: TextHome): PaidKind {
+    this.homes.set(kind.name, home);
+    return {
+      ...kind,
+      async onEnded(tx, { id, byItsFeature }) {
+        const text = byItsFeature ? '' : await takePieces(tx, id);
+        if (text) await home.store(tx, id, { text, truncated: false });
+      },
+    };
+  }
+
+  job({ id, kind }: TextKey, writer: TextWriter): Job {
+    return new TextJob(id, writer, this.homeOf(kind), this.live);
+  }
+
+  /** Refuses unless the action is this user's, writes text, and still has its result. */
+  async require(userId: string, id: string): Promise<TextKey> {
+    const { kind } = await requireAction(this.db, userId, id);
+    if (!(await this.homes.get(kind)?.read(this.db, id))) throw notFound('text');
+    return { id, userId, kind };
+  }
+
+  /** Streams a text until it ends: from memory where this instance writes it, otherwise from the database. */
+  watch(key: TextKey, offset = 0): Response {
+    const watcher = new Watcher(offset);
+    this.feed(watcher, key).catch((error: unknown) => {
+      // With no `end` event, the reader knows to ask again.
+      this.log.warn({ action: key.id, error }, 'a watcher lost the database');
+      watcher.close();
+    });
+    return watcher.response;
+  }
+
+  saveProgress(): Promise<void> {
+    return savePieces(this.db, this.live);
+  }
+
+  private async feed(watcher: Watcher, { id, userId, kind }: TextKey): Promise<void> {
+    while (!watcher.closed) {
+      const live = this.live.get(id);
+      if (live) await watcher.follow(live);
+      if (watcher.closed) return;
+      const [action] = await this.db
+        .select({ ...OUTCOME_COLUMNS, balance: users.balance, soFar: textSoFar(sql`''`) })
+        .from(actions)
+        .innerJoin(users, eq(users.id, actions.userId))
+        .where(and(eq(actions.id, id), eq(actions.userId, userId)));
+      if (!action) return watcher.end('', GONE);
+      const { state, soFar, ...outcome } = action;
+      if (state !== 'pending') {
+        const { id: replyId = null, text = '', truncated = false } = (await this.homeOf(kind).read(this.db, id)) ?? {};
+        return watcher.end(text, { state, ...outcome, replyId, length: text.length, truncated });
+      }
+      watcher.grew(soFar);
+      await sleep(POLL_MS);
+    }
+  }
+
+  private homeOf(kind: ActionKind): TextHome {
+    const home = this.homes.get(kind);
+    if (!home) throw new OwnError(`The kind ${kind} writes no text`);
+    return home;
+  }
+}

@@ -1,0 +1,78 @@
+import type { Job, WorkResult } from '../actions/job';
+import type { EndedAction, Outcome } from '../actions/kinds';
+import type { Db } from '../db/database';
+import { WorkError } from '../log';
+import type { WorkContext } from '../work';
+import { LiveText } from './live-text';
+import { takePieces } from './pieces';
+
+export interface FinishedText {
+  text: string;
+  truncated: boolean;
+}
+
+/** Where a feature keeps the texts of one kind, by their action's id. */
+export interface TextHome {
+  /** Gives the id of the result, or nothing if it was deleted. */
+  store(tx: Db, actionId: string, finished: FinishedText): Promise<string | undefined>;
+  read(db: Db, actionId: string): Promise<(FinishedText & { id: string }) | undefined>;
+}
+
+/** The part of a streamed text that is particular to its feature. */
+export interface TextWriter {
+  prepare: Job['prepare'];
+  /** Hands each fragment to `onText`, which answers false when it has had enough. */
+  write(context: WorkContext, onText: (fragment: string) => boolean): Promise<'stop' | 'length' | 'blocked'>;
+}
+
+export class TextJob implements Job {
+  private readonly live = new LiveText();
+  private truncated = false;
+  private resultId: string | undefined;
+
+  constructor(
+    private readonly id: string,
+    private readonly writer: TextWriter,
+    private readonly home: TextHome,
+    private readonly liveTexts: Map<string, LiveText>,
+  ) {}
+
+  get delivered(): boolean {
+    return this.live.text.value !== '';
+  }
+
+  prepare(tx: Db): Promise<unknown> {
+    return this.writer.prepare(tx);
+  }
+
+  async work(context: WorkContext): Promise<WorkResult> {
+    const { live } = this;
+    this.liveTexts.set(this.id, live);
+    const finish = await this.writer.write(context, (fragment) => {
+      live.add(fragment);
+      return !live.text.full;
+    });
+    if (finish === 'blocked') return 'blocked';
+    live.text.finish();
+    if (!this.delivered) throw new WorkError('the answer is empty');
+    this.truncated = finish === 'length';
+    return 'done';
+  }
+
+  async keep(tx: Db, outcome: Outcome): Promise<void> {
+    if (this.live.hasPieces) await takePieces(tx, this.id);
+    this.resultId = await this.home.store(tx, this.id, { text: this.textFor(outcome), truncated: this.truncated });
+  }
+
+  release(stored: EndedAction | 'waiting' | undefined): void {
+    this.liveTexts.delete(this.id);
+    if (typeof stored !== 'object') return this.live.end(undefined);
+    const { state, reason = null, balance, refunded } = stored;
+    const { truncated, resultId: replyId = null } = this;
+    this.live.end({ state, balance, replyId, length: this.textFor(stored).length, truncated, refunded, reason });
+  }
+
+  private textFor({ state }: Outcome): string {
+    return state === 'blocked' ? '' : this.live.text.value;
+  }
+}

@@ -1,0 +1,88 @@
+import AsyncLock from 'async-lock';
+import { eq, sql } from 'drizzle-orm';
+import pRetry from 'p-retry';
+import type { Db } from './db/database';
+import { isLockTimeout } from './db/faults';
+import { users } from './db/tables';
+import { Refusal, signedOut } from './http/errors';
+
+const PATIENCE_MS = 30_000;
+
+export interface LockedUser {
+  id: string;
+  balance: number;
+  /** The same for every account that one person makes with one sign-in. */
+  identityHash: string;
+  deleted: boolean;
+}
+
+type UserWork<User, Result> = (tx: Db, user: User) => Promise<Result>;
+
+class UserIsBusy extends Refusal {
+  constructor() {
+    super('unavailable', 'Another request of this account is taking long. Try again.');
+  }
+}
+
+const queues = new WeakMap<Db, AsyncLock>();
+
+/** Work with one key waits here, without a connection, so that a crowd behind one lock cannot empty the pool. */
+export async function inTurn<Result>(
+  db: Db,
+  key: string,
+  work: () => Promise<Result>,
+  patienceMs = PATIENCE_MS,
+): Promise<Result> {
+  const queue = queues.get(db) ?? new AsyncLock();
+  queues.set(db, queue);
+  let began = false;
+  const begin = (): Promise<Result> => {
+    began = true;
+    return work();
+  };
+  return queue.acquire(key, begin, { timeout: patienceMs }).catch((error: unknown) => {
+    throw began ? error : new UserIsBusy();
+  });
+}
+
+async function lockRow(tx: Db, id: string): Promise<LockedUser | undefined> {
+  const [user] = await tx
+    .select({
+      id: users.id,
+      balance: users.balance,
+      identityHash: sql<string>`coalesce(${users.identityHash}, ${users.id}::text)`,
+      deleted: sql<boolean>`${users.subject} is null`,
+    })
+    .from(users)
+    .where(eq(users.id, id))
+    .for('no key update')
+    .catch((error: unknown) => {
+      throw isLockTimeout(error) ? new UserIsBusy() : error;
+    });
+  return user;
+}
+
+/**
+ * Every transaction that moves or deletes something of a user's runs through here, so they run one at a time and
+ * cannot deadlock. The user is missing once a deleted account is purged. Never call it from inside another.
+ */
+export function withUserLock<Result>(
+  db: Db,
+  userId: string,
+  work: UserWork<LockedUser | undefined, Result>,
+  patienceMs = PATIENCE_MS,
+): Promise<Result> {
+  const giveUpAt = performance.now() + patienceMs;
+  const attempt = (): Promise<Result> => db.transaction(async (tx) => work(tx, await lockRow(tx, userId)));
+  // Between attempts the connection goes back to the pool, for other users.
+  const shouldRetry = (error: Error): boolean => error instanceof UserIsBusy && performance.now() < giveUpAt;
+  return inTurn(db, userId, () => pRetry(attempt, { retries: 30, factor: 1, minTimeout: 50, shouldRetry }), patienceMs);
+}
+
+/** A transaction on behalf of a caller, who may have been deleted since the token was checked. */
+export function asUser<Result>(db: Db, userId: string, work: UserWork<LockedUser, Result>): Promise<Result> {
+  return withUserLock(db, userId, (tx, user) => {
+    if (!user || user.deleted) throw signedOut();
+    return work(tx, user);
+  });
+}

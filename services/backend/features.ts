@@ -1,0 +1,24 @@
+import type { Core } from './core';
+import { baseFeature } from './core/base-feature';
+import type { Feature } from './core/feature';
+import { accountFeature } from './features/account';
+import { authFeature } from './features/auth';
+import { chatFeature } from './features/chat';
+import { imagesFeature } from './features/images';
+import { purchasesFeature } from './features/purchases';
+import { reportsFeature } from './features/reports';
+import { statusFeature } from './features/status';
+import type { Providers } from './setup/providers';
+
+/** The one list of features. An account is purged from last to first, so a feature follows those that it points at. */
+export const FEATURES: ((core: Core, providers: Providers) => Feature)[] = [
+  baseFeature,
+  statusFeature,
+  authFeature,
+  accountFeature,
+  purchasesFeature,
+  chatFeature,
+  imagesFeature,
+  // Last, so that reports are the first to go.
+  reportsFeature,
+];

@@ -1,0 +1,30 @@
+import { eq } from 'drizzle-orm';
+import { ACCOUNT_ROUTES } from '../../../contract/account';
+import { CREDIT_ROUTES } from '../../../contract/credits';
+import type { Core } from '../../core';
+import { users } from '../../core/db/tables';
+import type { Feature } from '../../core/feature';
+import { listLedger } from '../../core/ledger';
+import { asUser } from '../../core/user-lock';
+import { deleteAccount, purgeDeletedAccounts } from './deletion';
+
+export function accountFeature(core: Core): Feature {
+  const { db } = core;
+  return {
+    routes(api) {
+      api.on(ACCOUNT_ROUTES.account, ({ user }) => user.account);
+
+      api.on(ACCOUNT_ROUTES.changeAccount, ({ user, body }) =>
+        asUser(db, user.id, async (tx, { balance }) => {
+          await tx.update(users).set(body).where(eq(users.id, user.id));
+          return { ...user.account, ...body, balance };
+        }),
+      );
+
+      api.on(ACCOUNT_ROUTES.deleteAccount, ({ user }) => deleteAccount(core, user.id));
+
+      api.on(CREDIT_ROUTES.ledger, ({ user, query }) => listLedger(db, user.id, query.cursor));
+    },
+    chores: [{ name: 'purge accounts', pass: () => purgeDeletedAccounts(core) }],
+  };
+}

@@ -1,0 +1,47 @@
+import { eq } from 'drizzle-orm';
+import type { SignInAnswer } from '../../../contract/account';
+import type { Core } from '../../core';
+import { type Db, only } from '../../core/db/database';
+import { users } from '../../core/db/tables';
+import { limitPerMinute } from '../../core/http/rate-limit';
+import { hashIdentity, type Identity } from '../../core/identity';
+import { post } from '../../core/ledger';
+import { ACCOUNT_COLUMNS, createSession } from '../../core/sessions';
+import { inTurn } from '../../core/user-lock';
+import { welcomeGrants } from './tables';
+
+const SIGN_INS_PER_MINUTE = 60;
+
+async function welcome(tx: Db, userId: string, identityHash: string, credits: number): Promise<void> {
+  const [first] = await tx.insert(welcomeGrants).values({ identityHash }).onConflictDoNothing().returning();
+  if (first) await post(tx, { userId, delta: credits, reason: 'welcome' });
+  else await tx.update(users).set({ welcomeWithheld: true }).where(eq(users.id, userId));
+}
+
+/** Opens a session for a verified identity, and makes its account the first time. */
+export function signInWith({ db, settings }: Core): (identity: Identity) => Promise<SignInAnswer> {
+  const limit = limitPerMinute(SIGN_INS_PER_MINUTE);
+
+  async function openSession(tx: Db, identity: Identity, identityHash: string): Promise<SignInAnswer> {
+    const newId = crypto.randomUUID();
+    const { id } = only(
+      await tx
+        .insert(users)
+        .values({ id: newId, ...identity, identityHash })
+        .onConflictDoUpdate({
+          target: [users.provider, users.subject],
+          set: { displayName: identity.displayName, email: identity.email, identityHash },
+        })
+        .returning({ id: users.id }),
+    );
+    if (id === newId) await welcome(tx, id, identityHash, settings.WELCOME_CREDITS);
+    const account = only(await tx.select(ACCOUNT_COLUMNS).from(users).where(eq(users.id, id)));
+    return { token: await createSession(tx, id), account };
+  }
+
+  return async (identity) => {
+    const identityHash = hashIdentity(identity, settings);
+    await limit(identityHash);
+    return inTurn(db, identityHash, () => db.transaction((tx) => openSession(tx, identity, identityHash)));
+  };
+}

@@ -1,0 +1,70 @@
+import { open } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import { eq, type SQL } from 'drizzle-orm';
+import { THUMBNAIL_FORMAT } from '../../../contract/choices';
+import { IMAGE_ROUTES } from '../../../contract/images';
+import { PAID_ACTIONS_PER_MINUTE } from '../../../contract/limits';
+import type { Core } from '../../core';
+import type { Db } from '../../core/db/database';
+import { ownedBatch } from '../../core/db/purge';
+import type { Feature } from '../../core/feature';
+import { notFound } from '../../core/http/errors';
+import type { Model } from '../../providers/openai-model';
+import { describeImage, listImages, requireImage } from './gallery';
+import { ImageJob } from './image-job';
+import { images } from './tables';
+
+export function imagesFeature(core: Core, { model }: { model: Model }): Feature {
+  const { db, settings, runner, media, chores } = core;
+
+  async function removeImages(tx: Db, which: SQL): Promise<unknown[]> {
+    const removed = await tx.delete(images).where(which).returning({ fileId: images.fileId });
+    await media.letGo(tx, removed);
+    return removed;
+  }
+
+  return {
+    kinds: [
+      { name: 'image', defaultCost: 4, deadlineSeconds: settings.DEADLINE_SECONDS, maxActive: PAID_ACTIONS_PER_MINUTE },
+    ],
+
+    routes(api) {
+      api.on(IMAGE_ROUTES.generateImage, async ({ user, body }) => {
+        const input = [body.prompt, body.style, body.size];
+        const balance = await runner.start(
+          { id: body.id, userId: user.id, kind: 'image', input },
+          new ImageJob(core, model, user.id, body),
+        );
+        return { ...describeImage(await requireImage(db, user.id, body.id)), balance };
+      });
+
+      api.on(IMAGE_ROUTES.images, ({ user, query }) => listImages(db, user.id, query.cursor));
+
+      api.on(IMAGE_ROUTES.image, async ({ user, params }) => describeImage(await requireImage(db, user.id, params.id)));
+
+      api.on(IMAGE_ROUTES.imageFile, async ({ user, params }) => {
+        const { fileId, format } = await requireImage(db, user.id, params.id);
+        if (!fileId) throw notFound('file');
+        const file = await open(media.pathOf(fileId, params.variant)).catch((error: NodeJS.ErrnoException) => {
+          throw error.code === 'ENOENT' ? notFound('file') : error;
+        });
+        const headers = {
+          'Content-Type': `image/${params.variant === 'file' ? format : THUMBNAIL_FORMAT}`,
+          'Content-Length': String((await file.stat()).size),
+          'Cache-Control': 'no-store',
+          'X-Content-Type-Options': 'nosniff',
+        };
+        return new Response(Readable.toWeb(file.createReadStream()) as ReadableStream, { headers });
+      });
+
+      api.on(IMAGE_ROUTES.deleteImage, async ({ user, params }) => {
+        await requireImage(db, user.id, params.id);
+        await runner.stopAndDelete(user.id, params.id, (tx) => removeImages(tx, eq(images.id, params.id)));
+        await chores.run('remove files', () => media.sweep());
+      });
+    },
+
+    reportable: { image: async (tx, userId, id) => ({ content: (await requireImage(tx, userId, id)).prompt }) },
+    purge: [{ table: images, step: (tx, userId) => removeImages(tx, ownedBatch(tx, images, userId, images.position)) }],
+  };
+}

@@ -1,0 +1,39 @@
+import { sql } from 'drizzle-orm';
+import pTimeout from 'p-timeout';
+import { ACCOUNT_ROUTES } from '../../../contract/account';
+import { STAND_INS, type StandIn } from '../../../contract/choices';
+import type { Core } from '../../core';
+import type { Feature } from '../../core/feature';
+import { databaseDown } from '../../core/http/errors';
+
+const HEALTH_MS = 3000;
+
+interface Disclosed {
+  standIns: Record<StandIn, boolean>;
+  modelProvider: string | null;
+}
+
+export function statusFeature({ db, settings, runner }: Core, providers: Disclosed): Feature {
+  return {
+    routes(api) {
+      api.on(ACCOUNT_ROUTES.health, async () => {
+        runner.refuseWhenDraining();
+        await pTimeout(db.execute(sql`select 1`), { milliseconds: HEALTH_MS }).catch(() => {
+          throw databaseDown();
+        });
+        return { ready: true };
+      });
+
+      api.on(ACCOUNT_ROUTES.config, () => ({
+        costs: runner.costs,
+        welcomeCredits: settings.WELCOME_CREDITS,
+        packs: settings.PACKS,
+        standIns: STAND_INS.filter((part) => providers.standIns[part]),
+        modelProvider: providers.modelProvider,
+        googleWebClientId: settings.GOOGLE_WEB_CLIENT_ID ?? null,
+        privacyPolicyUrl: settings.PRIVACY_POLICY_URL ?? null,
+        supportContact: settings.SUPPORT_CONTACT ?? null,
+      }));
+    },
+  };
+}

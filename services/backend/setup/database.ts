@@ -1,0 +1,11 @@
+import { resolve } from 'node:path';
+import type { OpenDatabase } from '../core/db/database';
+import type { Logger } from '../core/log';
+import type { Settings } from '../core/settings';
+
+export async function openDatabase(settings: Settings, log: Logger): Promise<OpenDatabase> {
+  const { DATABASE_URL, DATABASE_TIMEOUT_SECONDS, DATA_DIR } = settings;
+  if (DATABASE_URL)
+    return (await import('../core/db/postgres')).openPostgres(DATABASE_URL, DATABASE_TIMEOUT_SECONDS, log);
+  return (await import('../core/db/embedded')).openEmbedded(resolve(DATA_DIR, 'database'));
+}
