@@ -11,7 +11,8 @@ export interface Formula {
 export const MAYBE_FORMULA = [
   /\\\((?:(?!\\\()[^]){1,4000}?\\\)/,
   /\\\[[^]{1,4000}?\\\]/,
-  /\\begin\{(?<environment>[a-zA-Z]+\*?)\}[^]{1,4000}?\\end\{\k<environment>\}/,
+  /\\begin\{(?:equation|align|gather)\*?\}[^]{1,4000}?\\end\{(?:equation|align|gather)\*?\}/,
+  /\\begin\{(?:aligned|cases|[pbv]?matrix)\}[^]{1,4000}?\\end\{(?:aligned|cases|[pbv]?matrix)\}/,
   /(?<!\$)\$\$(?!\$)[^`]{1,4000}?(?<!\$)\$\$(?!\$)/,
   // A dollar sign that touches a word or number on its outer side belongs to a price or a variable. `$n$th` is the exception.
   /(?<![A-Za-z\d$])\$(?:\\.|[^\\$`\n]){1,1000}\$(?![\d${]|(?!th\b|s\b)[A-Za-z])/,

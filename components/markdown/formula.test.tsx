@@ -6,7 +6,11 @@ import { Markdown } from './markdown';
 import * as engine from './typeset';
 import { loadTypesetter } from './typesetter';
 
-jest.mock('./typeset', () => ({ typeset: jest.fn(jest.requireActual('./typeset').typeset) }));
+jest.mock('./typeset', () => {
+  // All that React Native gives a library to read as it loads.
+  globalThis.navigator = { product: 'ReactNative' };
+  return { typeset: jest.fn(jest.requireActual('./typeset').typeset) };
+});
 beforeAll(loadTypesetter);
 
 const onCopy = jest.fn();

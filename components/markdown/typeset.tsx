@@ -1,4 +1,5 @@
 // MathJax and its font are large. Only `typesetter.ts` may import this file, and only on demand.
+import './mathjax-host';
 import { MathJaxTexFont } from '@mathjax/mathjax-tex-font/js/svg.js';
 import { LiteElement, type LiteNode } from '@mathjax/src/js/adaptors/lite/Element.js';
 import { liteAdaptor } from '@mathjax/src/js/adaptors/liteAdaptor.js';

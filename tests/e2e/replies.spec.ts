@@ -49,7 +49,7 @@ for (const colorScheme of ['light', 'dark']) {
     expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 
     const scroller = page.locator('[tabindex="0"]', { has: formula(page, WIDE) }).last();
-    await scroller.evaluate((element) => element.scrollTo(9999, 0));
+    await scroller.evaluate((element) => (element.scrollLeft = 9999));
     const { x, width } = await formula(page, WIDE).boundingBox();
     expect([x < 0, x + width <= 360]).toEqual([true, true]);
   });
