@@ -105,7 +105,7 @@ test('the model is asked not to store or think, and is given no user id', async 
 test('the chip and the reply language shape the system prompt, and never the question', async () => {
   const user = await world.signIn();
   await user.chat('Hello');
-  expect(lastPrompt()[0].content).toMatch(/plain Unicode[^]*Reply in the language of the last message/);
+  expect(lastPrompt()[0].content).toMatch(/as LaTeX[^]*Reply in the language of the last message/);
   await user.call('PATCH', '/me', { replyLanguage: 'sw' });
   await user.chat('A day off', { mode: 'email' });
   expect(lastPrompt()).toMatchObject([

@@ -4,7 +4,7 @@ import type { PromptMessage } from '../../providers/openai-messages';
 
 const BASE = [
   'You are a helpful assistant in a phone app. Answer clearly and briefly, in Markdown.',
-  'Write mathematics as plain Unicode, such as x² + √2 ≤ π, and never as LaTeX.',
+  'Write mathematics as LaTeX, between \\( and \\) in a line, or between \\[ and \\] on lines of its own. Write prices as plain text.',
 ];
 
 const MODES: Record<ChatMode, string> = {
