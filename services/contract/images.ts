@@ -23,6 +23,13 @@ export const GeneratedImage = z.object({
   prompt: z.string(),
   style: z.enum(IMAGE_STYLES),
   size: z.enum(IMAGE_SIZES),
+  transparent: z.boolean(),
+  originalId: z
+    .uuid()
+    .nullable()
+    .describe(
+      'The image that this is a change of, which may since have been deleted. `prompt` is then the instruction.',
+    ),
   state: z.enum(ACTION_STATES),
   format: z.enum(IMAGE_FORMATS).nullable(),
   url: FilePath,

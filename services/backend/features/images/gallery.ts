@@ -13,32 +13,14 @@ export type ImageRow = typeof images.$inferSelect & Pick<GeneratedImage, 'state'
 const COLUMNS = { ...getTableColumns(images), ...OUTCOME_COLUMNS };
 const ofItsAction = eq(actions.id, images.id);
 
-export function describeImage({
-  id,
-  prompt,
-  style,
-  size,
-  state,
-  format,
-  refunded,
-  reason,
-  fileId,
-  createdAt,
-}: ImageRow): GeneratedImage {
-  const url = fileId && `/api/images/${id}/file`;
-  const thumbnailUrl = fileId && `/api/images/${id}/thumbnail`;
+export function describeImage(row: ImageRow): GeneratedImage {
+  const { id, prompt, style, size, transparent, originalId, fileId, format } = row;
+  const { state, refunded, reason } = row;
   return {
-    id,
-    prompt,
-    style,
-    size,
-    state,
-    format,
-    url,
-    thumbnailUrl,
-    refunded,
-    reason,
-    createdAt: createdAt.toISOString(),
+    ...{ id, prompt, style, size, transparent, originalId, state, refunded, reason, format },
+    url: fileId && `/api/images/${id}/file`,
+    thumbnailUrl: fileId && `/api/images/${id}/thumbnail`,
+    createdAt: row.createdAt.toISOString(),
   };
 }
 
