@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
@@ -35,4 +36,16 @@ export function findPostgres(): string {
     );
     return initdb && dirname(realpathSync(initdb));
   });
+}
+
+/** SeaweedFS, a real S3 server. Debian has no package of it, so it comes from conda-forge. */
+export function findSeaweed(): string {
+  const prefix = join(homedir(), '.cache', 'seaweedfs');
+  const find = (): string | undefined => process.env.SEAWEEDFS_PATH ?? onPath(['weed'], [join(prefix, 'bin')]);
+  const install = ['create', '-y', '-p', prefix, '--override-channels', '-c', 'conda-forge', 'seaweedfs'];
+  if (!find()) spawnSync('micromamba', install, { stdio: 'inherit' });
+  const weed = find();
+  if (!weed)
+    throw new Error(`The S3 tests need SeaweedFS. Set SEAWEEDFS_PATH, or run: micromamba ${install.join(' ')}`);
+  return weed;
 }

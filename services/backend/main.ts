@@ -23,6 +23,11 @@ const program = new Command(name)
   .addHelpText('after', SETTINGS)
   .action(() => serve(fileURLToPath(new URL('../web', import.meta.url))));
 
+program
+  .command('copy-media')
+  .description('Copy the media folder to the S3 bucket. It skips what is there already, and removes nothing.')
+  .action(async () => (await import('./commands/copy-media')).copyMedia());
+
 try {
   await program.parseAsync();
 } catch (error) {

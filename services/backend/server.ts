@@ -47,7 +47,7 @@ async function start(settings: Settings, options: Options, onClose: OnClose): Pr
   const providers = { ...(await chooseProviders(settings, onClose)), ...options.providers };
   const database = await openDatabase(settings, log);
   onClose(database.close);
-  const core = createCore(settings, database.db, log);
+  const core = await createCore(settings, database.db, log);
   addFeatures(core, providers, onClose);
   onClose(() => core.chores.close());
 

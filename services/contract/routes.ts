@@ -4,6 +4,7 @@ import { CHAT_ROUTES } from './chat';
 import { CREDIT_ROUTES } from './credits';
 import { IMAGE_ROUTES } from './images';
 import { REPORT_ROUTES } from './reports';
+import { UPLOAD_ROUTES } from './uploads';
 
 /** The whole API. The server validates by this table; the app's client and the OpenAPI document are derived from it. */
 export const ROUTES = {
@@ -11,6 +12,7 @@ export const ROUTES = {
   ...ACTION_ROUTES,
   ...CREDIT_ROUTES,
   ...REPORT_ROUTES,
+  ...UPLOAD_ROUTES,
   ...CHAT_ROUTES,
   ...IMAGE_ROUTES,
 } as const;

@@ -46,15 +46,30 @@ async function broken(rules, sql) {
 /** What must hold at every moment, checked in plain SQL and with none of the server's code. */
 export const auditMoney = (sql) => broken(MONEY_RULES, sql);
 
-/** What must also hold once the server has nothing left to do. */
-export async function auditAtRest(sql, dataDir) {
-  const owned = await sql('select file_id from images where file_id is not null');
-  const wanted = new Set(owned.flatMap(({ file_id }) => [`${file_id}.file`, `${file_id}.thumbnail`]));
-  const present = new Set(filesIn(dataDir));
+/** Every row that owns a file. An owner is known by a column whose name ends in `file_id`. */
+async function fileOwners(sql) {
+  const columns =
+    await sql(`select table_name, column_name from information_schema.columns where table_schema = 'public'
+    and column_name like '%file\\_id' and table_name not in ('loose_files', 'shared_files')`);
+  const selects = columns.map(
+    ({ table_name: table, column_name: column }) =>
+      `select ${column} as id, ${table === 'images'} as picture from ${table} where ${column} is not null`,
+  );
+  return sql(`select id, bool_or(picture) as picture, count(*) = coalesce(min(owners), 1) as counted
+    from (${selects.join(' union all ')}) owned left join shared_files on file_id = id group by id`);
+}
+
+/** What must also hold once the server has nothing left to do. `stored` is its data folder, or the names in its store. */
+export async function auditAtRest(sql, stored) {
+  const owned = await fileOwners(sql);
+  const ids = new Set(owned.map(({ id }) => id));
+  const wanted = owned.flatMap(({ id, picture }) => (picture ? [`${id}.file`, `${id}.thumbnail`] : `${id}.file`));
+  const present = new Set(Array.isArray(stored) ? stored : filesIn(stored));
   return [
     ...(await auditMoney(sql)),
     ...(await broken(REST_RULES, sql)),
-    ...[...present].filter((name) => !wanted.has(name)).map((name) => `a file is orphaned: ${name}`),
-    ...[...wanted].filter((name) => !present.has(name)).map((name) => `a file is lost: ${name}`),
+    ...owned.filter(({ counted }) => !counted).map(({ id }) => `a file's owners are miscounted: ${id}`),
+    ...[...present].filter((name) => !ids.has(name.split('.')[0])).map((name) => `a file is orphaned: ${name}`),
+    ...wanted.filter((name) => !present.has(name)).map((name) => `a file is lost: ${name}`),
   ];
 }

@@ -115,6 +115,17 @@ export class Client {
     return this.endedImage((await this.orderImage(changes)).body.id);
   }
 
+  async upload(bytes, { id = uuid(), type = 'application/octet-stream' } = {}) {
+    const headers = { Authorization: `Bearer ${this.token}`, 'Content-Type': type };
+    const response = await fetch(`${this.url}/api/uploads/${id}`, {
+      method: 'PUT',
+      headers,
+      body: bytes,
+      duplex: 'half',
+    });
+    return { status: response.status, body: await response.json() };
+  }
+
   verify(purchaseToken, platform = 'android') {
     return this.call('POST', '/purchases/verify', { platform, productId: 'credits_1000', purchaseToken });
   }

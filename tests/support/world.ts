@@ -8,12 +8,14 @@ import { startServer } from '../../services/backend/server';
 import { readSettings } from '../../services/backend/core/settings';
 import { auditMoney } from './audit';
 import { Client } from './client';
+import { createTestStore } from './media-store';
 import { startModel } from './model';
 import { createDatabase } from './postgres';
 
 /** A real server for one test file. The money rules are audited after every test. */
 export async function startWorld({ embedded = false, env = {}, ...options } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'world-'));
+  const store = await createTestStore(dataDir);
   const model = await startModel();
   const DATABASE_URL = embedded ? undefined : await createDatabase(inject('postgres'));
   const logged = [];
@@ -27,6 +29,7 @@ export async function startWorld({ embedded = false, env = {}, ...options } = {}
       DATABASE_URL,
       OPENAI_BASE_URL: model.url,
       OPENAI_GATEWAY: 'true',
+      ...store.env,
       ...env,
       ...moreEnv,
     });
@@ -56,6 +59,8 @@ export async function startWorld({ embedded = false, env = {}, ...options } = {}
       addInstance,
       sql: run,
     },
+    /** The names of the stored files, in the folder or the bucket. */
+    files: store.names,
     signIn: (name?) => Client.signIn(server.url, name),
 
     /** A question whose reply the test writes itself. */

@@ -13,12 +13,13 @@ export interface Identity {
 
 export type Identify = (idToken: string) => Promise<Identity>;
 
+/** The one secret that all instances have in common. */
+export const sharedSecretOf = (settings: Settings): string => settings.IDENTITY_HASH_KEY ?? DEMO_HASH_KEY;
+
 /** What outlives an account of its person: enough to know them again, and not enough to say who they are. */
 export function hashIdentity(
   { provider, subject }: Pick<Identity, 'provider' | 'subject'>,
   settings: Settings,
 ): string {
-  return createHmac('sha256', settings.IDENTITY_HASH_KEY ?? DEMO_HASH_KEY)
-    .update(`${provider}:${subject}`)
-    .digest('hex');
+  return createHmac('sha256', sharedSecretOf(settings)).update(`${provider}:${subject}`).digest('hex');
 }

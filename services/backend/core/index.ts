@@ -1,13 +1,16 @@
-import { join } from 'node:path';
 import { FreeCalls } from './actions/free-calls';
 import { ActionRunner } from './actions/runner';
 import { Chores } from './chores';
 import type { Db } from './db/database';
 import type { Feature } from './feature';
+import { sharedSecretOf } from './identity';
 import type { Logger } from './log';
-import { MediaFolder } from './media/media-folder';
+import { chooseStore } from './media/choose-store';
+import { MediaLinks } from './media/links';
+import { Media } from './media/media';
 import type { Settings } from './settings';
 import { StreamedTexts } from './text/streamed-texts';
+import { Uploads } from './uploads/uploads';
 import { UsageTally } from './usage';
 
 /** What every feature is built on. */
@@ -20,14 +23,23 @@ export interface Core {
   freeCalls: FreeCalls;
   usage: UsageTally;
   texts: StreamedTexts;
-  media: MediaFolder;
+  media: Media;
+  uploads: Uploads;
   /** Filled once they are all built, so it is for handlers and chores to read. */
   features: Feature[];
 }
 
-export function createCore(settings: Settings, db: Db, log: Logger): Core {
+export async function createCore(settings: Settings, db: Db, log: Logger): Promise<Core> {
   const chores = new Chores(log);
   const usage = new UsageTally(db);
+  const links = new MediaLinks(sharedSecretOf(settings), settings.MEDIA_LINK_SECONDS);
+  const media = new Media({
+    db,
+    log,
+    links,
+    store: await chooseStore(settings),
+    graceSeconds: 2 * settings.LEASE_SECONDS,
+  });
   return {
     settings,
     log,
@@ -37,7 +49,8 @@ export function createCore(settings: Settings, db: Db, log: Logger): Core {
     runner: new ActionRunner({ db, settings, log, chores, usage }),
     freeCalls: new FreeCalls({ db, settings, log, usage }),
     texts: new StreamedTexts(db, log),
-    media: new MediaFolder(db, join(settings.DATA_DIR, 'media'), 2 * settings.LEASE_SECONDS),
+    media,
+    uploads: new Uploads(db, media),
     features: [],
   };
 }

@@ -10,6 +10,7 @@ sharp.cache(false);
 
 export interface Picture {
   format: ImageFormat;
+  hasAlpha: boolean;
   file: Buffer;
   thumbnail: Buffer;
 }
@@ -24,5 +25,5 @@ export async function checkPicture(file: Buffer): Promise<Picture> {
     .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { fit: 'outside' })
     .toFormat(THUMBNAIL_FORMAT)
     .toBuffer();
-  return { format, file, thumbnail };
+  return { format, hasAlpha: metadata.hasAlpha, file, thumbnail };
 }

@@ -4,6 +4,7 @@ import { ACTION_KINDS } from '../../../contract/choices';
 import { StartError } from '../log';
 import { costSettingOf, CREDITS } from './credits';
 import type { SettingsGroup } from './fields';
+import { MEDIA } from './media';
 import { MODEL } from './model';
 import { SERVER } from './server';
 import { SIGN_IN } from './sign-in';
@@ -11,7 +12,7 @@ import { STORES } from './stores';
 
 export { StartError };
 
-const GROUPS = [SERVER, SIGN_IN, MODEL, CREDITS, STORES] as const;
+const GROUPS = [SERVER, MEDIA, SIGN_IN, MODEL, CREDITS, STORES] as const;
 
 type FieldsOf<Groups> = Groups extends readonly [{ fields: infer First }, ...infer Rest]
   ? First & FieldsOf<Rest>

@@ -21,8 +21,7 @@ const STYLE_NOTES: Record<ImageStyle, string> = {
 };
 
 export class ImageJob implements Job {
-  private readonly fileId = crypto.randomUUID();
-  private format: ImageFormat | undefined;
+  private stored: { fileId: string; format: ImageFormat } | undefined;
 
   constructor(
     private readonly core: Core,
@@ -40,20 +39,19 @@ export class ImageJob implements Job {
     const styled = `${prompt}\n\n${STYLE_NOTES[style]}`.trimEnd();
     const outcome = await this.model.generateImage(context, { prompt: styled, size }, async (bytes) => {
       const picture = await checkPicture(bytes);
-      this.format = picture.format;
-      await this.core.media.write(this.fileId, picture);
+      this.stored = { fileId: await this.core.media.write(picture, context.signal), format: picture.format };
     });
     context.signal.throwIfAborted();
     return outcome;
   }
 
   async keep(tx: Db, { state }: Outcome): Promise<void> {
-    if (state !== 'done') return;
-    await this.core.media.claim(tx, this.fileId);
-    await tx.update(images).set({ fileId: this.fileId, format: this.format }).where(eq(images.id, this.request.id));
+    if (state !== 'done' || !this.stored) return;
+    await this.core.media.claim(tx, this.stored.fileId);
+    await tx.update(images).set(this.stored).where(eq(images.id, this.request.id));
   }
 
   async release(): Promise<void> {
-    if (this.format) await this.core.chores.run('discard a picture', () => this.core.media.discard(this.fileId));
+    if (this.stored) await this.core.media.discard(this.stored.fileId);
   }
 }

@@ -1,13 +1,11 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { auditAtRest, filesIn } from '../../../../tests/support/audit';
-import { uuid } from '../../../../tests/support/client';
 import { smallPicture } from '../../../../tests/support/pictures';
 import { startWorld } from '../../../../tests/support/world';
 import { IMAGE_SIZES } from '../../../contract/choices';
 import { GeneratedImage } from '../../../contract/images';
 import { drawPicture } from '../../stand-ins/picture';
-import { checkPicture } from '../../core/media/picture';
+import { keyOf } from '../../core/media/files';
 
 const world = await startWorld();
 const download = async (user, url) =>
@@ -38,11 +36,11 @@ test.each(IMAGE_SIZES)('a %s image is stored byte for byte, and is still served 
 
 test('deleting a finished image removes its files and refunds nothing', async () => {
   const user = await world.signIn();
-  const before = filesIn(world.dataDir);
+  const before = await world.files();
   const { id } = await user.image();
-  expect(filesIn(world.dataDir)).toHaveLength(before.length + 2);
+  expect(await world.files()).toHaveLength(before.length + 2);
   await user.call('DELETE', `/images/${id}`);
-  expect(filesIn(world.dataDir)).toEqual(before);
+  expect(await world.files()).toEqual(before);
   expect((await user.orderImage({ id })).status).toBe(404);
   expect(await user.balance()).toBe(26);
 });
@@ -55,14 +53,10 @@ test('deleting a pending image refunds it', async () => {
   expect([await user.balance(), await user.all('/images')]).toEqual([30, []]);
 });
 
-test('files that a crash left unclaimed are removed after their grace, and can then not be claimed', async () => {
-  const { media, db } = world.core;
-  const fileId = uuid();
-  await media.write(fileId, await checkPicture(await smallPicture()));
-  await media.sweep();
-  expect(filesIn(world.dataDir)).toContain(`${fileId}.file`);
-  await world.sql('update loose_files set remove_at = now()');
-  await expect(media.claim(db, fileId)).rejects.toThrow();
-  await media.sweep();
-  await expect.poll(() => auditAtRest(world.sql, world.dataDir)).toEqual([]);
+test('an image whose file is missing from the store is a 404', async () => {
+  const user = await world.signIn();
+  const { id } = await user.image();
+  const [{ file_id }] = await world.sql(`select file_id from images where id = '${id}'`);
+  await world.core.media.parts.store.remove(keyOf(file_id));
+  expect((await user.call('GET', `/images/${id}/file`)).status).toBe(404);
 });

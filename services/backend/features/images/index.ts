@@ -1,5 +1,3 @@
-import { open } from 'node:fs/promises';
-import { Readable } from 'node:stream';
 import { eq, type SQL } from 'drizzle-orm';
 import { THUMBNAIL_FORMAT } from '../../../contract/choices';
 import { IMAGE_ROUTES } from '../../../contract/images';
@@ -19,7 +17,10 @@ export function imagesFeature(core: Core, { model }: { model: Model }): Feature 
 
   async function removeImages(tx: Db, which: SQL): Promise<unknown[]> {
     const removed = await tx.delete(images).where(which).returning({ fileId: images.fileId });
-    await media.letGo(tx, removed);
+    await media.release(
+      tx,
+      removed.map(({ fileId }) => fileId),
+    );
     return removed;
   }
 
@@ -42,19 +43,11 @@ export function imagesFeature(core: Core, { model }: { model: Model }): Feature 
 
       api.on(IMAGE_ROUTES.image, async ({ user, params }) => describeImage(await requireImage(db, user.id, params.id)));
 
-      api.on(IMAGE_ROUTES.imageFile, async ({ user, params }) => {
+      api.on(IMAGE_ROUTES.imageFile, async ({ user, params, request }) => {
         const { fileId, format } = await requireImage(db, user.id, params.id);
         if (!fileId) throw notFound('file');
-        const file = await open(media.pathOf(fileId, params.variant)).catch((error: NodeJS.ErrnoException) => {
-          throw error.code === 'ENOENT' ? notFound('file') : error;
-        });
-        const headers = {
-          'Content-Type': `image/${params.variant === 'file' ? format : THUMBNAIL_FORMAT}`,
-          'Content-Length': String((await file.stat()).size),
-          'Cache-Control': 'no-store',
-          'X-Content-Type-Options': 'nosniff',
-        };
-        return new Response(Readable.toWeb(file.createReadStream()) as ReadableStream, { headers });
+        const type = `image/${params.variant === 'file' ? format : THUMBNAIL_FORMAT}`;
+        return media.respond({ fileId, variant: params.variant, type }, request);
       });
 
       api.on(IMAGE_ROUTES.deleteImage, async ({ user, params }) => {

@@ -1,0 +1,185 @@
+import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { and, eq, gt, inArray, isNotNull, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import { type Db, inSeconds, PURGE_BATCH } from '../db/database';
+import { notFound } from '../http/errors';
+import { type Logger, WorkError } from '../log';
+import { fileResponse } from './file-response';
+import { type FileRef, keyOf, type Variant, VARIANTS } from './files';
+import type { MediaLinks } from './links';
+import type { ByteRange, MediaStore } from './store';
+import { looseFiles, sharedFiles } from './tables';
+
+const NOW = sql`clock_timestamp()`;
+const RENEWALS_PER_GRACE = 4;
+const REMOVALS_AT_ONCE = 8;
+
+export interface Content {
+  file: Buffer | Readable;
+  thumbnail?: Buffer;
+}
+
+interface MediaParts {
+  db: Db;
+  log: Logger;
+  store: MediaStore;
+  links: MediaLinks;
+  /** How long a written file waits to be claimed. */
+  graceSeconds: number;
+}
+
+/**
+ * Stored files, and who owns them. Each is named at all times by an owner's row or by a row of `loose_files`, so a
+ * crash at any point leaves nothing that the sweeper cannot find.
+ *
+ * A method that takes a transaction touches only the database. The others reach the store, and must not be called
+ * inside a transaction.
+ */
+export class Media {
+  readonly links: MediaLinks;
+
+  constructor(private readonly parts: MediaParts) {
+    this.links = parts.links;
+  }
+
+  /** Stores a new file and gives its id. It is removed unless it is claimed within the grace. */
+  async write(content: Content, signal?: AbortSignal): Promise<string> {
+    const { db, store, graceSeconds } = this.parts;
+    const fileId = crypto.randomUUID();
+    await db.insert(looseFiles).values({ fileId, removeAt: inSeconds(graceSeconds) });
+    // A failed renewal needs no handling here: the last one below notices if the grace ran out.
+    const renewal = setInterval(() => this.renew(fileId).catch(() => {}), (graceSeconds * 1000) / RENEWALS_PER_GRACE);
+    try {
+      for (const variant of VARIANTS) {
+        const body = content[variant];
+        if (body) await store.write(keyOf(fileId, variant), body, signal);
+      }
+      await this.renew(fileId);
+      return fileId;
+    } catch (error) {
+      // The sweeper may have taken the row while the bytes were still arriving, so it is put back.
+      await db
+        .insert(looseFiles)
+        .values({ fileId })
+        .onConflictDoUpdate({ target: looseFiles.fileId, set: { removeAt: NOW, retryAt: null } });
+      throw error;
+    } finally {
+      clearInterval(renewal);
+    }
+  }
+
+  /** In the transaction that stores the row of a written file's first owner. */
+  async claim(tx: Db, fileId: string): Promise<void> {
+    const claimed = await tx.delete(looseFiles).where(inGrace(fileId)).returning();
+    if (claimed.length === 0) throw graceIsOver();
+  }
+
+  /**
+   * In the transaction that stores the row of one more owner, while an owner's row is locked, as it is under its
+   * user's lock. The file stays until every owner has released it.
+   */
+  async share(tx: Db, fileId: string): Promise<void> {
+    await tx
+      .insert(sharedFiles)
+      .values({ fileId, owners: 2 })
+      .onConflictDoUpdate({ target: sharedFiles.fileId, set: { owners: sql`${sharedFiles.owners} + 1` } });
+  }
+
+  /** In the transaction that deletes the owners' rows, with an id for each row. A sweep then removes the files. */
+  async release(tx: Db, fileIds: (string | null)[]): Promise<void> {
+    const released = fileIds.filter((fileId) => fileId !== null);
+    if (released.length === 0) return;
+    const shared = inArray(sharedFiles.fileId, released);
+    const times = sql`cardinality(array_positions(${sql.param(released)}::uuid[], ${sharedFiles.fileId}))`;
+    const left = await tx
+      .update(sharedFiles)
+      .set({ owners: sql`${sharedFiles.owners} - ${times}` })
+      .where(shared)
+      .returning();
+    if (left.length > 0) await tx.delete(sharedFiles).where(and(shared, lt(sharedFiles.owners, 1)));
+
+    const unowned = new Set(released);
+    for (const { fileId, owners } of left) if (owners > 0) unowned.delete(fileId);
+    if (unowned.size > 0) await tx.insert(looseFiles).values([...unowned].map((fileId) => ({ fileId })));
+  }
+
+  /** Removes a written file now, unless it was claimed. It never throws: the sweeper is the fallback. */
+  async discard(fileId: string): Promise<void> {
+    try {
+      const due = await this.parts.db.update(looseFiles).set({ removeAt: NOW }).where(inGrace(fileId)).returning();
+      if (due.length > 0) await this.sweep();
+    } catch (error) {
+      this.parts.log.warn({ error }, 'a file could not be discarded');
+    }
+  }
+
+  /** Removes files that nothing owns. One that cannot be removed is tried again later. True if there may be more. */
+  async sweep(): Promise<boolean> {
+    const { db, graceSeconds } = this.parts;
+    const due = db
+      .select({ fileId: looseFiles.fileId })
+      .from(looseFiles)
+      .where(and(lte(looseFiles.removeAt, NOW), or(isNull(looseFiles.retryAt), lte(looseFiles.retryAt, NOW))))
+      .limit(PURGE_BATCH)
+      .for('update', { skipLocked: true });
+    const taken = await db
+      .update(looseFiles)
+      .set({ retryAt: inSeconds(graceSeconds) })
+      .where(sql`${looseFiles.fileId} = any(array(${due}))`)
+      .returning();
+
+    const inTurn = pLimit(REMOVALS_AT_ONCE);
+    const removed = (await Promise.all(taken.map(({ fileId }) => inTurn(() => this.tryToRemove(fileId))))).flat();
+    if (removed.length > 0) {
+      await db.delete(looseFiles).where(and(inArray(looseFiles.fileId, removed), isNotNull(looseFiles.retryAt)));
+    }
+    return taken.length === PURGE_BATCH;
+  }
+
+  /** A whole file, for those that are small enough to hold. A missing one is a 404. */
+  async bytes(fileId: string, variant?: Variant, range?: ByteRange): Promise<Buffer> {
+    const body = await this.parts.store.read(keyOf(fileId, variant), range);
+    if (!body) throw notFound('file');
+    return buffer(body);
+  }
+
+  async size(fileId: string): Promise<number> {
+    const size = await this.parts.store.size(keyOf(fileId));
+    if (size === undefined) throw notFound('file');
+    return size;
+  }
+
+  /** Streams a file, or the range that the request asks for. A missing one is a 404. */
+  respond(file: FileRef, request: Request): Promise<Response> {
+    return fileResponse(this.parts.store, file, request);
+  }
+
+  private async renew(fileId: string): Promise<void> {
+    const { db, graceSeconds } = this.parts;
+    const renewed = await db
+      .update(looseFiles)
+      .set({ removeAt: inSeconds(graceSeconds) })
+      .where(inGrace(fileId))
+      .returning();
+    if (renewed.length === 0) throw graceIsOver();
+  }
+
+  private async tryToRemove(fileId: string): Promise<string[]> {
+    try {
+      for (const variant of VARIANTS) await this.parts.store.remove(keyOf(fileId, variant));
+      return [fileId];
+    } catch (error) {
+      this.parts.log.error({ error, fileId }, 'a file could not be removed');
+      return [];
+    }
+  }
+}
+
+function inGrace(fileId: string): SQL | undefined {
+  return and(eq(looseFiles.fileId, fileId), gt(looseFiles.removeAt, NOW));
+}
+
+function graceIsOver(): WorkError {
+  return new WorkError('a written file was not claimed in time');
+}

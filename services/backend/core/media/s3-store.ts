@@ -1,0 +1,101 @@
+import { open, unlink, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  HeadObjectCommand,
+  NoSuchKey,
+  NotFound,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
+import type { ByteRange, MediaStore } from './store';
+
+const CONNECT_MS = 5000;
+const SILENCE_MS = 60_000;
+
+export interface Bucket {
+  name: string;
+  region: string;
+  /** For a service other than AWS. */
+  endpoint: string | undefined;
+  credentials: { accessKeyId: string; secretAccessKey: string };
+}
+
+function unlessMissing(error: unknown): undefined {
+  if (!(error instanceof NoSuchKey || error instanceof NotFound)) throw error;
+  return undefined;
+}
+
+export function connectToS3({ region, endpoint, credentials }: Bucket): S3Client {
+  return new S3Client({
+    region,
+    endpoint,
+    credentials,
+    forcePathStyle: endpoint !== undefined,
+    // Several S3-compatible services refuse the checksums and the chunked encoding that the SDK adds by default.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    // With the variable AWS_DEFAULTS_MODE=auto, the SDK would ask the instance's metadata service for its region.
+    defaultsMode: 'standard',
+    requestHandler: {
+      connectionTimeout: CONNECT_MS,
+      socketTimeout: SILENCE_MS,
+      // Each viewer holds a socket while it reads. Under the SDK's cap of 50, paused players would block all writes.
+      httpAgent: { maxSockets: Infinity },
+      httpsAgent: { maxSockets: Infinity },
+    },
+  });
+}
+
+export class S3Store implements MediaStore {
+  private readonly client: S3Client;
+  private readonly Bucket: string;
+
+  constructor(bucket: Bucket) {
+    this.client = connectToS3(bucket);
+    this.Bucket = bucket.name;
+  }
+
+  /**
+   * A put needs its length up front, so a stream passes through a temporary file. A multipart upload would avoid
+   * that, but a crash would leave parts behind that no listing shows.
+   */
+  async write(key: string, body: Buffer | Readable, signal?: AbortSignal): Promise<void> {
+    if (Buffer.isBuffer(body)) return this.put(key, body, body.length, signal);
+    const path = join(tmpdir(), `media-${crypto.randomUUID()}`);
+    const spool = await open(path, 'wx+', 0o600);
+    try {
+      // Without a name, the file goes with the process, however that ends.
+      await unlink(path);
+      await writeFile(spool, body, { signal });
+      await this.put(key, spool.createReadStream({ start: 0 }), (await spool.stat()).size, signal);
+    } finally {
+      await spool.close();
+    }
+  }
+
+  async size(Key: string): Promise<number | undefined> {
+    const head = await this.client.send(new HeadObjectCommand({ Bucket: this.Bucket, Key })).catch(unlessMissing);
+    return head?.ContentLength;
+  }
+
+  async read(Key: string, range?: ByteRange): Promise<Readable | undefined> {
+    const Range = range && `bytes=${range.start}-${range.end}`;
+    const object = await this.client
+      .send(new GetObjectCommand({ Bucket: this.Bucket, Key, Range }))
+      .catch(unlessMissing);
+    return object?.Body as Readable | undefined;
+  }
+
+  async remove(Key: string): Promise<void> {
+    await this.client.send(new DeleteObjectCommand({ Bucket: this.Bucket, Key }));
+  }
+
+  private async put(Key: string, Body: Buffer | Readable, ContentLength: number, signal?: AbortSignal): Promise<void> {
+    const command = new PutObjectCommand({ Bucket: this.Bucket, Key, Body, ContentLength });
+    await this.client.send(command, { abortSignal: signal });
+  }
+}

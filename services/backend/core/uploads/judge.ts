@@ -1,0 +1,62 @@
+import { fileTypeFromBuffer } from 'file-type';
+import { MEGABYTE, UPLOAD_MAX_BYTES, type UploadKind } from '../../../contract/uploads.values';
+import { Refusal } from '../http/errors';
+import type { Content } from '../media/media';
+import { normalisePhoto } from './photo';
+import { type Format, measureRecording } from './recording';
+
+export interface Judged extends Format {
+  kind: UploadKind;
+  /** A recording's length. */
+  seconds?: number;
+  /** What is stored. */
+  content: Content;
+}
+
+/** By the extensions that file-type gives. */
+const KINDS: Record<string, UploadKind | undefined> = {
+  jpg: 'photo',
+  png: 'photo',
+  apng: 'photo',
+  m4a: 'recording',
+  mp4: 'recording',
+  webm: 'recording',
+  ogg: 'recording',
+  opus: 'recording',
+  wav: 'recording',
+  mp3: 'recording',
+  flac: 'recording',
+  pdf: 'document',
+  docx: 'document',
+};
+
+/** What the user is likely to have sent, where the container's name would mean nothing to them. */
+const LIKELY: Record<string, string | undefined> = {
+  cfb: 'an old .doc, or a document locked with a password',
+  zip: 'a ZIP archive, or a damaged DOCX',
+};
+
+function unsupported(what: string): Refusal {
+  const accepted =
+    'A photo must be JPEG or PNG, a recording M4A, WebM, Ogg, WAV, MP3 or FLAC, and a document PDF or DOCX.';
+  return new Refusal('unsupported_format', `${what} ${accepted}`);
+}
+
+export function tooLarge(what: string, maxBytes: number): Refusal {
+  return new Refusal('too_large', `${what} may be at most ${maxBytes / MEGABYTE} MB.`);
+}
+
+/** Decides from its bytes alone what an upload is, or refuses it. */
+export async function judgeUpload(file: Buffer): Promise<Judged> {
+  const found = await fileTypeFromBuffer(file).catch(() => undefined);
+  if (!found) throw unsupported(file.length === 0 ? 'This file is empty.' : 'This file is of no known format.');
+  const kind = KINDS[found.ext];
+  if (!kind) throw unsupported(`This file is ${LIKELY[found.ext] ?? found.ext.toUpperCase()}.`);
+  if (file.length > UPLOAD_MAX_BYTES[kind]) throw tooLarge(`A ${kind}`, UPLOAD_MAX_BYTES[kind]);
+
+  if (kind === 'photo') return { kind, type: 'image/jpeg', extension: 'jpg', content: await normalisePhoto(file) };
+  if (kind === 'document') return { kind, type: found.mime, extension: found.ext, content: { file } };
+  const recording = await measureRecording(file);
+  if (!recording) throw unsupported('This file is a video, or a damaged recording.');
+  return { kind, ...recording, content: { file } };
+}

@@ -1,0 +1,125 @@
+import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
+import type { UploadKind } from '../../../contract/uploads.values';
+import { type Db, inSeconds, only, PURGE_BATCH } from '../db/database';
+import { sha256 } from '../hash';
+import { Refusal } from '../http/errors';
+import type { Media } from '../media/media';
+import { asUser } from '../user-lock';
+import { judgeUpload } from './judge';
+import { uploads } from './tables';
+
+const LIFE_SECONDS = 3600;
+
+export type Upload = typeof uploads.$inferSelect;
+
+/** An upload that a request names, and the kind that it has to be. */
+export interface Wanted {
+  userId: string;
+  id: string;
+  kind: UploadKind;
+}
+
+const named = (userId: string, id: string): SQL | undefined => and(eq(uploads.userId, userId), eq(uploads.id, id));
+const UNEXPIRED = gt(uploads.expiresAt, sql`clock_timestamp()`);
+
+/** Files that users have sent. Each waits an hour for a feature to claim it. */
+export class Uploads {
+  constructor(
+    private readonly db: Db,
+    private readonly media: Media,
+  ) {}
+
+  /** Judges and keeps a file. The same bytes may come again under the same id, which starts their hour anew. */
+  async put(userId: string, id: string, bytes: Buffer): Promise<Upload> {
+    const hash = sha256(bytes);
+    const repeated = await this.repeat(this.db, userId, id, hash);
+    if (repeated) return repeated;
+
+    const { content, ...facts } = await judgeUpload(bytes);
+    const fileId = await this.media.write(content);
+    try {
+      return await asUser(this.db, userId, async (tx) => {
+        // The same upload may have been sent twice at once.
+        const twin = await this.repeat(tx, userId, id, hash);
+        if (twin) return twin;
+        await this.media.claim(tx, fileId);
+        const row = { ...facts, userId, id, hash, fileId, expiresAt: inSeconds(LIFE_SECONDS) };
+        return only(await tx.insert(uploads).values(row).returning());
+      });
+    } finally {
+      await this.media.discard(fileId);
+    }
+  }
+
+  async find(db: Db, userId: string, id: string): Promise<Upload | undefined> {
+    return (
+      await db
+        .select()
+        .from(uploads)
+        .where(and(named(userId, id), UNEXPIRED))
+    )[0];
+  }
+
+  /** Leaves the upload where it is. Its bytes are `media.bytes(upload.fileId)`. */
+  async require(db: Db, wanted: Wanted): Promise<Upload> {
+    return ofKind(await this.find(db, wanted.userId, wanted.id), wanted);
+  }
+
+  /** Hands the file over, in the transaction that stores its new owner's row. That owner releases it in the end. */
+  async claim(tx: Db, wanted: Wanted): Promise<Upload> {
+    const [taken] = await tx
+      .delete(uploads)
+      .where(and(named(wanted.userId, wanted.id), UNEXPIRED))
+      .returning();
+    return ofKind(taken, wanted);
+  }
+
+  /** Removes an upload and its file now, if it is still there. Not for use inside a transaction. */
+  async remove(userId: string, id: string): Promise<void> {
+    await this.db.transaction((tx) => this.drop(tx, named(userId, id)));
+    await this.media.sweep();
+  }
+
+  /** True if there may be more. */
+  async sweep(): Promise<boolean> {
+    const dropped = await this.db.transaction((tx) => this.drop(tx, lte(uploads.expiresAt, sql`now()`)));
+    return dropped.length === PURGE_BATCH;
+  }
+
+  /** A step in the purge of an account. */
+  purge(tx: Db, userId: string): Promise<unknown[]> {
+    return this.drop(tx, eq(uploads.userId, userId));
+  }
+
+  private async repeat(db: Db, userId: string, id: string, hash: string): Promise<Upload | undefined> {
+    const renewed = sql`case when ${uploads.hash} = ${hash} then ${inSeconds(LIFE_SECONDS)} else ${uploads.expiresAt} end`;
+    const [earlier] = await db.update(uploads).set({ expiresAt: renewed }).where(named(userId, id)).returning();
+    if (earlier && earlier.hash !== hash) throw new Refusal('conflict', 'This id was already used for another file.');
+    return earlier;
+  }
+
+  private async drop(tx: Db, which: SQL | undefined): Promise<unknown[]> {
+    const batch = tx
+      .select({ userId: uploads.userId, id: uploads.id })
+      .from(uploads)
+      .where(which)
+      .orderBy(uploads.userId, uploads.id)
+      .limit(PURGE_BATCH)
+      .for('update');
+    const dropped = await tx
+      .delete(uploads)
+      .where(sql`(${uploads.userId}, ${uploads.id}) in ${batch}`)
+      .returning({ fileId: uploads.fileId });
+    await this.media.release(
+      tx,
+      dropped.map(({ fileId }) => fileId),
+    );
+    return dropped;
+  }
+}
+
+function ofKind(upload: Upload | undefined, { kind }: Wanted): Upload {
+  if (!upload) throw new Refusal('not_found', 'There is no such upload. One is kept for an hour, or until it is used.');
+  if (upload.kind !== kind) throw new Refusal('unsupported_format', `This upload is a ${upload.kind}, not a ${kind}.`);
+  return upload;
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+import base from './vitest.config';
+
+// The tests that store files, again, with a real SeaweedFS in place of the folder.
+export default defineConfig({
+  test: {
+    ...base.test,
+    include: [
+      'services/backend/{core/media,core/uploads,features/images,features/video}/*.test.ts',
+      'tests/s3/*.test.ts',
+    ],
+    globalSetup: ['tests/support/global-setup.ts', 'tests/support/seaweed.ts'],
+    env: { AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true', AWS_EC2_METADATA_DISABLED: 'true' },
+  },
+});
