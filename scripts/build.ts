@@ -48,10 +48,13 @@ async function buildIfChanged(
 }
 
 await buildIfChanged('server', SERVER, async (outdir) => {
-  const entryPoints = ['services/backend/main.ts'];
+  const workers = ['pdf-worker', 'document-worker'].map((name) => `services/backend/features/resume/${name}.ts`);
+  const entryPoints = ['services/backend/main.ts', ...workers];
   await build({
     entryPoints,
     outdir,
+    // Code finds its workers and folders beside its own file, so every file lands in this one folder.
+    entryNames: '[name]',
     bundle: true,
     splitting: true,
     format: 'esm',
@@ -60,6 +63,7 @@ await buildIfChanged('server', SERVER, async (outdir) => {
     packages: 'external',
   });
   cpSync('services/backend/core/db/migrations', join(outdir, 'migrations'), { recursive: true });
+  cpSync('services/backend/features/resume/pdf/typst', join(outdir, 'typst'), { recursive: true });
 });
 
 await buildIfChanged('web', WEB, (folder) => {

@@ -7,6 +7,7 @@ import { chatFeature } from './features/chat';
 import { imagesFeature } from './features/images';
 import { purchasesFeature } from './features/purchases';
 import { reportsFeature } from './features/reports';
+import { resumeFeature } from './features/resume';
 import { statusFeature } from './features/status';
 import type { Providers } from './setup/providers';
 
@@ -19,6 +20,7 @@ export const FEATURES: ((core: Core, providers: Providers) => Feature)[] = [
   purchasesFeature,
   chatFeature,
   imagesFeature,
+  resumeFeature,
   // Last, so that reports are the first to go.
   reportsFeature,
 ];

@@ -12,8 +12,14 @@ export const ERROR_STATUS = {
   test_purchase_limit: 409,
   too_many_active: 409,
   test_needed: 409,
+  resume_changed: 409,
+  too_many_resumes: 409,
   too_large: 413,
   unsupported_format: 415,
+  document_locked: 422,
+  document_damaged: 422,
+  document_has_no_text: 422,
+  undrawable_text: 422,
   too_fast: 429,
   allowance_used: 429,
   daily_limit: 429,
@@ -30,6 +36,8 @@ export interface ErrorDetail {
   retryAfter?: number;
   /** With a 401: the token's account was deleted. */
   accountDeleted?: true;
+  /** With `undrawable_text`: the characters that no font has. */
+  characters?: string[];
 }
 
 export interface ErrorBody {

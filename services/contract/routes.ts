@@ -5,6 +5,7 @@ import { CREDIT_ROUTES } from './credits';
 import { IMAGE_ROUTES } from './images';
 import { REPORT_ROUTES } from './reports';
 import { UPLOAD_ROUTES } from './uploads';
+import { RESUME_ROUTES } from './resume';
 
 /** The whole API. The server validates by this table; the app's client and the OpenAPI document are derived from it. */
 export const ROUTES = {
@@ -15,4 +16,5 @@ export const ROUTES = {
   ...UPLOAD_ROUTES,
   ...CHAT_ROUTES,
   ...IMAGE_ROUTES,
+  ...RESUME_ROUTES,
 } as const;

@@ -1,0 +1,1 @@
+export { resumeText } from './resumes';

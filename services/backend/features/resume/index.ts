@@ -1,0 +1,75 @@
+import contentDisposition from 'content-disposition';
+import { eq, inArray } from 'drizzle-orm';
+import { RESUME_ROUTES } from '../../../contract/resume';
+import type { Core } from '../../core';
+import { deleteRows } from '../../core/db/purge';
+import { actions } from '../../core/db/tables';
+import type { Feature } from '../../core/feature';
+import { asUser } from '../../core/user-lock';
+import type { Model } from '../../providers/openai-model';
+import { Printer } from './pdf/printer';
+import { describeResume, listResumes, requireResume, resumeText, saveResume } from './resumes';
+import { requireRewrite } from './rewrite/rewrites';
+import { rewriteRoutes } from './rewrite/routes';
+import { resumeRewrites, resumes } from './tables';
+
+export function resumeFeature(core: Core, { model }: { model: Model }): Feature {
+  const { db, runner, settings } = core;
+  const printer = new Printer();
+  const terms = { defaultCost: 1, deadlineSeconds: settings.DEADLINE_SECONDS };
+
+  return {
+    kinds: [{ name: 'resume_rewrite', ...terms, maxActive: 10 }],
+
+    routes(api) {
+      api.on(RESUME_ROUTES.resumes, ({ user, query }) => listResumes(db, user.id, query.cursor));
+
+      api.on(RESUME_ROUTES.resume, async ({ user, params }) =>
+        describeResume(await requireResume(db, user.id, params.id)),
+      );
+
+      api.on(RESUME_ROUTES.saveResume, async ({ user, params, body }) =>
+        describeResume(await asUser(db, user.id, (tx) => saveResume(tx, user.id, params.id, body))),
+      );
+
+      api.on(RESUME_ROUTES.deleteResume, async ({ user, params }) => {
+        await requireResume(db, user.id, params.id);
+        const itsRewrites = db
+          .select({ id: resumeRewrites.id })
+          .from(resumeRewrites)
+          .where(eq(resumeRewrites.resumeId, params.id));
+        await runner.stopAndDelete(user.id, inArray(actions.id, itsRewrites), (tx) =>
+          tx.delete(resumes).where(eq(resumes.id, params.id)),
+        );
+      });
+
+      api.on(RESUME_ROUTES.resumePdf, async ({ user, params }) => {
+        const resume = await requireResume(db, user.id, params.id);
+        const { pdf } = await printer.pdf(resume.content, resume.printedIn);
+        const headers = {
+          'Content-Type': 'application/pdf',
+          'Content-Disposition': contentDisposition(describeResume(resume).fileName, { fallback: 'Resume.pdf' }),
+          'Cache-Control': 'no-store',
+          'X-Content-Type-Options': 'nosniff',
+        };
+        return new Response(pdf, { headers });
+      });
+
+      api.on(RESUME_ROUTES.resumePage, async ({ user, params }) => {
+        const { content, printedIn } = await requireResume(db, user.id, params.id);
+        return printer.page(content, printedIn, params.number);
+      });
+
+      rewriteRoutes(api, core, model);
+    },
+
+    reportable: {
+      resume: async (tx, userId, id) => ({ content: await resumeText(tx, userId, id) }),
+      resume_rewrite: async (tx, userId, id) => ({
+        content: (await requireRewrite(tx, userId, id)).passages.map(({ after }) => after).join('\n\n'),
+      }),
+    },
+    purge: [deleteRows(resumeRewrites, resumeRewrites.position), deleteRows(resumes, resumes.position)],
+    close: () => printer.close(),
+  };
+}

@@ -1,0 +1,112 @@
+import type { Contact, Job, ResumeContent, Study } from '../../../contract/resume-content';
+import { pointsOf } from '../../../contract/resume.values';
+import { headingsIn } from './headings';
+
+export interface OutlineEntry {
+  title: string;
+  /** The employer or school, and where it is. */
+  place: string[];
+  dates: string;
+  points: string[];
+}
+
+export interface OutlineSection {
+  heading: string;
+  paragraphs: string[];
+  entries: OutlineEntry[];
+  skills: string[];
+}
+
+/** A resume as a reader meets it: tidy text, worded dates, and nothing empty. */
+export interface Outline {
+  name: string;
+  headline: string;
+  contacts: { text: string; link: string | null }[];
+  sections: OutlineSection[];
+}
+
+const tidy = (text = ''): string =>
+  text
+    .normalize('NFC')
+    .replace(/[\u00AD\uFEFF]/g, '')
+    .replace(/[\p{Cc}\s]+/gu, ' ')
+    .trim();
+
+const tidyAll = (texts: string[]): string[] => texts.map((text) => tidy(text)).filter((text) => text !== '');
+
+const monthFormats = new Map<string, Intl.DateTimeFormat>();
+
+function wordDate(date: string, language: string): string {
+  if (!date.includes('-')) return date;
+  const format =
+    monthFormats.get(language) ??
+    // The user typed a Gregorian year, and a year that stands alone is printed in these digits too.
+    new Intl.DateTimeFormat(language, {
+      year: 'numeric',
+      month: 'short',
+      timeZone: 'UTC',
+      calendar: 'gregory',
+      numberingSystem: 'latn',
+    });
+  monthFormats.set(language, format);
+  return tidy(format.format(new Date(`${date}-15T00:00Z`)));
+}
+
+function wordDates({ start, end }: Job | Study, language: string): string {
+  if (start === '' || start === end) return wordDate(end, language);
+  return `${wordDate(start, language)} – ${end === '' ? headingsIn(language).present : wordDate(end, language)}`;
+}
+
+function entryOf(entry: Job | Study, language: string): OutlineEntry {
+  const names = 'title' in entry ? [entry.title, entry.employer] : [entry.degree, entry.school];
+  // Whichever of them is filled in first leads the entry.
+  const [title = '', ...place] = tidyAll([...names, entry.location ?? '']);
+  const points = tidyAll(pointsOf(entry.details ?? ''));
+  return { title, place, dates: wordDates(entry, language), points };
+}
+
+function contactsOf(contact: Contact): Outline['contacts'] {
+  const [email, website] = [tidy(contact.email), tidy(contact.website)];
+  const address = /^https?:\/\//i.test(website) ? website : `https://${website}`;
+  return [
+    { text: email, link: /^[\w.+-]+@[\w.-]+$/.test(email) ? `mailto:${email}` : null },
+    { text: tidy(contact.phone), link: null },
+    { text: tidy(contact.location), link: null },
+    { text: website, link: /^\S+\.\S+$/.test(website) && URL.canParse(address) ? new URL(address).href : null },
+  ].filter(({ text }) => text !== '');
+}
+
+export function outlineOf(resume: ResumeContent, language: string): Outline {
+  const headings = headingsIn(language);
+  const entriesOf = (entries: (Job | Study)[]): OutlineEntry[] =>
+    entries
+      .map((entry) => entryOf(entry, language))
+      .filter(({ title, dates, points }) => title !== '' || dates !== '' || points.length > 0);
+  const empty = { paragraphs: [], entries: [], skills: [] };
+  const sections: OutlineSection[] = [
+    { ...empty, heading: headings.summary, paragraphs: tidyAll(resume.summary.split('\n')) },
+    { ...empty, heading: headings.experience, entries: entriesOf(resume.experience) },
+    { ...empty, heading: headings.education, entries: entriesOf(resume.education) },
+    { ...empty, heading: headings.skills, skills: tidyAll(resume.skills) },
+  ];
+  return {
+    name: tidy(resume.contact.name),
+    headline: tidy(resume.contact.headline),
+    contacts: contactsOf(resume.contact),
+    sections: sections.filter(({ paragraphs, entries, skills }) => paragraphs.length + entries.length + skills.length),
+  };
+}
+
+export function plainTextOf({ name, headline, contacts, sections }: Outline): string {
+  const lines = (...texts: string[]): string => texts.filter((text) => text !== '').join('\n');
+  const entryText = ({ title, place, dates, points }: OutlineEntry): string =>
+    lines(tidyAll([title, ...place]).join(', '), dates, ...points.map((point) => `- ${point}`));
+  return [
+    lines(name, headline, ...contacts.map(({ text }) => text)),
+    ...sections.map(({ heading, paragraphs, entries, skills }) =>
+      lines(heading, ...paragraphs, entries.map(entryText).join('\n\n'), skills.join(', ')),
+    ),
+  ]
+    .join('\n\n')
+    .trim();
+}

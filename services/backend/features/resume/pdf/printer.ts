@@ -1,0 +1,63 @@
+import { join } from 'node:path';
+import type { ResumePage } from '../../../../contract/resume';
+import type { ResumeContent } from '../../../../contract/resume-content';
+import { RESUME_PAGES_MAX } from '../../../../contract/resume.values';
+import { notFound, Refusal } from '../../../core/http/errors';
+import type { Drawn } from '../pdf-worker';
+import { workerPool } from '../worker-pool';
+import { TYPST_FOLDER } from './folder';
+import type { Typeset, Unprintable } from './typeset';
+
+const WORKERS = 2;
+const WAITING_MAX = 200;
+const TIME_LIMIT_MS = 20_000;
+const NAMED_CHARACTERS_MAX = 20;
+
+function refusalOf(obstacle: Unprintable): Refusal {
+  if ('tooManyPages' in obstacle) {
+    const message = `This resume would take ${obstacle.tooManyPages} pages, and a PDF has at most ${RESUME_PAGES_MAX}.`;
+    return new Refusal('too_large', message);
+  }
+  const characters = obstacle.undrawable.slice(0, NAMED_CHARACTERS_MAX);
+  const named = characters.map((it) => `${it} (U+${it.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0')})`);
+  const message = `Our fonts cannot draw ${named.join(', ')}. Remove or replace them.`;
+  return new Refusal('undrawable_text', message, { characters });
+}
+
+/** Makes PDFs and pictures of their pages in other processes, which start when they are first needed. */
+export class Printer {
+  private readonly pool = workerPool('pdf-worker', {
+    maxWorkers: WORKERS,
+    env: { FONTCONFIG_FILE: join(TYPST_FOLDER, 'no-system-fonts.conf') },
+  });
+
+  async pdf(resume: ResumeContent, language: string): Promise<{ pdf: Buffer; pageCount: number }> {
+    const made = await this.run<Typeset>('typeset', [resume, language]);
+    if (!('pdf' in made)) throw refusalOf(made);
+    return made;
+  }
+
+  async page(resume: ResumeContent, language: string, pageNumber: number): Promise<ResumePage> {
+    const drawn = await this.run<Drawn>('drawPage', [resume, language, pageNumber]);
+    if (!('picture' in drawn)) throw refusalOf(drawn);
+    if (!drawn.picture) throw notFound('page');
+    const { webp, ...size } = drawn.picture;
+    return { image: `data:image/webp;base64,${webp.toString('base64')}`, ...size, pageCount: drawn.pageCount };
+  }
+
+  /** The bytes that the first idle worker holds. */
+  memory(): Promise<number> {
+    return this.run('memory', []);
+  }
+
+  async close(): Promise<void> {
+    await this.pool.terminate(true);
+  }
+
+  private async run<Result>(task: string, input: unknown[]): Promise<Result> {
+    if (this.pool.stats().pendingTasks >= WAITING_MAX) {
+      throw new Refusal('unavailable', 'Too many PDFs are being made. Try again.');
+    }
+    return (await this.pool.exec(task, input).timeout(TIME_LIMIT_MS)) as Result;
+  }
+}

@@ -1,0 +1,82 @@
+import type { ResumeContent } from '../../../../contract/resume-content';
+import { headingsIn } from '../headings';
+import { outlineOf, plainTextOf } from '../outline';
+import { chooseFonts } from './fonts';
+
+const RIGHT_TO_LEFT = ['ar', 'fa', 'he', 'ps', 'sd', 'ur'];
+const REGIONS: Record<string, string> = { 'zh-Hans': 'CN', 'zh-Hant': 'TW' };
+
+/** Scripts that stack marks or fill the whole line need more room than Latin, in ems. The first match counts. */
+const EXTRA_LEADING: [RegExp, number][] = [
+  [/[\p{sc=Myanmar}\p{sc=Khmer}]/u, 0.55],
+  [/[\p{sc=Arabic}\p{sc=Thai}\p{sc=Lao}\u0900-\u0DFF]/u, 0.3],
+  [/[\p{sc=Han}\p{sc=Hangul}]/u, 0.22],
+];
+
+const RIGHT_TO_LEFT_LETTER = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
+const LEFT_TO_RIGHT_LETTER = /(?![\p{scx=Arabic}\p{scx=Hebrew}])\p{L}/u;
+
+/** Gives a field that runs against the page its own direction, so that a phone number in Arabic keeps its order. */
+function isolate(field: string, pageIsRightToLeft: boolean): string {
+  if (field === '') return field;
+  if (pageIsRightToLeft) return RIGHT_TO_LEFT_LETTER.test(field) ? field : `\u2066${field}\u2069`;
+  return RIGHT_TO_LEFT_LETTER.test(field) && !LEFT_TO_RIGHT_LETTER.test(field) ? `\u2067${field}\u2069` : field;
+}
+
+function commaOf(language: string): string {
+  if (/^(zh|ja$)/.test(language)) return '、';
+  return RIGHT_TO_LEFT.includes(language) && language !== 'he' ? '، ' : ', ';
+}
+
+/** A few foreign words get half the room that a whole resume in their script would. */
+function extraLeadingOf(text: string, heading: string): number {
+  const needOf = (sample: string): number => EXTRA_LEADING.find(([script]) => script.test(sample))?.[1] ?? 0;
+  return Math.max(needOf(heading), needOf(text) / 2);
+}
+
+/** What a design reads as `sys.inputs.sheet`, or the characters that stand in its way. */
+export function sheetOf(resume: ResumeContent, language: string): { json: string } | { undrawable: string[] } {
+  const outline = outlineOf(resume, language);
+  const headings = headingsIn(language);
+  const hasCapitals = /^[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}]/u.test(headings.skills);
+  const rightToLeft = RIGHT_TO_LEFT.includes(language);
+  const comma = commaOf(language);
+  const field = (text: string): string => isolate(text, rightToLeft);
+  const sections = outline.sections.map(({ heading, paragraphs, entries, skills }) => ({
+    heading,
+    capitals: hasCapitals ? heading.toLocaleUpperCase(language) : heading,
+    paragraphs: paragraphs.map(field),
+    entries: entries.map(({ title, place, dates, points }) => ({
+      title: field(title),
+      place: place.map(field).join(comma === '、' ? '，' : comma),
+      dates,
+      points: points.map(field),
+    })),
+    skills: skills.map(field),
+  }));
+
+  const text = [plainTextOf(outline), comma, ...sections.map(({ capitals }) => capitals)].join(' ');
+  const { families, undrawable } = chooseFonts(text, resume.template, language);
+  if (undrawable.length > 0) return { undrawable };
+
+  const sheet = {
+    name: field(outline.name),
+    headline: field(outline.headline),
+    contacts: outline.contacts.map((contact) => ({ ...contact, text: field(contact.text) })),
+    sections,
+    title: outline.name === '' ? headings.resume : `${outline.name} – ${headings.resume}`,
+    paper: resume.paper === 'letter' ? 'us-letter' : 'a4',
+    // Chinese takes its quotation marks and dashes from its own font, although the Latin one has them too.
+    fonts: families.map((name) =>
+      language in REGIONS && name === families[0] ? { name, covers: 'latin-in-cjk' } : name,
+    ),
+    language: language.split('-')[0],
+    region: REGIONS[language] ?? null,
+    comma,
+    rightToLeft,
+    hasCapitals,
+    hasLongWords: /\S{28}/.test(text) || /\S{16}/.test(outline.name),
+    extraLeading: extraLeadingOf(text, headings.skills),
+  };
+  return { json: JSON.stringify(sheet) };
+}

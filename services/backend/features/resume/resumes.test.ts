@@ -1,0 +1,126 @@
+import { expect, test } from 'vitest';
+import { uuid } from '../../../../tests/support/client';
+import { BLANK_RESUME, longResume, readPdf, RESUME } from '../../../../tests/support/resumes';
+import { startWorld } from '../../../../tests/support/world';
+import { resumeText } from './exports';
+
+const world = await startWorld();
+
+async function saved(content = RESUME) {
+  const user = await world.signIn();
+  const id = uuid();
+  const put = (body) => user.call('PUT', `/resumes/${id}`, body);
+  return { user, id, put, first: await put(content) };
+}
+
+test('a resume with only the required fields is stored, listed and replaced', async () => {
+  const { user, id, put, first } = await saved();
+  expect(first).toMatchObject({ status: 200, body: { id, revision: 1, paper: 'a4', printedIn: 'en' } });
+  const { template, contact, summary, experience, education, skills } = await user.get(`/resumes/${id}`);
+  expect({ template, contact, summary, experience, education, skills }).toEqual(RESUME);
+  await put({ ...RESUME, summary: 'Changed' });
+  expect(await user.all('/resumes')).toMatchObject([{ id, summary: 'Changed', revision: 2 }]);
+});
+
+test('of two saves from one revision, one wins and the other is told', async () => {
+  const { user, id, put } = await saved();
+  const other = user.on((await world.addInstance()).url);
+  const savedBy = uuid();
+  const answers = await Promise.all([
+    put({ ...RESUME, summary: 'Phone', revision: 1, savedBy }),
+    other.call('PUT', `/resumes/${id}`, { ...RESUME, summary: 'Tablet', revision: 1 }),
+  ]);
+  expect(answers.map(({ body }) => body.error?.code ?? body.revision).sort()).toEqual([2, 'resume_changed']);
+  const winner = answers[0].status === 200 ? { summary: 'Phone', savedBy } : { summary: 'Tablet', savedBy: null };
+  expect(await user.get(`/resumes/${id}`)).toMatchObject(winner);
+  expect((await put({ ...RESUME, revision: 0 })).status).toBe(409);
+});
+
+test('a late save does not bring back a deleted resume', async () => {
+  const { user, id, put } = await saved();
+  expect((await user.call('DELETE', `/resumes/${id}`)).status).toBe(204);
+  expect((await put({ ...RESUME, revision: 1 })).status).toBe(404);
+  expect(await user.all('/resumes')).toEqual([]);
+});
+
+test("another user can do nothing with someone's resume", async () => {
+  const { user, id } = await saved();
+  const rewrite = uuid();
+  await user.call('POST', `/resumes/${id}/rewrites`, { id: rewrite, section: 'summary' });
+  const other = await world.signIn();
+  const attempts = [
+    ...['', '/pdf', '/pages/1', '/rewrites'].map((path) => ['GET', `/resumes/${id}${path}`]),
+    ['PUT', `/resumes/${id}`, BLANK_RESUME],
+    ['DELETE', `/resumes/${id}`],
+    ['POST', `/resumes/${id}/rewrites`, { id: uuid(), section: 'summary' }],
+    ['GET', `/resume-rewrites/${rewrite}`],
+    ['POST', `/resume-rewrites/${rewrite}/review`],
+    ['POST', '/reports', { kind: 'resume', targetId: id, reason: 'other' }],
+    ['POST', '/reports', { kind: 'resume_rewrite', targetId: rewrite, reason: 'other' }],
+  ];
+  for (const attempt of attempts) expect([attempt, (await other.call(...attempt)).status]).toEqual([attempt, 404]);
+  await expect(resumeText(world.core.db, other.id, id)).rejects.toThrow('no such resume');
+  expect([await other.all('/resumes'), await other.balance()]).toEqual([[], 30]);
+  expect(await user.get(`/resumes/${id}`)).toMatchObject(RESUME);
+});
+
+test('bad input names its field, and changes nothing', async () => {
+  const { user, id, put } = await saved();
+  const dated = await put({ ...RESUME, experience: [{ ...RESUME.experience[0], start: '01/2021' }] });
+  expect(dated.body.error.message).toBe('experience.0.start: must be YYYY-MM, YYYY or empty');
+  expect((await put({ ...RESUME, summary: 'é'.repeat(33_000) })).status).toBe(413);
+  expect((await user.get(`/resumes/${id}`)).revision).toBe(1);
+  expect((await put({ ...RESUME, summary: ' a\0\r\nb\uD800 ' })).body.summary).toBe('a\nb\uFFFD');
+});
+
+test('an account keeps 50 resumes, and can still edit them', async () => {
+  const { user, put } = await saved();
+  for (let count = 1; count < 50; count += 1) await user.call('PUT', `/resumes/${uuid()}`, BLANK_RESUME);
+  expect((await user.call('PUT', `/resumes/${uuid()}`, BLANK_RESUME)).body.error.code).toBe('too_many_resumes');
+  expect((await put(BLANK_RESUME)).status).toBe(200);
+});
+
+test('other features get a resume as plain text', async () => {
+  const { user, id } = await saved();
+  expect(await resumeText(world.core.db, user.id, id)).toContain(
+    'Transport Planner, Aire Valley Foods\nJun 2017 – Dec 2020\n- Planned daily routes for 60 chilled vehicles\n',
+  );
+});
+
+test('the PDF is free, and has a safe name', async () => {
+  const { user, id } = await saved({ ...RESUME, contact: { ...RESUME.contact, name: '../王 "Maya"\nOkafor' } });
+  const response = await user.fetch('GET', `/resumes/${id}/pdf`);
+  expect(response.headers.get('Content-Type')).toBe('application/pdf');
+  expect(decodeURIComponent(response.headers.get('Content-Disposition'))).toContain(
+    "UTF-8''王 Maya Okafor - Resume.pdf",
+  );
+  expect((await readPdf(await response.bytes())).text).toContain('Northgate Freight');
+  expect(await user.balance()).toBe(30);
+});
+
+test('there is a picture of each page, and of no other', async () => {
+  const { user, id } = await saved({ ...longResume(7), paper: 'letter' });
+  const [first, second] = [await user.get(`/resumes/${id}/pages/1`), await user.get(`/resumes/${id}/pages/2`)];
+  expect(second).toMatchObject({ pageCount: 2, image: expect.stringMatching(/^data:image\/webp;base64,/) });
+  expect(second.height / second.width).toBeCloseTo(11 / 8.5);
+  expect(second.image).not.toBe(first.image);
+  expect((await user.call('GET', `/resumes/${id}/pages/3`)).status).toBe(404);
+});
+
+test('a character that no font has is named, and the resume stays saved', async () => {
+  const { user, id } = await saved({ ...RESUME, summary: 'Shipped 🚀 in ᏣᎳᎩ' });
+  for (const path of ['pdf', 'pages/1']) {
+    expect(await user.call('GET', `/resumes/${id}/${path}`)).toMatchObject({
+      status: 422,
+      body: { error: { characters: ['Ꮳ', 'Ꮃ', 'Ꭹ', '🚀'], message: expect.stringContaining('🚀 (U+1F680)') } },
+    });
+  }
+});
+
+test('deleting the account removes its resumes and their rewrites', async () => {
+  const { user, id } = await saved();
+  await user.call('POST', `/resumes/${id}/rewrites`, { id: uuid(), section: 'skills' });
+  await user.call('DELETE', '/me');
+  const left = `select id from resumes where user_id = '${user.id}' union select id from resume_rewrites where user_id = '${user.id}'`;
+  await expect.poll(() => world.sql(left)).toEqual([]);
+});

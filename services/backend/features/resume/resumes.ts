@@ -1,0 +1,67 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Page } from '../../../contract/fields';
+import type { Resume, ResumeSave } from '../../../contract/resume';
+import { resumeFileName, RESUMES_MAX } from '../../../contract/resume.values';
+import { type Db, only } from '../../core/db/database';
+import { readPage } from '../../core/db/paging';
+import { found, notFound, Refusal } from '../../core/http/errors';
+import { headingsIn } from './headings';
+import { languageOf } from './language';
+import { outlineOf, plainTextOf } from './outline';
+import { resumes } from './tables';
+
+export type ResumeRow = typeof resumes.$inferSelect;
+
+export function describeResume({ id, content, revision, savedBy, printedIn, updatedAt }: ResumeRow): Resume {
+  const fileName = resumeFileName(content.contact.name, headingsIn(printedIn).resume);
+  return { id, ...content, revision, savedBy, printedIn, fileName, updatedAt: updatedAt.toISOString() };
+}
+
+export async function requireResume(db: Db, userId: string, id: string): Promise<ResumeRow> {
+  const owned = and(eq(resumes.id, id), eq(resumes.userId, userId));
+  return found(await db.select().from(resumes).where(owned), 'resume');
+}
+
+/** One of a user's resumes as plain text, for other features' prompts. It is empty if the resume is. */
+export async function resumeText(db: Db, userId: string, id: string): Promise<string> {
+  const { content, printedIn } = await requireResume(db, userId, id);
+  return plainTextOf(outlineOf(content, printedIn));
+}
+
+export function listResumes(db: Db, userId: string, cursor: number | undefined): Promise<Page<Resume>> {
+  return readPage(db.select().from(resumes), {
+    filter: eq(resumes.userId, userId),
+    position: resumes.position,
+    cursor,
+    toItem: describeResume,
+  });
+}
+
+export async function requireRoomForResume(tx: Db, userId: string): Promise<void> {
+  if ((await tx.$count(resumes, eq(resumes.userId, userId))) < RESUMES_MAX) return;
+  throw new Refusal('too_many_resumes', `An account keeps at most ${RESUMES_MAX} resumes. Delete one first.`);
+}
+
+/** Under the user's lock, which keeps two saves from both passing the check of the revision. */
+export async function saveResume(tx: Db, userId: string, id: string, save: ResumeSave): Promise<ResumeRow> {
+  const { revision: edited, savedBy = null, ...content } = save;
+  const [stored] = await tx
+    .select({ userId: resumes.userId, revision: resumes.revision })
+    .from(resumes)
+    .where(eq(resumes.id, id));
+  const values = { content, savedBy, printedIn: languageOf(content), revision: (stored?.revision ?? 0) + 1 };
+
+  if (!stored) {
+    // An edit of a resume that was deleted meanwhile must not bring it back unasked.
+    if (edited) throw notFound('resume');
+    await requireRoomForResume(tx, userId);
+    const inserted = tx.insert(resumes).values({ ...values, id, userId });
+    return found(await inserted.onConflictDoNothing().returning(), 'resume');
+  }
+  if (stored.userId !== userId) throw notFound('resume');
+  if (edited !== undefined && edited !== stored.revision) {
+    throw new Refusal('resume_changed', `This resume was changed elsewhere, and is at revision ${stored.revision}.`);
+  }
+  const changed = tx.update(resumes).set({ ...values, updatedAt: sql`now()` });
+  return only(await changed.where(eq(resumes.id, id)).returning());
+}

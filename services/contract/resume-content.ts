@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { typedText } from './fields';
+import { AUTO_LANGUAGE, REPLY_LANGUAGES } from './languages';
+import { PAPER_SIZES, RESUME_DATE, RESUME_LINE_MAX, RESUME_MAX_BYTES, RESUME_TEMPLATES } from './resume.values';
+
+const LANGUAGE_CODES = REPLY_LANGUAGES.map(({ code }) => code);
+
+const Line = typedText({ min: 0, max: RESUME_LINE_MAX });
+const Prose = typedText({ min: 0, max: RESUME_MAX_BYTES });
+const YearAndMonth = z.string().trim().regex(RESUME_DATE, 'must be YYYY-MM, YYYY or empty');
+
+const entryFields = {
+  id: z
+    .string()
+    .regex(/^[\w-]{1,36}$/)
+    .optional()
+    .describe('Lets a rewrite find the entry after it has moved.'),
+  location: Line.optional(),
+  start: YearAndMonth,
+  end: YearAndMonth.describe('Empty after a start means that it goes on.'),
+};
+
+export const Job = z.object({
+  ...entryFields,
+  title: Line,
+  employer: Line,
+  details: Prose.describe('Each line is a bullet point.'),
+});
+export type Job = z.infer<typeof Job>;
+
+export const Study = z.object({ ...entryFields, degree: Line, school: Line, details: Prose.optional() });
+export type Study = z.infer<typeof Study>;
+
+export const Contact = z.object({
+  name: Line,
+  headline: Line.optional(),
+  email: Line,
+  phone: Line,
+  location: Line,
+  website: Line.optional(),
+});
+export type Contact = z.infer<typeof Contact>;
+
+export const ResumeContent = z.object({
+  label: Line.default('').describe('Tells resumes apart in a list. It is not printed.'),
+  template: z.enum(RESUME_TEMPLATES),
+  paper: z.enum(PAPER_SIZES).default('a4'),
+  language: z
+    .enum([AUTO_LANGUAGE, ...LANGUAGE_CODES])
+    .default(AUTO_LANGUAGE)
+    .describe('Of the headings and dates. With `auto`, the text decides.'),
+  likelyLanguage: z
+    .enum(LANGUAGE_CODES)
+    .default('en')
+    .describe('What `auto` gives while the text is too short to tell.'),
+  contact: Contact,
+  summary: Prose,
+  experience: z.array(Job),
+  education: z.array(Study),
+  skills: z.array(Line),
+});
+export type ResumeContent = z.infer<typeof ResumeContent>;

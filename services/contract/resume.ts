@@ -1,0 +1,136 @@
+import { z } from 'zod';
+import { Action, Reason, Refunded } from './actions';
+import { ACTION_STATES } from './choices';
+import { Credits, Id, Moment, pageOf, typedText } from './fields';
+import { ResumeContent } from './resume-content';
+import { IMPORT_TEXT, JOB_ADVERT, REWRITABLE_SECTIONS } from './resume.values';
+import { byId, paged, type Routes } from './route';
+
+export const ResumeSave = ResumeContent.extend({
+  revision: z
+    .int32()
+    .nonnegative()
+    .optional()
+    .describe('The revision that was edited, or 0 for a new resume. Without it, whatever is stored is replaced.'),
+  savedBy: Id.optional().describe('Comes back with the resume, so that a client knows a save whose answer it lost.'),
+});
+export type ResumeSave = z.infer<typeof ResumeSave>;
+
+export const Resume = ResumeContent.extend({
+  id: z.uuid(),
+  revision: z.int().positive(),
+  savedBy: z.uuid().nullable(),
+  printedIn: z.string().describe('The language of the headings.'),
+  fileName: z.string(),
+  updatedAt: Moment,
+});
+export type Resume = z.infer<typeof Resume>;
+
+export const ResumePage = z.object({
+  image: z.string().describe('A data URI of the page, drawn from the PDF.'),
+  width: z.int(),
+  height: z.int(),
+  pageCount: z.int(),
+});
+export type ResumePage = z.infer<typeof ResumePage>;
+
+export const ImportRequest = ResumeContent.pick({ paper: true, likelyLanguage: true })
+  .extend({ id: Id, text: typedText(IMPORT_TEXT).optional(), uploadId: Id.optional() })
+  .refine(({ text, uploadId }) => (text === undefined) !== (uploadId === undefined), 'must have text or uploadId');
+export type ImportRequest = z.infer<typeof ImportRequest>;
+
+export const RewriteRequest = z.object({
+  id: Id,
+  section: z.enum(REWRITABLE_SECTIONS),
+  entry: z.string().max(36).optional().describe("One entry's id, or its position if it has none. Default: all."),
+  advert: typedText(JOB_ADVERT).default(''),
+});
+export type RewriteRequest = z.infer<typeof RewriteRequest>;
+
+export const Mark = z.object({ start: z.int(), end: z.int() });
+export type Mark = z.infer<typeof Mark>;
+
+export const Passage = z.object({
+  entry: z.string().nullable(),
+  title: z.string().describe("The entry's title and its employer or school."),
+  before: z.string().describe('Skills are one to a line.'),
+  after: z.string().describe('Empty unless done.'),
+  added: z.array(Mark).describe('The figures and skills in `after` that `before` lacks, in UTF-16 code units.'),
+});
+export type Passage = z.infer<typeof Passage>;
+
+export const Rewrite = z.object({
+  id: z.uuid(),
+  resumeId: z.uuid(),
+  section: z.enum(REWRITABLE_SECTIONS),
+  state: z.enum(ACTION_STATES),
+  reason: Reason,
+  refunded: Refunded,
+  passages: z.array(Passage),
+  reviewed: z.boolean().describe('The user has accepted or discarded it.'),
+  createdAt: Moment,
+});
+export type Rewrite = z.infer<typeof Rewrite>;
+
+export const RESUME_ROUTES = {
+  resumes: { method: 'get', path: '/resumes', summary: 'Resumes, newest first', query: paged, answer: pageOf(Resume) },
+  resume: { method: 'get', path: '/resumes/:id', summary: 'One resume', params: byId, answer: Resume },
+  saveResume: {
+    method: 'put',
+    path: '/resumes/:id',
+    summary: 'Create or replace a resume',
+    params: byId,
+    body: ResumeSave,
+    answer: Resume,
+  },
+  deleteResume: { method: 'delete', path: '/resumes/:id', summary: 'Delete a resume and its rewrites', params: byId },
+  resumePdf: {
+    method: 'get',
+    path: '/resumes/:id/pdf',
+    summary: 'A resume as a PDF',
+    params: byId,
+    answer: 'file',
+    perMinute: 120,
+  },
+  resumePage: {
+    method: 'get',
+    path: '/resumes/:id/pages/:number',
+    summary: "A picture of one page of a resume's PDF, counted from 1",
+    params: byId.extend({ number: z.coerce.number().int().positive() }),
+    answer: ResumePage,
+    perMinute: 120,
+  },
+  importResume: {
+    method: 'post',
+    path: '/resume-imports',
+    summary: 'Make a resume from a document or text (paid). Once done, the resume has the same id',
+    body: ImportRequest,
+    answer: Action,
+    status: 202,
+    perMinute: 30,
+  },
+  rewriteResume: {
+    method: 'post',
+    path: '/resumes/:id/rewrites',
+    summary: 'Propose a rewrite of one section (paid). The resume does not change',
+    params: byId,
+    body: RewriteRequest,
+    answer: Rewrite.extend({ balance: Credits }),
+    status: 202,
+  },
+  rewrites: {
+    method: 'get',
+    path: '/resumes/:id/rewrites',
+    summary: "A resume's rewrites",
+    params: byId,
+    query: paged,
+    answer: pageOf(Rewrite),
+  },
+  rewrite: { method: 'get', path: '/resume-rewrites/:id', summary: 'One rewrite', params: byId, answer: Rewrite },
+  reviewRewrite: {
+    method: 'post',
+    path: '/resume-rewrites/:id/review',
+    summary: 'Mark a rewrite as accepted or discarded',
+    params: byId,
+  },
+} as const satisfies Routes;

@@ -1,0 +1,47 @@
+import type { TextLimit } from './limits';
+
+export const RESUME_TEMPLATES = ['classic', 'modern', 'compact'] as const;
+export type ResumeTemplate = (typeof RESUME_TEMPLATES)[number];
+
+export const PAPER_SIZES = ['a4', 'letter'] as const;
+export type PaperSize = (typeof PAPER_SIZES)[number];
+
+/** The parts that a model may rewrite. Names, employers and dates are not among them. */
+export const REWRITABLE_SECTIONS = ['summary', 'experience', 'education', 'skills'] as const;
+export type RewritableSection = (typeof REWRITABLE_SECTIONS)[number];
+
+export const RESUME_MAX_BYTES = 64 * 1024;
+export const RESUMES_MAX = 50;
+/** In code points, for a field of one line such as a name or a job title. */
+export const RESUME_LINE_MAX = 200;
+export const RESUME_PAGES_MAX = 60;
+export const DOCUMENT_PAGES_MAX = 20;
+export const REWRITE_TEXT: TextLimit = { min: 1, max: 8000 };
+export const JOB_ADVERT: TextLimit = { min: 0, max: 8000 };
+export const IMPORT_TEXT: TextLimit = { min: 20, max: 16_000 };
+/** Of a document's text. It leaves room in a resume for the names of the fields. */
+export const DOCUMENT_TEXT_MAX_BYTES = 48 * 1024;
+
+/** `YYYY-MM`, `YYYY`, or empty. Dates stay text, so no time zone can move them. */
+export const RESUME_DATE = /^(?:[12]\d{3}(?:-(?:0[1-9]|1[0-2]))?)?$/;
+
+/** What a rewrite calls an entry. A program may leave ids out, and then the position serves. */
+export function entryKey(entry: { id?: string }, position: number): string {
+  return entry.id ?? String(position);
+}
+
+/** The lines of a text, without the bullets that people type or paste before them. */
+export function pointsOf(text: string): string[] {
+  return text
+    .split(/[\n\r\v\f\u0085\u2028\u2029]/)
+    .map((line) => line.replace(/^\s*(?:[•◦▪▫■●○‣⁃・\uE000-\uF8FF]|[-–—*·](?=\s|$))/, '').trim())
+    .filter((line) => line !== '');
+}
+
+/** Such as `Ada Lovelace - Resume.pdf`, with nothing that a file system or a header could misread. */
+export function resumeFileName(person: string, wordForResume: string): string {
+  const safe = person.replace(/[\p{Cc}\p{Bidi_Control}\s"*/:<>?\\|%#]+/gu, ' ').replace(/^[. ]+/, '');
+  // Most file systems allow 255 bytes, and a character can take four.
+  const name = Array.from(safe).slice(0, 50).join('').trim();
+  return `${name === '' ? '' : `${name} - `}${wordForResume}.pdf`;
+}
