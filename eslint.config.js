@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import imports from 'eslint-plugin-import';
 import hooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
@@ -21,6 +22,31 @@ const zones = Object.entries(MAY_IMPORT).flatMap(([target, allowed]) =>
     .map((from) => ({ target, from })),
 );
 
+const BACKEND = 'services/backend';
+const ENTRY = ['main.ts', 'server.ts', 'features.ts', 'setup', 'commands'];
+const FEATURES = readdirSync(new URL(`${BACKEND}/features`, import.meta.url));
+
+/** What each floor of the server may not import: those above it, and its neighbour. */
+const ABOVE = {
+  features: ['stand-ins', ...ENTRY],
+  providers: ['stand-ins', 'features', ...ENTRY],
+  'stand-ins': ['providers', 'features', ...ENTRY],
+  core: ['providers', 'stand-ins', 'features', ...ENTRY],
+};
+
+const floorZones = Object.entries(ABOVE).map(([floor, above]) => ({
+  target: `${BACKEND}/${floor}`,
+  from: above.map((path) => `${BACKEND}/${path}`),
+  message: 'Imports run down the floors of the server.',
+}));
+
+const featureZones = FEATURES.map((name) => ({
+  target: `${BACKEND}/features/${name}`,
+  from: `${BACKEND}/features`,
+  except: [name, ...FEATURES.map((other) => `${other}/exports.ts`)],
+  message: "A feature reaches another only through that one's exports.ts.",
+}));
+
 export default defineConfig(
   { ignores: ['dist', '.expo', '.data', 'test-results'] },
   typescript.configs.recommended,
@@ -38,7 +64,7 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-restricted-paths': ['error', { zones: [...zones, ...floorZones, ...featureZones] }],
     },
   },
   {

@@ -62,7 +62,13 @@ async function verify({ request }, purchase) {
   if (response.ok && (await response.json()).state === 'granted') purchase.granted = true;
 }
 
-const several = (count, act) => Promise.allSettled(Array.from({ length: count }, act));
+/** Waits for them all, and then fails if any did. */
+export async function together(work) {
+  await Promise.allSettled(work);
+  await Promise.all(work);
+}
+
+export const several = (count, act) => together(Array.from({ length: count }, act));
 
 /** Each has its weight, and what it does. */
 export const OPERATIONS = {
@@ -75,7 +81,7 @@ export const OPERATIONS = {
       const stop = sleep(10 + (step.pick % 200)).then(() =>
         user.request('POST', `/conversations/${turn.chat}/replies/${turn.id}/stop`),
       );
-      await Promise.allSettled([sendTurn(user, turn, step), stop]);
+      await together([sendTurn(user, turn, step), stop]);
     },
   ],
   replay: [

@@ -2,7 +2,7 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { Client, drain } from '../support/client';
-import { createDatabase, query } from '../support/postgres';
+import { createDatabase, query, startPostgres } from '../support/postgres';
 import { startProcess, temporaryFolder } from '../support/server-process';
 
 function workplace() {
@@ -33,6 +33,21 @@ test('SIGTERM refuses new work, and finishes running work before the exit', asyn
   expect(await exit).toBe(0);
   expect(await query(DATABASE_URL, 'select state from actions')).toEqual([{ state: 'done' }, { state: 'done' }]);
 });
+
+test(
+  'with the database frozen, requests get 503, and SIGTERM ends the server cleanly',
+  { timeout: 60_000 },
+  async () => {
+    const cluster = await startPostgres();
+    onTestFinished(cluster.stop);
+    const server = await workplace().launch({ DATABASE_URL: cluster.url });
+    const user = await Client.signIn(server.url);
+    onTestFinished(await cluster.freeze());
+    const answers = await Promise.all([user.call('GET', '/health'), user.call('GET', '/me'), user.orderImage()]);
+    expect(answers).toMatchObject(Array(3).fill({ status: 503, body: { error: { code: 'unavailable' } } }));
+    expect(await server.stop('SIGTERM')).toBe(0);
+  },
+);
 
 test('instances that start together migrate once', async () => {
   const DATABASE_URL = await createDatabase(inject('postgres'));

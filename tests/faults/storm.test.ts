@@ -42,7 +42,7 @@ function damagedServer(...edits) {
 }
 
 const NO_REFUND = ['const balance = charged ?', 'const balance = true ?'];
-const NO_LOCK = ['.where(eq(users.id, id)).for("no key update")', '.where(eq(users.id, id))'];
+const NO_LOCK = ['.for("no key update").catch(', '.catch('];
 const NO_CONSTRAINT = ['"users"."balance" >= 0', 'true'];
 
 test.each([

@@ -35,13 +35,15 @@ export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER
   const env = {
     ...{ DATABASE_URL: cluster.url, DATA_DIR: folder.path, OPENAI_BASE_URL: model.url, DEMO_PLAY_URL: play.url },
     ...{ PACKS: `pack:${PACK_CREDITS}`, LEASE_SECONDS: '3', CHAT_IDLE_SECONDS: '1', DEADLINE_SECONDS: '2' },
+    // The machine may be busy, and slowness is not what this run is about.
+    DATABASE_TIMEOUT_SECONDS: '30',
   };
   const launch = () => startProcess(env, folder.path, [server]);
   const instances = await Promise.all([launch(), launch()]);
   const sql = (text) => query(cluster.url, text);
   const [faults, people, seats, tally] = [[], [], [], {}];
   const count = (what) => (tally[what] = (tally[what] ?? 0) + 1);
-  let [turn, databaseDownUntil, crashing] = [0, 0, Promise.resolve()];
+  let [turn, databaseDownUntil, troubleUntil, crashing] = [0, 0, 0, Promise.resolve()];
 
   function someUrl() {
     const alive = instances.filter(({ child }) => !child.killed);
@@ -49,6 +51,7 @@ export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER
   }
 
   async function crash(number) {
+    troubleUntil = Infinity;
     if (number % 3 === 2) {
       count('database crashes');
       databaseDownUntil = Infinity;
@@ -59,6 +62,7 @@ export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER
       await instances[number % 2].stop('SIGKILL');
       instances[number % 2] = await launch();
     }
+    troubleUntil = Math.max(Date.now(), databaseDownUntil);
   }
 
   async function act(step) {
@@ -69,9 +73,9 @@ export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER
       const sentAt = Date.now();
       const response = await person.client.on(someUrl()).fetch(method, path, body, signal);
       count(`answers ${response.status}`);
-      if (response.status === 500 && sentAt > databaseDownUntil)
-        faults.push(`a 500 while the database was up: ${method} ${path}`);
-      if (response.status === 500) await sleep(100);
+      if (response.status >= 500 && sentAt > databaseDownUntil)
+        faults.push(`a ${response.status} while the database was up: ${method} ${path}`);
+      if (response.status >= 500) await sleep(100);
       return response;
     }
     await OPERATIONS[step.name][1]({ person, request, play }, step);
@@ -91,7 +95,11 @@ export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER
         if (crashes && index % STEPS_PER_CRASH === STEPS_PER_CRASH / 2)
           crashing = crashing.then(() => crash(Math.floor(index / STEPS_PER_CRASH)));
         play.faults.lookUp = play.faults.consume = index % 100 >= 90 ? 503 : undefined;
-        await act(step).catch(() => count('steps cut short'));
+        const startedAt = Date.now();
+        await act(step).catch((error) => {
+          count('steps cut short');
+          if (startedAt > troubleUntil) faults.push(`a step failed with nothing crashed: ${step.name}: ${error.stack}`);
+        });
       }
     };
     await Promise.all(Array.from({ length: WORKERS }, work));

@@ -1,5 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -14,7 +14,7 @@ export async function freePort() {
 }
 
 /** PostgreSQL refuses to run as root. */
-function unprivileged() {
+export function unprivileged() {
   if (process.getuid() !== 0) return {};
   const id = (flag) => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: id('-u'), gid: id('-g') };
@@ -34,9 +34,20 @@ export async function startPostgres({ fsync = false } = {}) {
 
   await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   await control('start');
+  const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   return {
-    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    url,
     crashAndRestart: () => control('restart'),
+    /** Stops this cluster's processes as a hung machine would, and gives the way to let them go on. */
+    async freeze() {
+      const children = await query(url, 'select pid from pg_stat_activity where pid <> pg_backend_pid()');
+      const pids = [
+        parseInt(readFileSync(join(folder, 'data/postmaster.pid'), 'utf8')),
+        ...children.map(({ pid }) => pid),
+      ];
+      for (const pid of pids) process.kill(pid, 'SIGSTOP');
+      return () => pids.forEach((pid) => process.kill(pid, 'SIGCONT'));
+    },
     async stop() {
       await control('stop');
       rmSync(folder, { recursive: true });

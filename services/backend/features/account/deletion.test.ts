@@ -44,7 +44,10 @@ test('no table and no file holds anything of a deleted user, and late answers br
   expect(Object.keys(left).sort()).toEqual(['ended_sessions', 'ledger', 'purchases', 'quota_uses', 'welcome_grants']);
   expect(JSON.stringify(left)).not.toMatch(traces);
   expect(filesIn(world.dataDir)).toEqual([]);
-  expect((await otherDevice.call('GET', '/me')).status).toBe(401);
+  expect(await otherDevice.call('GET', '/me')).toMatchObject({
+    status: 401,
+    body: { error: { code: 'signed_out', accountDeleted: true } },
+  });
 
   const returning = await world.signIn('Private name');
   expect(returning.id).not.toBe(user.id);

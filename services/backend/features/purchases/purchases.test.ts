@@ -56,6 +56,22 @@ describe.each([
     expect(await b.balance()).toBe(30);
   });
 
+  test.each(['now', 'by 0.1.0'])(
+    'test purchases granted %s still count after the account is made again',
+    async (when) => {
+      const name = uuid();
+      const first = await world.signIn(name);
+      await first.verify(await buy(first, { ...asTest, quantity: 2 }), platform);
+      if (when !== 'now') {
+        await world.sql(`update purchases set tester_hash = null where user_id = '${first.id}'`);
+        await world.sql(`update users set identity_hash = null where id = '${first.id}'`);
+      }
+      await first.call('DELETE', '/me');
+      const again = await world.signIn(name);
+      expect(await again.verify(await buy(again, asTest), platform)).toMatchObject(refusal('test_purchase_limit'));
+    },
+  );
+
   test('a purchase is not granted again after its account is deleted', async () => {
     const name = uuid();
     const user = await world.signIn(name);
