@@ -3,8 +3,10 @@ import { baseFeature } from './core/base-feature';
 import type { Feature } from './core/feature';
 import { accountFeature } from './features/account';
 import { authFeature } from './features/auth';
+import { careerFeature } from './features/career';
 import { chatFeature } from './features/chat';
 import { imagesFeature } from './features/images';
+import { personalityFeature } from './features/personality';
 import { purchasesFeature } from './features/purchases';
 import { reportsFeature } from './features/reports';
 import { resumeFeature } from './features/resume';
@@ -21,6 +23,8 @@ export const FEATURES: ((core: Core, providers: Providers) => Feature)[] = [
   chatFeature,
   imagesFeature,
   resumeFeature,
+  personalityFeature,
+  careerFeature,
   // Last, so that reports are the first to go.
   reportsFeature,
 ];

@@ -23,7 +23,15 @@ export type ActionKind = (typeof ACTION_KINDS)[number];
 
 export const LEDGER_REASONS = ['welcome', 'purchase', 'spend', 'refund'] as const;
 export const ROLES = ['user', 'assistant'] as const;
-export const REPORT_KINDS = ['reply', 'image', 'resume', 'resume_rewrite'] as const;
+export const REPORT_KINDS = [
+  'reply',
+  'image',
+  'resume',
+  'resume_rewrite',
+  'personality',
+  'matches',
+  'roadmap',
+] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
 export const CHAT_MODES = ['essay', 'email', 'homework', 'code', 'translate', 'summarize'] as const;

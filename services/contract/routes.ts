@@ -1,8 +1,10 @@
 import { ACCOUNT_ROUTES } from './account';
 import { ACTION_ROUTES } from './actions';
+import { CAREER_ROUTES } from './career';
 import { CHAT_ROUTES } from './chat';
 import { CREDIT_ROUTES } from './credits';
 import { IMAGE_ROUTES } from './images';
+import { PERSONALITY_ROUTES } from './personality';
 import { REPORT_ROUTES } from './reports';
 import { UPLOAD_ROUTES } from './uploads';
 import { RESUME_ROUTES } from './resume';
@@ -17,4 +19,6 @@ export const ROUTES = {
   ...CHAT_ROUTES,
   ...IMAGE_ROUTES,
   ...RESUME_ROUTES,
+  ...PERSONALITY_ROUTES,
+  ...CAREER_ROUTES,
 } as const;

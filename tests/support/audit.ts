@@ -25,6 +25,8 @@ const MONEY_RULES = {
   'a charged reply is empty': `select m.id from messages m join actions a on a.id = turn_id where role = 'assistant' and text = ''
     and state <> 'pending' and not exists (select from ledger where action_id = a.id and reason = 'refund')`,
   'an image and its charge disagree': `select id from images join actions using (id) where (state = 'done') <> (file_id is not null)`,
+  'a roadmap and its charge disagree': `select id from roadmaps join actions using (id)
+    where case when state = 'done' then jsonb_array_length(steps) not between 5 and 8 else steps <> '[]' end`,
   'purchases and their ledger rows disagree': `select 1 as id where (select coalesce(sum(credits), 0) from purchases)
     <> (select coalesce(sum(delta), 0) from ledger where reason = 'purchase')`,
 };

@@ -1,0 +1,86 @@
+import { eq } from 'drizzle-orm';
+import { CAREER_ROUTES } from '../../../contract/career';
+import { MATCH_COUNT } from '../../../contract/career.values';
+import type { Core } from '../../core';
+import { deleteRows } from '../../core/db/purge';
+import type { Feature } from '../../core/feature';
+import { asUser } from '../../core/user-lock';
+import type { Model } from '../../providers/openai-model';
+import { latestResult } from '../personality/exports';
+import { stateInterests } from './interests';
+import {
+  type Asker,
+  computeMatching,
+  describeMatches,
+  findReportedWording,
+  keptMatching,
+  wordMatches,
+} from './matches';
+import { roadmapJob } from './roadmap-job';
+import { checkStep, listRoadmaps, requireRoadmap } from './roadmaps';
+import { careerInterests, interestReadings, matchWordings, roadmaps } from './tables';
+
+function askerOf(user: { id: string; account: { replyLanguage: string } }, appLanguage: string | undefined): Asker {
+  return { userId: user.id, replyLanguage: user.account.replyLanguage, appLanguage };
+}
+
+export function careerFeature(core: Core, { model }: { model: Model }): Feature {
+  const { db, runner, settings } = core;
+  return {
+    kinds: [{ name: 'roadmap', defaultCost: 2, deadlineSeconds: settings.DEADLINE_SECONDS, maxActive: MATCH_COUNT }],
+
+    routes(api) {
+      api.on(CAREER_ROUTES.findMatches, async ({ user, body }) => {
+        const result = await latestResult(db, user.id);
+        const interests = await stateInterests(core, model, user.id, body.interests ?? '');
+        return describeMatches(db, computeMatching(askerOf(user, body.language), result, interests));
+      });
+
+      api.on(CAREER_ROUTES.matches, async ({ user, query }) =>
+        describeMatches(db, await keptMatching(db, askerOf(user, query.language))),
+      );
+
+      api.on(CAREER_ROUTES.wordMatches, async ({ user, body }) => {
+        const matching = await keptMatching(db, askerOf(user, body.language));
+        await wordMatches(core, model, matching);
+        return describeMatches(db, matching);
+      });
+
+      api.on(CAREER_ROUTES.makeRoadmap, async ({ user, body }) => {
+        const balance = await runner.start(
+          { id: body.id, userId: user.id, kind: 'roadmap', input: [body.code, body.resumeId ?? null] },
+          roadmapJob(model, askerOf(user, body.language), body),
+        );
+        return { ...(await requireRoadmap(db, user.id, body.id)), balance };
+      });
+
+      api.on(CAREER_ROUTES.roadmaps, ({ user, query }) => listRoadmaps(db, user.id, query.cursor));
+
+      api.on(CAREER_ROUTES.roadmap, ({ user, params }) => requireRoadmap(db, user.id, params.id));
+
+      api.on(CAREER_ROUTES.checkStep, ({ user, params, body }) =>
+        asUser(db, user.id, (tx) => checkStep(tx, user.id, params.id, params.index, body.done)),
+      );
+
+      api.on(CAREER_ROUTES.deleteRoadmap, async ({ user, params }) => {
+        await requireRoadmap(db, user.id, params.id);
+        await runner.stopAndDelete(user.id, params.id, (tx) => tx.delete(roadmaps).where(eq(roadmaps.id, params.id)));
+      });
+    },
+
+    reportable: {
+      matches: findReportedWording,
+      async roadmap(tx, userId, id) {
+        const { career, steps } = await requireRoadmap(tx, userId, id);
+        return { content: [career, ...steps.map(({ title, detail }) => `${title}\n${detail}`)].join('\n\n') };
+      },
+    },
+
+    purge: [
+      deleteRows(roadmaps, roadmaps.position),
+      deleteRows(matchWordings, matchWordings.basis),
+      deleteRows(interestReadings, interestReadings.textHash),
+      deleteRows(careerInterests, careerInterests.userId),
+    ],
+  };
+}

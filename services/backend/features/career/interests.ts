@@ -1,0 +1,73 @@
+import { and, eq } from 'drizzle-orm';
+import type { InterestsState } from '../../../contract/career.values';
+import type { Core } from '../../core';
+import type { Db } from '../../core/db/database';
+import { sha256 } from '../../core/hash';
+import { Refusal } from '../../core/http/errors';
+import { asUser } from '../../core/user-lock';
+import type { Model } from '../../providers/openai-model';
+import { askForFree } from '../personality/exports';
+import { interestsCall, type InterestsReading } from './interests-prompt';
+import { careerInterests, interestReadings } from './tables';
+
+/** Short, since the user is waiting. After it, the matches come from the test alone. */
+const DEADLINE_SECONDS = 12;
+
+export interface StatedInterests {
+  text: string;
+  state: InterestsState;
+  reading?: InterestsReading;
+}
+
+/** The same words, however they were typed. */
+export function hashOfInterests(text: string): string {
+  return sha256(text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' '));
+}
+
+async function withReading(db: Db, userId: string, text: string, unread: InterestsState): Promise<StatedInterests> {
+  if (text === '') return { text, state: 'none' };
+  const [row] = await db
+    .select({ reading: interestReadings.reading })
+    .from(interestReadings)
+    .where(and(eq(interestReadings.userId, userId), eq(interestReadings.textHash, hashOfInterests(text))));
+  if (!row) return { text, state: unread };
+  return { text, state: row.reading.interests ? 'used' : 'unclear', reading: row.reading };
+}
+
+export async function keptInterests(db: Db, userId: string): Promise<StatedInterests> {
+  const [row] = await db.select().from(careerInterests).where(eq(careerInterests.userId, userId));
+  return withReading(db, userId, row?.text ?? '', row?.unreadState ?? 'none');
+}
+
+function whyUnread(error: unknown): 'daily_limit' | 'unavailable' {
+  if (error instanceof Refusal && (error.code === 'daily_limit' || error.code === 'unavailable')) return error.code;
+  throw error;
+}
+
+/** Keeps the text, and has the model read it unless it has before. A model that fails only changes the state. */
+export async function stateInterests(core: Core, model: Model, userId: string, text: string): Promise<StatedInterests> {
+  const { db } = core;
+  // Stored before the model is asked, so that a slow answer to an older text cannot replace a newer one.
+  const before = await asUser(db, userId, async (tx) => {
+    const stated = { text, unreadState: 'unavailable' as const };
+    await tx
+      .insert(careerInterests)
+      .values({ userId, ...stated })
+      .onConflictDoUpdate({ target: careerInterests.userId, set: stated });
+    return withReading(tx, userId, text, 'unavailable');
+  });
+  if (before.state !== 'unavailable') return before;
+
+  const caller = { userId, deadlineSeconds: DEADLINE_SECONDS };
+  const answer = await askForFree(core, model, caller, interestsCall(text)).catch(whyUnread);
+  return asUser(db, userId, async (tx) => {
+    if (typeof answer === 'string') {
+      const unchanged = and(eq(careerInterests.userId, userId), eq(careerInterests.text, text));
+      await tx.update(careerInterests).set({ unreadState: answer }).where(unchanged);
+      return withReading(tx, userId, text, answer);
+    }
+    const reading = { userId, textHash: hashOfInterests(text), reading: answer };
+    await tx.insert(interestReadings).values(reading).onConflictDoNothing();
+    return withReading(tx, userId, text, 'unavailable');
+  });
+}

@@ -1,0 +1,96 @@
+import { and, eq } from 'drizzle-orm';
+import type { CareerMatches } from '../../../contract/career';
+import type { ReplyLanguage } from '../../../contract/languages';
+import type { PersonalityResult } from '../../../contract/personality';
+import type { Core } from '../../core';
+import type { Db } from '../../core/db/database';
+import type { Reported } from '../../core/feature';
+import { sha256 } from '../../core/hash';
+import { found, Refusal } from '../../core/http/errors';
+import { asUser, inTurn } from '../../core/user-lock';
+import type { Model } from '../../providers/openai-model';
+import { askForFree, languageFor, latestResult } from '../personality/exports';
+import { bestMatches, type Match } from './fit';
+import { hashOfInterests, keptInterests, type StatedInterests } from './interests';
+import { openRoadmapIds } from './roadmaps';
+import { matchWordings } from './tables';
+import { wordingCall } from './wording-prompt';
+
+const WORDING_DEADLINE_SECONDS = 25;
+
+export interface Asker {
+  userId: string;
+  replyLanguage: string;
+  appLanguage: string | undefined;
+}
+
+/** One user's matches, with all that they were computed from. */
+export interface Matching {
+  userId: string;
+  result: PersonalityResult;
+  interests: StatedInterests;
+  language: ReplyLanguage;
+  matches: Match[];
+  /** Names what a wording depends on. A retake that changes none of it needs no new wording. */
+  basis: string;
+}
+
+export function computeMatching(asker: Asker, result: PersonalityResult, interests: StatedInterests): Matching {
+  const used = interests.state === 'used' ? interests.reading : undefined;
+  const language = languageFor(asker.replyLanguage, used?.language, asker.appLanguage);
+  const matches = bestMatches(result.axes, used?.interests ?? null);
+  const jobs = matches.map(({ occupation, reasons }) => [occupation.code, reasons]);
+  const basis = sha256(JSON.stringify([language.code, used && hashOfInterests(interests.text), jobs]));
+  return { userId: asker.userId, result, interests, language, matches, basis };
+}
+
+export async function keptMatching(db: Db, asker: Asker): Promise<Matching> {
+  return computeMatching(asker, await latestResult(db, asker.userId), await keptInterests(db, asker.userId));
+}
+
+export async function keptWording(
+  db: Db,
+  { userId, basis }: Matching,
+): Promise<typeof matchWordings.$inferSelect | undefined> {
+  const [row] = await db
+    .select()
+    .from(matchWordings)
+    .where(and(eq(matchWordings.userId, userId), eq(matchWordings.basis, basis)));
+  return row;
+}
+
+export async function describeMatches(db: Db, matching: Matching): Promise<CareerMatches> {
+  const { userId, basis, result, interests, matches } = matching;
+  const codes = matches.map(({ occupation }) => occupation.code);
+  const [worded, roadmapIds] = await Promise.all([keptWording(db, matching), openRoadmapIds(db, userId, codes)]);
+  const items = matches.map(({ occupation: { code, title, description, education }, fit, reasons }) => ({
+    code,
+    fit,
+    education,
+    reasons,
+    ...(worded?.wording[code] ?? { title, description, why: null }),
+    roadmapId: roadmapIds.get(code) ?? null,
+  }));
+  const wordingId = worded?.id ?? null;
+  return { basis, result, interests: interests.text, interestsState: interests.state, wordingId, items };
+}
+
+/** Has the model word these matches, unless it has before. */
+export function wordMatches(core: Core, model: Model, matching: Matching): Promise<void> {
+  const { db } = core;
+  const { userId, basis, matches, interests, language } = matching;
+  return inTurn(db, `wording ${userId} ${basis}`, async () => {
+    if (await keptWording(db, matching)) return;
+    const call = wordingCall(matches, interests.state === 'used' ? interests.text : null, language.english);
+    const wording = await askForFree(core, model, { userId, deadlineSeconds: WORDING_DEADLINE_SECONDS }, call);
+    if (wording === 'blocked') throw new Refusal('unavailable', 'The model declined to word these matches.');
+    await asUser(db, userId, (tx) => tx.insert(matchWordings).values({ userId, basis, wording }).onConflictDoNothing());
+  });
+}
+
+export async function findReportedWording(tx: Db, userId: string, id: string): Promise<Reported> {
+  const owned = and(eq(matchWordings.id, id), eq(matchWordings.userId, userId));
+  const { wording } = found(await tx.select().from(matchWordings).where(owned), 'list of matches');
+  const jobs = Object.values(wording).map(({ title, description, why }) => [title, description, why].join('\n'));
+  return { content: jobs.join('\n\n') };
+}

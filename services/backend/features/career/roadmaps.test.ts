@@ -1,0 +1,147 @@
+import { expect, test, vi } from 'vitest';
+import { endedRoadmap, takeTest } from '../../../../tests/support/career';
+import { uuid } from '../../../../tests/support/client';
+import { RESUME } from '../../../../tests/support/resumes';
+import { startWorld } from '../../../../tests/support/world';
+import { Roadmap } from '../../../contract/career';
+import { inventsFacts } from './roadmap-prompt';
+
+const world = await startWorld();
+const STATISTICIAN = '15-2041.00';
+
+const planOf = (count, detail = 'Do it.') => ({
+  career: 'Statistician',
+  steps: Array(count).fill({ title: 'Practise', detail, weeks: 4 }),
+});
+const order = (user, changes = {}) => user.call('POST', '/roadmaps', { id: uuid(), code: STATISTICIAN, ...changes });
+const check = (user, id, index, done = true) => user.call('PUT', `/roadmaps/${id}/steps/${index}`, { done });
+
+async function testedUser() {
+  const user = await world.signIn();
+  await takeTest(user, 'INTJ');
+  return user;
+}
+
+async function roadmapFrom(user, answer, changes?) {
+  void world.model.next().then(answer);
+  return endedRoadmap(user, (await order(user, changes)).body.id);
+}
+
+test("a roadmap costs 2 once, is built on the job's data, and outlives a retake", async () => {
+  const user = await testedUser();
+  const id = uuid();
+  const answers = await Promise.all([order(user, { id }), order(user, { id })]);
+  expect(answers.map(({ status, body }) => [status, body.balance])).toEqual(Array(2).fill([202, 28]));
+  const roadmap = Roadmap.strict().parse(await endedRoadmap(user, id));
+  expect(JSON.parse(world.model.calls.at(-1).prompt)).toMatchObject({
+    job: { title: 'Statistician', usualEducation: "a master's degree" },
+    resume: null,
+  });
+  const match = (await user.get('/careers/matches')).items.find(({ code }) => code === STATISTICIAN);
+  expect(roadmap).toMatchObject({ state: 'done', id: match.roadmapId, fit: match.fit, steps: { length: 6 } });
+
+  await takeTest(user, 'ESFP');
+  expect([await user.all('/roadmaps'), await user.balance()]).toEqual([[roadmap], 28]);
+  expect((await order(user, { id, code: '29-1131.00' })).status).toBe(409);
+});
+
+test('with no test, or for an unknown job, nothing is charged', async () => {
+  const user = await world.signIn();
+  expect((await order(user)).body.error.code).toBe('test_needed');
+  await takeTest(user);
+  expect((await order(user, { code: '00-0000.00' })).body.error.code).toBe('bad_input');
+  expect(await user.balance()).toBe(30);
+});
+
+test.each([
+  [
+    'is cut for length after step 5',
+    'failed',
+    (call) => call.message({ content: JSON.stringify(planOf(5)) }, 'length'),
+  ],
+  ['has 4 steps', 'failed', (call) => call.json(planOf(4))],
+  ['has 9 steps', 'failed', (call) => call.json(planOf(9))],
+  ['gives a link', 'failed', (call) => call.json(planOf(5, 'Enrol at https://example.test/stats.'))],
+  ['gives a salary', 'failed', (call) => call.json(planOf(5, 'Expect $90,000 a year.'))],
+  ['is refused', 'blocked', (call) => call.message({ refusal: 'No.' })],
+])('a roadmap that %s is %s and refunded, and can be ordered again', async (_, state, answer) => {
+  const user = await testedUser();
+  expect(await roadmapFrom(user, answer)).toMatchObject({ state, steps: [], refunded: 2 });
+  expect(await user.balance()).toBe(30);
+  expect((await user.get('/careers/matches')).items.map(({ roadmapId }) => roadmapId)).toEqual(Array(5).fill(null));
+});
+
+test.each([
+  ['See www.jobs.test', true],
+  ['Look on Indeed.com', true],
+  ['Unos 30.000 € al año', true],
+  ['راتب ٥٠٠٠ دولار', true],
+  ['About 60k USD', true],
+  ['Take a Coursera course', true],
+  ['Learn Node.js and ASP.NET in 12 weeks, 5 hours a week.', false],
+  ['Build on the $2M budget that you ran at Shop.com.', false],
+])('"%s" is invented: %s', (text, invented) => {
+  expect(inventsFacts(text, 'Ran a $2M budget at shop.com')).toBe(invented);
+});
+
+test("a resume reaches the model only when the request names it, and never someone else's", async () => {
+  const [user, other] = [await testedUser(), await testedUser()];
+  const resumeId = uuid();
+  await user.call('PUT', `/resumes/${resumeId}`, { ...RESUME, summary: 'Four years of survey work.' });
+  for (const usedResume of [false, true]) {
+    const roadmap = await roadmapFrom(user, (call) => call.json(planOf(5)), usedResume && { resumeId });
+    expect([roadmap.usedResume, world.model.calls.at(-1).prompt.includes('survey work')]).toEqual([
+      usedResume,
+      usedResume,
+    ]);
+  }
+  expect([(await order(other, { resumeId })).status, await other.balance()]).toEqual([404, 30]);
+});
+
+test('of steps with one title only the named ones are checked, also when checked at once', async () => {
+  const user = await testedUser();
+  const { id } = await roadmapFrom(user, (call) => call.json(planOf(5)));
+  await Promise.all([1, 3, 4].map((index) => check(user, id, index)));
+  await check(user, id, 4, false);
+  expect((await user.get(`/roadmaps/${id}`)).steps.map(({ done }) => done)).toEqual([false, true, false, true, false]);
+  expect((await check(user, id, 5)).status).toBe(404);
+});
+
+test("a second user can do nothing with someone's roadmap", async () => {
+  const [user, other] = [await testedUser(), await testedUser()];
+  const roadmap = await roadmapFrom(user, (call) => call.json(planOf(5)));
+  const report = { kind: 'roadmap', targetId: roadmap.id, reason: 'harmful' };
+  const answers = [
+    await other.call('GET', `/roadmaps/${roadmap.id}`),
+    await check(other, roadmap.id, 0),
+    await other.call('DELETE', `/roadmaps/${roadmap.id}`),
+    await other.call('POST', '/reports', report),
+    await order(other, { id: roadmap.id }),
+  ];
+  expect(answers.map(({ status }) => status)).toEqual(Array(5).fill(404));
+  expect(await user.all('/roadmaps')).toEqual([roadmap]);
+  expect((await user.call('POST', '/reports', report)).status).toBe(204);
+});
+
+test('deleting refunds a roadmap under way, and not a finished one', async () => {
+  const user = await testedUser();
+  const finished = await roadmapFrom(user, (call) => call.json(planOf(8)));
+  const next = world.model.next();
+  const pending = (await order(user)).body;
+  await next;
+  for (const { id } of [finished, pending]) await user.call('DELETE', `/roadmaps/${id}`);
+  expect([await user.all('/roadmaps'), await user.balance()]).toEqual([[], 28]);
+});
+
+test('deleting the account leaves no answers, interests, wordings or roadmaps', async () => {
+  const user = await testedUser();
+  await user.call('POST', '/careers/matches', { interests: 'animals' });
+  await user.call('POST', '/careers/matches/wording', {});
+  await roadmapFrom(user, (call) => call.json(planOf(5)));
+  const tables = ['personality_results', 'career_interests', 'interest_readings', 'match_wordings', 'roadmaps'];
+  const rows = () =>
+    world.sql(tables.map((table) => `select id from ${table} where user_id = '${user.id}'`).join(' union '));
+  expect(await rows()).toHaveLength(5);
+  await user.call('DELETE', '/me');
+  await vi.waitFor(async () => expect(await rows()).toEqual([]), { timeout: 20_000 });
+});

@@ -1,0 +1,67 @@
+import { bigserial, boolean, index, integer, jsonb, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import type { RoadmapStep } from '../../../contract/career';
+import { INTERESTS_STATES } from '../../../contract/career.values';
+import { NUMBER, ZONED } from '../../core/db/columns';
+import { actions, users } from '../../core/db/tables';
+import type { InterestsReading } from './interests-prompt';
+import type { Wording } from './wording-prompt';
+
+/** What a user last typed. The matches are computed from this and the latest test result, so they need no table. */
+export const careerInterests = pgTable('career_interests', {
+  id: uuid().primaryKey().defaultRandom(),
+  userId: uuid()
+    .notNull()
+    .unique('career_interests_one_each')
+    .references(() => users.id),
+  text: text().notNull(),
+  /** What to say for as long as the text has no reading. */
+  unreadState: text({ enum: INTERESTS_STATES }).notNull(),
+});
+
+/** A model reads one text differently each time, so its first reading is kept. */
+export const interestReadings = pgTable(
+  'interest_readings',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    textHash: text().notNull(),
+    reading: jsonb().$type<InterestsReading>().notNull(),
+  },
+  (t) => [unique('interest_readings_once').on(t.userId, t.textHash)],
+);
+
+export const matchWordings = pgTable(
+  'match_wordings',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    basis: text().notNull(),
+    wording: jsonb().$type<Wording>().notNull(),
+  },
+  (t) => [unique('match_wordings_once').on(t.userId, t.basis)],
+);
+
+export const roadmaps = pgTable(
+  'roadmaps',
+  {
+    id: uuid()
+      .primaryKey()
+      .references(() => actions.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    position: bigserial(NUMBER),
+    resultId: uuid().notNull(),
+    code: text().notNull(),
+    career: text().notNull(),
+    fit: integer().notNull(),
+    usedResume: boolean().notNull(),
+    steps: jsonb().$type<RoadmapStep[]>().notNull().default([]),
+    createdAt: timestamp(ZONED).notNull().defaultNow(),
+  },
+  (t) => [index('roadmaps_page').on(t.userId, t.position), index('roadmaps_of_job').on(t.userId, t.code, t.position)],
+);

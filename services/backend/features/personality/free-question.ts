@@ -1,0 +1,18 @@
+import type { Core } from '../../core';
+import { Refusal } from '../../core/http/errors';
+import type { JsonCall } from '../../providers/openai-json';
+import type { Model } from '../../providers/openai-model';
+
+/** Asks within the user's daily limit. Refuses with `daily_limit`, or with `unavailable` when the model fails. */
+export function askForFree<Answer extends object>(
+  { freeCalls }: Core,
+  model: Model,
+  { userId, deadlineSeconds }: { userId: string; deadlineSeconds: number },
+  call: JsonCall<Answer>,
+): Promise<Answer | 'blocked'> {
+  return freeCalls
+    .run({ userId, deadlineSeconds, tool: call.name }, (work) => model.askJson(work, call))
+    .catch((error: unknown) => {
+      throw error instanceof Refusal ? error : new Refusal('unavailable', 'The model did not answer. Try again.');
+    });
+}

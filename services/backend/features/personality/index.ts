@@ -1,0 +1,36 @@
+import { PERSONALITY_ROUTES } from '../../../contract/personality';
+import { STATEMENTS } from '../../../contract/personality.values';
+import type { Core } from '../../core';
+import { deleteRows } from '../../core/db/purge';
+import type { Feature } from '../../core/feature';
+import { asUser } from '../../core/user-lock';
+import type { Model } from '../../providers/openai-model';
+import { describeType, findReportedDescription } from './descriptions';
+import { languageFor } from './language';
+import { keepResult, listResults, requireResult } from './results';
+import { personalityResults } from './tables';
+
+export function personalityFeature(core: Core, { model }: { model: Model }): Feature {
+  const { db } = core;
+  return {
+    routes(api) {
+      api.on(PERSONALITY_ROUTES.personalityItems, () => ({ items: [...STATEMENTS] }));
+
+      api.on(PERSONALITY_ROUTES.scorePersonality, ({ user, body }) =>
+        asUser(db, user.id, (tx) => keepResult(tx, user.id, body)),
+      );
+
+      api.on(PERSONALITY_ROUTES.personalityResults, ({ user, query }) => listResults(db, user.id, query.cursor));
+
+      api.on(PERSONALITY_ROUTES.personalityResult, ({ user, params }) => requireResult(db, user.id, params.id));
+
+      api.on(PERSONALITY_ROUTES.describePersonality, async ({ user, params, body }) => {
+        const { type } = await requireResult(db, user.id, params.id);
+        return describeType(core, model, user.id, type, languageFor(user.account.replyLanguage, body.language));
+      });
+    },
+
+    reportable: { personality: findReportedDescription },
+    purge: [deleteRows(personalityResults, personalityResults.position)],
+  };
+}

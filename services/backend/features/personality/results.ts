@@ -1,0 +1,59 @@
+import { and, desc, eq } from 'drizzle-orm';
+import type { Page } from '../../../contract/fields';
+import type { PersonalityRequest, PersonalityResult } from '../../../contract/personality';
+import type { Db } from '../../core/db/database';
+import { readPage } from '../../core/db/paging';
+import { found, Refusal } from '../../core/http/errors';
+import { scoreAnswers, typeOf } from './scoring';
+import { personalityResults as results } from './tables';
+
+function describeResult({ id, type, axes, createdAt }: typeof results.$inferSelect): PersonalityResult {
+  // PostgreSQL sorts the keys of stored JSON, and callers expect the order of the letters.
+  const { EI, SN, TF, JP } = axes;
+  return { id, type, axes: { EI, SN, TF, JP }, createdAt: createdAt.toISOString() };
+}
+
+async function requireRow(db: Db, userId: string, id: string): Promise<typeof results.$inferSelect> {
+  const owned = and(eq(results.id, id), eq(results.userId, userId));
+  return found(await db.select().from(results).where(owned), 'test result');
+}
+
+/** Sending the same test again gives the first result. */
+export async function keepResult(
+  tx: Db,
+  userId: string,
+  { id, answers }: PersonalityRequest,
+): Promise<PersonalityResult> {
+  const axes = scoreAnswers(answers);
+  await tx
+    .insert(results)
+    .values({ id, userId, answers, axes, type: typeOf(axes) })
+    .onConflictDoNothing();
+  const kept = await requireRow(tx, userId, id);
+  if (kept.answers.join() !== answers.join()) throw new Refusal('conflict', 'This id was used for other answers.');
+  return describeResult(kept);
+}
+
+export async function requireResult(db: Db, userId: string, id: string): Promise<PersonalityResult> {
+  return describeResult(await requireRow(db, userId, id));
+}
+
+export async function latestResult(db: Db, userId: string): Promise<PersonalityResult> {
+  const [row] = await db
+    .select()
+    .from(results)
+    .where(eq(results.userId, userId))
+    .orderBy(desc(results.position))
+    .limit(1);
+  if (!row) throw new Refusal('test_needed', 'Take the test first.');
+  return describeResult(row);
+}
+
+export function listResults(db: Db, userId: string, cursor: number | undefined): Promise<Page<PersonalityResult>> {
+  return readPage(db.select().from(results), {
+    filter: eq(results.userId, userId),
+    position: results.position,
+    cursor,
+    toItem: describeResult,
+  });
+}

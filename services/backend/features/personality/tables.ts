@@ -1,0 +1,32 @@
+import { bigserial, index, jsonb, pgTable, smallint, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import type { AxisScores } from '../../../contract/personality.values';
+import { NUMBER, ZONED } from '../../core/db/columns';
+import { users } from '../../core/db/tables';
+
+export const personalityResults = pgTable(
+  'personality_results',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    position: bigserial(NUMBER),
+    answers: smallint().array().notNull(),
+    axes: jsonb().$type<AxisScores>().notNull(),
+    type: text().notNull(),
+    createdAt: timestamp(ZONED).notNull().defaultNow(),
+  },
+  (t) => [index('personality_results_page').on(t.userId, t.position)],
+);
+
+/** Shared by all users, and made from nothing that any of them wrote. */
+export const typeDescriptions = pgTable(
+  'type_descriptions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    type: text().notNull(),
+    language: text().notNull(),
+    text: text().notNull(),
+  },
+  (t) => [unique('type_descriptions_once').on(t.type, t.language)],
+);

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { Id, Moment, pageOf } from './fields';
+import { AXES, MAX_SCORE, STATEMENTS } from './personality.values';
+import { byId, paged, type Routes } from './route';
+
+export const AppLanguage = z
+  .string()
+  .max(35)
+  .optional()
+  .describe("The app's language, such as `es`. It is used when the reply language is Auto. English by default.");
+
+export const PersonalityItem = z.object({
+  id: z.string(),
+  axis: z.enum(AXES),
+  key: z.literal([1, -1]).describe('1 where agreeing counts toward E, N, F or P.'),
+  text: z.string().describe('In English.'),
+});
+
+export const PersonalityRequest = z.object({
+  id: Id,
+  answers: z
+    .array(z.int().min(1).max(5))
+    .length(STATEMENTS.length, `must hold ${STATEMENTS.length} answers, one for each statement`)
+    .describe('In the order of the items, from 1 (strongly disagree) to 5 (strongly agree).'),
+});
+export type PersonalityRequest = z.infer<typeof PersonalityRequest>;
+
+const Type = z.string().regex(/^[EI][SN][TF][JP]$/, 'must be four letters such as ENFP');
+const Score = z.int().min(-MAX_SCORE).max(MAX_SCORE);
+
+export const PersonalityResult = z.object({
+  id: z.uuid(),
+  type: Type,
+  axes: z.object({ EI: Score, SN: Score, TF: Score, JP: Score }).describe('Zero or more gives E, N, F or P.'),
+  createdAt: Moment,
+});
+export type PersonalityResult = z.infer<typeof PersonalityResult>;
+
+export const TypeDescription = z.object({
+  id: z.uuid(),
+  type: Type,
+  language: z.string(),
+  text: z.string().describe('Model-written plain text, shared by everyone of this type and language.'),
+});
+export type TypeDescription = z.infer<typeof TypeDescription>;
+
+export const PERSONALITY_ROUTES = {
+  personalityItems: {
+    method: 'get',
+    path: '/personality/items',
+    summary: 'The 40 statements, in order',
+    answer: z.object({ items: z.array(PersonalityItem) }),
+  },
+  scorePersonality: {
+    method: 'post',
+    path: '/personality',
+    summary: 'Score a finished test and keep the result',
+    body: PersonalityRequest,
+    answer: PersonalityResult,
+  },
+  personalityResults: {
+    method: 'get',
+    path: '/personality',
+    summary: 'Test results, the newest first',
+    query: paged,
+    answer: pageOf(PersonalityResult),
+  },
+  personalityResult: {
+    method: 'get',
+    path: '/personality/:id',
+    summary: 'One test result',
+    params: byId,
+    answer: PersonalityResult,
+  },
+  describePersonality: {
+    method: 'post',
+    path: '/personality/:id/description',
+    summary: "The description of a result's type. The model writes it the first time that anyone asks",
+    params: byId,
+    body: z.object({ language: AppLanguage }),
+    answer: TypeDescription,
+  },
+} as const satisfies Routes;
