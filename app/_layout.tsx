@@ -1,15 +1,24 @@
-import { Stack, usePathname } from 'expo-router';
+import { type ErrorBoundaryProps, Stack, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
+import { CrashView } from '@/components/shell/crash-view';
 import { Frame } from '@/components/shell/frame';
-import { ToastView } from '@/components/shell/toast-view';
+import { ToastsView } from '@/components/shell/toast-view';
 import { useOnline } from '@/contexts/connectivity';
 import { useLaunch } from '@/contexts/launch';
+import { go } from '@/contexts/navigation';
 import { useServerConfig } from '@/contexts/server-config';
 import { useCurrentScope } from '@/contexts/session/session';
-import { hideToast, useToast } from '@/contexts/toasts';
+import { hideToast, useToasts } from '@/contexts/toasts';
+
+function Crashed({ retry }: ErrorBoundaryProps): ReactElement {
+  return <CrashView onRetry={retry} onBack={go.back} />;
+}
+
+/** expo-router puts this boundary around each screen, at any depth. */
+export const unstable_settings = { screenErrorBoundary: Crashed };
 
 function Toasts(): ReactElement {
-  return <ToastView toast={useToast()} onHide={hideToast} />;
+  return <ToastsView toasts={useToasts()} onHide={hideToast} />;
 }
 
 function Launched(): ReactElement {
@@ -18,7 +27,7 @@ function Launched(): ReactElement {
     <Frame
       online={useOnline()}
       standIns={useServerConfig().value?.standIns ?? []}
-      onPage={usePathname().startsWith('/chat/')}
+      background={usePathname().startsWith('/chat/') ? 'page' : 'ground'}
     >
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={signedIn}>

@@ -1,14 +1,12 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
-/** Where screens lead. A page that was opened by its address has nothing behind it, and goes back to Home. */
 export const go = {
+  to: (href: Href): void => router.navigate(href),
+  /** A page that was opened by its address has nothing behind it, and goes back to Home. */
   back: (): void => (router.canGoBack() ? router.back() : router.replace('/')),
-  chats: (): void => router.navigate('/chats'),
-  chat: (id: string): void => router.navigate({ pathname: '/chat/[id]', params: { id } }),
-  imageForm: (): void => router.navigate('/image'),
-  backToImageForm: (): void => router.dismissTo('/image'),
-  result: (id: string): void => router.navigate({ pathname: '/images/[id]', params: { id } }),
-  otherResult: (id: string): void => router.setParams({ id }),
+  /** Closes screens until that one shows. */
+  backTo: (href: Href): void => router.dismissTo(href),
+  /** Shows another item on the same screen. */
+  toSibling: (id: string): void => router.setParams({ id }),
   credits: (): void => router.navigate('/credits'),
-  replyLanguage: (): void => router.navigate('/reply-language'),
 };

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchConfig } from '@/services/api/client';
+import { publicApi } from '@/services/api/client';
 import type { ServerConfig } from '@/services/contract/account';
-import type { Loaded } from '@/services/contract/views';
 import { keepOnDisk } from './cache/disk-cache';
-import { createQueryClient, loadedOf } from './cache/queries';
+import { createQueryClient, type Loaded, loadedOf } from './cache/queries';
 
 /** For what belongs to no user. */
 const publicQueries = createQueryClient();
@@ -15,6 +14,9 @@ export async function restoreServerConfig(): Promise<void> {
 
 export function useServerConfig(): Loaded<ServerConfig> {
   return loadedOf(
-    useQuery({ queryKey: ['config'], queryFn: fetchConfig, staleTime: 60_000, meta: { keep: true } }, publicQueries),
+    useQuery(
+      { queryKey: ['config'], queryFn: () => publicApi.call('GET /config'), staleTime: 60_000, meta: { keep: true } },
+      publicQueries,
+    ),
   );
 }

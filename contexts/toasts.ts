@@ -1,27 +1,40 @@
 import { setStringAsync } from 'expo-clipboard';
 import { create } from 'zustand';
 import { failureOf } from '@/services/api/http';
-import type { Toast } from '@/services/contract/views';
 import { i18n } from '@/services/i18n';
 
 const BRIEF_MS = 3000;
-export const WITH_ACTION_MS = 6000;
+export const LONG_TOAST_MS = 6000;
 
-export const useToast = create<Toast | null>(() => null);
-
-let timer: ReturnType<typeof setTimeout> | undefined;
-
-/** Given a toast, hides only that one. */
-export function hideToast(only?: Toast): void {
-  if (only && only !== useToast.getState()) return;
-  clearTimeout(timer);
-  useToast.setState(null, true);
+export interface Toast {
+  text: string;
+  actions?: { label: string; run(): void }[];
+  /** It stays longer, and no later toast takes its place. One with actions always does. */
+  important?: boolean;
 }
 
-export function showToast(toast: Toast): void {
-  clearTimeout(timer);
-  timer = setTimeout(() => hideToast(), toast.actions ? WITH_ACTION_MS : BRIEF_MS);
-  useToast.setState(toast, true);
+export type ShownToast = Toast & { id: number };
+
+/** Oldest first. */
+export const useToasts = create<ShownToast[]>(() => []);
+
+let lastId = 0;
+
+export function hideToast(id: number): void {
+  useToasts.setState((toasts) => toasts.filter((toast) => toast.id !== id), true);
+}
+
+export function hideAllToasts(): void {
+  useToasts.setState([], true);
+}
+
+/** Gives the id that hides it early. */
+export function showToast(toast: Toast): number {
+  const id = ++lastId;
+  const important = toast.important ?? toast.actions !== undefined;
+  useToasts.setState((toasts) => [...toasts.filter((old) => old.important), { ...toast, important, id }], true);
+  setTimeout(() => hideToast(id), important ? LONG_TOAST_MS : BRIEF_MS);
+  return id;
 }
 
 export function showFailure(error: unknown): void {

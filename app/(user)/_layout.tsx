@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BackgroundWork } from '@/contexts/background-work';
 import { PurchasesProvider } from '@/contexts/credits/purchases';
 import { ScopeProvider } from '@/contexts/session/scope';
 import { useCurrentScope } from '@/contexts/session/session';
@@ -9,6 +10,7 @@ export default function UserLayout(): ReactElement | null {
   return (
     scope && (
       <ScopeProvider scope={scope}>
+        <BackgroundWork />
         <PurchasesProvider>
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />

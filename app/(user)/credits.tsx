@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CreditsView } from '@/components/credits/credits-view';
-import { useAccount } from '@/contexts/account';
 import { useOnline } from '@/contexts/connectivity';
+import { useAccount } from '@/contexts/credits/balance';
 import { useLedger } from '@/contexts/credits/ledger';
 import { useShop } from '@/contexts/credits/purchases';
 import { go } from '@/contexts/navigation';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ReplyLanguageView } from '@/components/settings/reply-language-view';
-import { useAccount, useChooseReplyLanguage } from '@/contexts/account';
+import { useChooseReplyLanguage } from '@/contexts/account';
+import { useAccount } from '@/contexts/credits/balance';
 import { go } from '@/contexts/navigation';
 
 export default function ReplyLanguage(): ReactElement {

@@ -1,36 +1,46 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Message } from '@/services/contract/chat';
 import type { ReportRequest } from '@/services/contract/reports';
-import type { ChatSession, ShownMessage, Wallet } from '@/services/contract/views';
 import { useAmount } from '../credits/amount';
 import { BalanceChip } from '../credits/balance-chip';
-import { RefusalNotice } from '../credits/refusal-notice';
-import { reportSheet } from '../report-sheet';
+import type { Paying } from '../paid/paid-button';
+import { RefusalNotice, UnreachableNotice } from '../paid/refusal-notice';
+import { reportSheet } from '../paid/report-sheet';
+import type { Listing } from '../ui/loading';
 import { NotLoaded, Placeholder } from '../ui/placeholder';
 import { COLUMN, Screen } from '../ui/screen';
 import { type SheetOption, useSheet } from '../ui/sheet';
+import type { Activity } from './composer';
 import { MessageList } from './message-list';
-import { MessageRow } from './message-row';
+import { MessageRow, type ShownMessage } from './message-row';
 
 interface Props {
   title: string | undefined;
-  chat: ChatSession;
-  wallet: Wallet;
-  /** Apart, so that typing draws nothing else again. */
+  chat: {
+    /** Oldest first. */
+    messages: Listing<ShownMessage>;
+    asking: Paying;
+    activity: Activity;
+    /** A reply is being written, and the server cannot be reached. */
+    unreachable: boolean;
+    retry(question: Message): void;
+    remove(message: Message): void;
+  };
+  /** The composer holds the draft itself, so that typing does not draw the messages again. */
   composer: ReactNode;
   onBack(): void;
-  onCredits(): void;
   onCopy(text: string): void;
   onReport(report: ReportRequest): void;
 }
 
-export function ChatView({ title, chat, wallet, composer, onBack, onCredits, onCopy, onReport }: Props): ReactElement {
+export function ChatView({ title, chat, composer, onBack, onCopy, onReport }: Props): ReactElement {
   const { t } = useTranslation();
   const [sheet, openSheet] = useSheet();
-  const cost = useAmount()(wallet.costs?.chat);
-  const { messages, activity, failure } = chat;
-  const canRetry = wallet.online && activity === 'idle';
+  const { messages, asking, activity, unreachable } = chat;
+  const cost = useAmount()(asking.cost);
+  const canRetry = asking.online && activity === 'idle';
 
   function openMenu(message: ShownMessage): void {
     const { id, role, state } = message;
@@ -49,13 +59,13 @@ export function ChatView({ title, chat, wallet, composer, onBack, onCredits, onC
     messages.items.find((other) => other.turnId === turnId && other.role === 'user');
 
   function draw(message: ShownMessage): ReactElement {
-    const question = message.refunded > 0 && canRetry ? questionOf(message) : undefined;
+    const question = message.refunded > 0 ? questionOf(message) : undefined;
     return (
       <MessageRow
         message={message}
         onMenu={openMenu}
         onCopy={onCopy}
-        onRetry={question && (() => chat.retry(question))}
+        retry={question && { enabled: canRetry, run: () => chat.retry(question) }}
       />
     );
   }
@@ -63,10 +73,10 @@ export function ChatView({ title, chat, wallet, composer, onBack, onCredits, onC
   const isEmpty = messages.items.length === 0;
   return (
     <Screen
-      onPage
+      background="page"
       title={title ?? t(isEmpty && messages.state === 'ready' ? 'chats.new' : 'tabs.chats')}
       onBack={onBack}
-      action={<BalanceChip balance={wallet.balance} onPress={onCredits} />}
+      action={<BalanceChip balance={asking.balance} onPress={asking.getCredits} />}
     >
       {messages.state !== 'ready' ? (
         <NotLoaded {...messages} />
@@ -75,10 +85,16 @@ export function ChatView({ title, chat, wallet, composer, onBack, onCredits, onC
           <Placeholder icon="sparkles" title={t('chats.empty')} hint={t('chat.cost', { cost })} />
         </View>
       ) : (
-        <MessageList messages={messages} draw={draw} drawnWith={canRetry} sending={activity === 'sending'} />
+        <MessageList
+          messages={messages}
+          draw={draw}
+          redrawWhen={`${canRetry} ${messages.items.length}`}
+          sending={activity === 'sending'}
+        />
       )}
       <View className={`${COLUMN} px-3`}>
-        <RefusalNotice failure={failure} kind="chat" wallet={wallet} onCredits={onCredits} />
+        <RefusalNotice action={asking} />
+        {unreachable && asking.online && <UnreachableNotice />}
       </View>
       {composer}
       {sheet}

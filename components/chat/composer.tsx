@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInputKeyPressEvent, View } from 'react-native';
-import { CHAT_MODES } from '@/services/contract/choices';
+import { CHAT_MODES, type ChatMode } from '@/services/contract/choices';
 import { CHAT_TEXT, measureText } from '@/services/contract/limits';
-import type { ChatSession, Question } from '@/services/contract/views';
 import { IconButton, Touch } from '../ui/button';
+import { pauseGuardedButtons } from '../ui/double-tap';
 import { Counter, Field } from '../ui/field';
 import { COLUMN } from '../ui/screen';
 import { Sideways } from '../ui/sideways';
@@ -20,10 +20,17 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return plainEnter && Platform.OS === 'web' && !window.matchMedia('(pointer: coarse)').matches;
 }
 
+export type Activity = 'idle' | 'sending' | 'replying';
+
+interface Question {
+  text: string;
+  mode: ChatMode | null;
+}
+
 interface Props {
   draft: Question;
   onChange(changes: Partial<Question>): void;
-  chat: Pick<ChatSession, 'activity' | 'send' | 'stop'>;
+  chat: { activity: Activity; send(): void; stop(): void };
   /** Online, and the chat is loaded. */
   available: boolean;
 }
@@ -36,6 +43,8 @@ export function Composer({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const canSend = available && activity === 'idle' && measureText(text, CHAT_TEXT).fit === 'ok';
+  // A reply can end by itself just as a finger comes down on Stop, whose place Send then takes.
+  useEffect(() => (activity === 'replying' ? pauseGuardedButtons : undefined), [activity]);
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
     if (!isSendKey(event)) return;
@@ -75,10 +84,11 @@ export function Composer({
           className="max-h-36 min-h-11 flex-1 px-3.5 py-2.5"
         />
         {activity === 'replying' ? (
-          <IconButton prominent icon="stop" label={t('chat.stop')} onPress={stop} disabled={!available} />
+          <IconButton prominent guarded icon="stop" label={t('chat.stop')} onPress={stop} disabled={!available} />
         ) : (
           <IconButton
             prominent
+            guarded
             icon="send"
             label={t('chat.send')}
             onPress={send}

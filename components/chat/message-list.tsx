@@ -2,9 +2,10 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
-import type { Listing, ShownMessage } from '@/services/contract/views';
 import { IconButton } from '../ui/button';
 import { List } from '../ui/list';
+import type { Listing } from '../ui/loading';
+import type { ShownMessage } from './message-row';
 
 const AWAY_FROM_END = 160;
 
@@ -12,13 +13,13 @@ interface Props {
   messages: Listing<ShownMessage>;
   draw(message: ShownMessage): ReactElement;
   /** Rows are drawn again when this changes. */
-  drawnWith: unknown;
+  redrawWhen: string;
   /** A question is on its way, which takes the reader to the end. */
   sending: boolean;
 }
 
 /** Follows a growing reply only while the reader is at the end. */
-export function MessageList({ messages, draw, drawnWith, sending }: Props): ReactElement {
+export function MessageList({ messages, draw, redrawWhen, sending }: Props): ReactElement {
   const { t } = useTranslation();
   const list = useRef<LegendListRef>(null);
   const [away, setAway] = useState(false);
@@ -41,7 +42,7 @@ export function MessageList({ messages, draw, drawnWith, sending }: Props): Reac
         keyOf={({ turnId, role }) => `${turnId} ${role}`}
         getItemType={({ role }) => role}
         draw={draw}
-        extraData={drawnWith}
+        extraData={redrawWhen}
         estimatedItemSize={140}
         initialScrollAtEnd
         maintainScrollAtEnd

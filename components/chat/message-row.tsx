@@ -1,24 +1,27 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import type { GrowingText, ShownMessage } from '@/services/contract/views';
+import type { Message } from '@/services/contract/chat';
 import { directionOf } from '@/services/i18n/direction';
 import { Markdown } from '../markdown/markdown';
+import { OutcomeNotice } from '../paid/outcome';
 import { Button, IconButton, Touch } from '../ui/button';
 import { Flow } from '../ui/flow';
-import { Notice } from '../ui/notice';
+import { type GrowingText, useLatestText } from '../ui/growing-text';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
+
+export interface ShownMessage extends Message {
+  growing?: GrowingText;
+}
 
 interface Props {
   message: ShownMessage;
   onMenu(message: ShownMessage): void;
-  /** Missing while a retry cannot be sent. */
-  onRetry?(): void;
+  /** Missing when the reply's question is gone. */
+  retry?: { enabled: boolean; run(): void };
   onCopy(text: string): void;
 }
-
-const STILL: GrowingText['subscribe'] = () => () => {};
 
 function Question({ message, onMenu }: Props): ReactElement {
   const { t } = useTranslation();
@@ -47,36 +50,27 @@ function Question({ message, onMenu }: Props): ReactElement {
 }
 
 /** Says how a reply ended, if not well, and what came back. */
-function Ending({ message, onRetry }: Props): ReactElement | null {
+function Ending({ message, retry }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { state, truncated, refunded } = message;
   if (state === 'pending' || (state === 'done' && !truncated)) return null;
-  if (state === 'done' || refunded === 0) {
+  if (state === 'done' || (state === 'stopped' && refunded === 0)) {
     return (
       <Text size="footnote" tone="muted">
         {t(state === 'done' ? 'outcome.truncated' : 'outcome.stopped')}
       </Text>
     );
   }
-  const retry = state !== 'blocked' && (
-    <Button small icon="retry" label={t('common.retry')} disabled={!onRetry} onPress={() => onRetry?.()} />
+  const action = retry && state !== 'blocked' && (
+    <Button small guarded icon="retry" label={t('common.retry')} disabled={!retry.enabled} onPress={retry.run} />
   );
-  const icon = state === 'blocked' ? 'blocked' : undefined;
-  return (
-    <Notice
-      title={t(`outcome.${state}`)}
-      detail={t('outcome.refunded', { count: refunded })}
-      icon={icon}
-      calm={state === 'stopped'}
-      action={retry}
-    />
-  );
+  return <OutcomeNotice outcome={message} action={action} />;
 }
 
 function GrowingBody({ message, onCopy }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { growing, state } = message;
-  const text = useSyncExternalStore(growing?.subscribe ?? STILL, () => growing?.getState() ?? message.text);
+  const text = useLatestText(growing, message.text);
   if (text) return <Markdown text={text} streaming={state === 'pending'} onCopy={onCopy} />;
   return state === 'pending' ? (
     <View className="items-start py-0.5">

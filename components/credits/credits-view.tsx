@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Account, ServerConfig } from '@/services/contract/account';
 import type { LedgerEntry } from '@/services/contract/credits';
-import type { Listing, Loaded, Shop } from '@/services/contract/views';
 import { Group, GroupSlice, Row, SectionTitle } from '../ui/group';
 import { List } from '../ui/list';
+import type { Listing, Loaded } from '../ui/loading';
 import { Notice } from '../ui/notice';
 import { NotLoaded } from '../ui/placeholder';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 import { useAmount } from './amount';
 import { LedgerRow } from './ledger-row';
-import { Packs } from './packs';
+import { Packs, type Shop } from './packs';
 
 interface Props {
   account: Account | undefined;

@@ -13,6 +13,7 @@ const BADGES = {
   refund: { name: 'refund', colour: 'green' },
   chat: { name: 'chat', colour: 'solid' },
   image: { name: 'image', colour: 'violet' },
+  other: { name: 'sparkles', colour: 'solid' },
 } as const;
 
 export function LedgerRow({
@@ -28,7 +29,9 @@ export function LedgerRow({
     <Row
       title={title}
       detail={why + fullMoment(createdAt, i18n.language)}
-      leading={<Badge {...BADGES[reason === 'spend' ? kind : reason]} />}
+      leading={
+        <Badge {...BADGES[reason !== 'spend' ? reason : kind === 'chat' || kind === 'image' ? kind : 'other']} />
+      }
       trailing={
         <Flow direction="ltr">
           <Text strong tone={delta > 0 ? 'success' : 'ink'}>

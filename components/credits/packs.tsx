@@ -2,16 +2,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ServerConfig } from '@/services/contract/account';
-import { DEMO_STORE_BEHAVIOURS } from '@/services/contract/choices';
-import type { PurchaseNotice, Shop } from '@/services/contract/views';
+import { DEMO_STORE_BEHAVIOURS, type DemoStoreBehaviour } from '@/services/contract/choices';
+import type { Failure } from '@/services/contract/errors';
 import { Button } from '../ui/button';
 import { Footnote, Group, Row } from '../ui/group';
 import { Badge } from '../ui/icon';
+import type { Loaded } from '../ui/loading';
 import { Notice } from '../ui/notice';
 import { useSheet } from '../ui/sheet';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 import { useAmount } from './amount';
+
+type PurchaseNotice =
+  | { kind: 'cancelled' | 'approval' | 'unreachable' | 'unconfirmed' }
+  | { kind: 'refused'; message: string }
+  | { kind: 'rejected'; failure: Failure };
+
+export interface Shop {
+  /** The store's own wording, by product id. */
+  prices: Loaded<Record<string, string>>;
+  buying: string | null;
+  notice: PurchaseNotice | null;
+  buy(productId: string): void;
+  demo?: { behaviour: DemoStoreBehaviour; change(next: DemoStoreBehaviour): void };
+}
 
 function PurchaseResult({ notice }: { notice: PurchaseNotice }): ReactElement {
   const { t } = useTranslation();
@@ -72,6 +87,7 @@ export function Packs({
     return (
       <Button
         small
+        guarded
         label={price}
         spoken={t('packs.buy', { amount, price })}
         busy={busy}
@@ -93,14 +109,14 @@ export function Packs({
       )}
       <Group>
         {packs.map(({ productId, credits }) => {
-          const replies = t('packs.replies', { count: Math.floor(credits / costs.chat) });
-          const images = t('packs.images', { count: Math.floor(credits / costs.image) });
+          const replies = costs.chat && t('packs.replies', { count: Math.floor(credits / costs.chat) });
+          const images = costs.image && t('packs.images', { count: Math.floor(credits / costs.image) });
           const amount = amountOf(credits);
           return (
             <Row
               key={productId}
               title={amount}
-              detail={t('packs.worth', { replies, images })}
+              detail={replies && images ? t('packs.worth', { replies, images }) : undefined}
               leading={<Badge name="credits" colour="amber" />}
               trailing={offer(productId, amount)}
             />

@@ -1,113 +1,42 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Account } from '@/services/contract/account';
+import type { Account, ServerConfig } from '@/services/contract/account';
 import type { Conversation } from '@/services/contract/chat';
 import type { GeneratedImage } from '@/services/contract/images';
-import type { Listing, Wallet } from '@/services/contract/views';
 import { ChatRow } from '../chat/chat-list-view';
-import { useAmount } from '../credits/amount';
 import { BalanceChip } from '../credits/balance-chip';
 import { GalleryTile, type TileSource } from '../images/gallery-tile';
-import { StyleArt } from '../images/style-art';
-import { Button, Touch } from '../ui/button';
+import { Button } from '../ui/button';
 import { Group, Row, SectionTitle } from '../ui/group';
-import { Badge, Icon } from '../ui/icon';
+import { Badge } from '../ui/icon';
+import type { Listing } from '../ui/loading';
 import { Notice } from '../ui/notice';
 import { NotLoaded } from '../ui/placeholder';
 import { Screen, Scrolling } from '../ui/screen';
-import { Text } from '../ui/text';
+import { ToolTile } from './tool-tile';
+import type { Tool } from './tools';
 
-const RECENT = 3;
-
-const CHAT_ART = (
-  <View className="h-28 justify-center gap-2 bg-solid px-4">
-    <View className="h-7 w-3/5 max-w-28 self-end rounded-full bg-white opacity-40" />
-    <View className="w-4/5 max-w-40 flex-row items-center gap-2 rounded-group bg-white p-2.5">
-      <Icon name="sparkles" size={20} colour="solid" />
-      <View className="flex-1 gap-1.5 opacity-40">
-        <View className="h-1.5 rounded-full bg-solid" />
-        <View className="h-1.5 w-3/5 rounded-full bg-solid" />
-      </View>
-    </View>
-  </View>
-);
-
-const IMAGE_ART = (
-  <View className="h-28 flex-row items-center justify-center bg-violet">
-    <View className="-mx-1.5 h-16 w-16 -rotate-6 overflow-hidden rounded-group border-2 border-white">
-      <StyleArt style="art" />
-    </View>
-    <View className="-mx-1.5 h-18 w-18 rotate-6 overflow-hidden rounded-group border-2 border-white">
-      <StyleArt style="wallpaper" />
-    </View>
-  </View>
-);
-
-function Tile({
-  title,
-  hint,
-  cost,
-  art,
-  onPress,
-}: {
-  title: string;
-  hint: string;
-  cost: string;
-  art: ReactNode;
-  onPress(): void;
-}): ReactElement {
-  return (
-    <Touch
-      label={`${title}, ${hint}, ${cost}`}
-      onPress={onPress}
-      className="flex-1 overflow-hidden rounded-large bg-surface"
-    >
-      {art}
-      <View className="grow gap-0.5 p-3.5">
-        <Text size="heading" strong>
-          {title}
-        </Text>
-        <Text size="detail" tone="muted" className="grow">
-          {hint}
-        </Text>
-        <Text size="footnote" strong tone="tint" className="pt-1">
-          {cost}
-        </Text>
-      </View>
-    </Touch>
-  );
-}
+export const RECENT = 3;
 
 interface Props {
   account: Account | undefined;
-  wallet: Wallet;
+  costs: ServerConfig['costs'] | undefined;
+  tools: Tool[];
+  /** The most recent. */
   chats: Listing<Conversation>;
   images: GeneratedImage[];
   tiles: TileSource;
-  onNewChat(): void;
-  onOpenChat(id: string): void;
-  onChats(): void;
-  onImages(): void;
+  onOpen(href: string): void;
   onCredits(): void;
 }
 
-export function HomeView({
-  account,
-  wallet: { balance, costs },
-  chats,
-  images,
-  tiles,
-  onNewChat,
-  onOpenChat,
-  onChats,
-  onImages,
-  onCredits,
-}: Props): ReactElement {
+export function HomeView({ account, costs, tools, chats, images, tiles, onOpen, onCredits }: Props): ReactElement {
   const { t } = useTranslation();
-  const amountOf = useAmount();
+  const balance = account?.balance;
+  const offered = tools.filter(({ kind }) => !costs || kind in costs);
   const isBlank = chats.items.length + images.length === 0;
-  const section = (title: string, onPress: () => void): ReactElement => (
+  const section = (title: string, href: string): ReactElement => (
     <SectionTitle
       title={title}
       action={
@@ -116,7 +45,7 @@ export function HomeView({
           look="plain"
           label={t('common.seeAll')}
           spoken={`${title}: ${t('common.seeAll')}`}
-          onPress={onPress}
+          onPress={() => onOpen(href)}
           className="-mx-4"
         />
       }
@@ -133,21 +62,10 @@ export function HomeView({
               action={<Button small label={t('credits.get')} onPress={onCredits} />}
             />
           )}
-          <View className="flex-row gap-3">
-            <Tile
-              title={t('tabs.chats')}
-              hint={t('home.chatHint')}
-              cost={amountOf(costs?.chat)}
-              art={CHAT_ART}
-              onPress={onNewChat}
-            />
-            <Tile
-              title={t('tabs.image')}
-              hint={t('home.imageHint')}
-              cost={amountOf(costs?.image)}
-              art={IMAGE_ART}
-              onPress={onImages}
-            />
+          <View className="flex-row flex-wrap gap-3">
+            {offered.map((tool) => (
+              <ToolTile key={tool.title} tool={tool} cost={costs?.[tool.kind]} onPress={() => onOpen(tool.href)} />
+            ))}
           </View>
           {isBlank && chats.state === 'ready' && (
             <Group>
@@ -160,13 +78,13 @@ export function HomeView({
           )}
         </View>
         <NotLoaded {...chats} />
-        {chats.items.length > 0 && section(t('home.recentChats'), onChats)}
+        {chats.items.length > 0 && section(t('home.recentChats'), '/chats')}
         <Group>
-          {chats.items.slice(0, RECENT).map((chat) => (
-            <ChatRow key={chat.id} chat={chat} onOpen={onOpenChat} />
+          {chats.items.map((chat) => (
+            <ChatRow key={chat.id} chat={chat} onOpen={(id) => onOpen(`/chat/${id}`)} />
           ))}
         </Group>
-        {images.length > 0 && section(t('home.recentImages'), onImages)}
+        {images.length > 0 && section(t('home.recentImages'), '/image')}
         <View className="flex-row">
           {images.slice(0, RECENT).map((image) => (
             <View key={image.id} className="w-1/3">

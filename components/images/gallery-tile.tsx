@@ -3,34 +3,38 @@ import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import type { GeneratedImage } from '@/services/contract/images';
 import { Touch } from '../ui/button';
-import { Icon } from '../ui/icon';
+import { Icon, type IconName } from '../ui/icon';
+import type { Loaded, LoadState } from '../ui/loading';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 
 export interface TileSource {
   /** Each tile loads its own thumbnail, and only while it is mounted. */
-  useThumbnail(image: GeneratedImage): string | undefined;
+  useThumbnail(image: GeneratedImage): Loaded<{ uri: string }>;
   onOpen(id: string): void;
 }
 
+const WHY_NO_THUMBNAIL: Partial<Record<LoadState, IconName>> = {
+  offline: 'offline',
+  failed: 'image',
+  missing: 'alert',
+};
+
 export function GalleryTile({ image, useThumbnail, onOpen }: TileSource & { image: GeneratedImage }): ReactElement {
   const { id, prompt, state } = image;
-  const thumbnailUri = useThumbnail(image);
+  const thumbnail = useThumbnail(image);
   const { t } = useTranslation();
   const status = state === 'done' ? undefined : t(state === 'pending' ? 'image.pending' : 'image.notMade');
+  const icon = state === 'done' ? WHY_NO_THUMBNAIL[thumbnail.state] : state === 'blocked' ? 'blocked' : 'alert';
   return (
     <Touch label={status ? `${status}: ${prompt}` : prompt} onPress={() => onOpen(id)} className="aspect-square p-0.5">
       <View className="flex-1 overflow-hidden rounded-small bg-fill">
-        {thumbnailUri ? (
-          <Image source={{ uri: thumbnailUri }} resizeMode="cover" className="flex-1" />
+        {thumbnail.value ? (
+          <Image source={{ uri: thumbnail.value.uri }} resizeMode="cover" className="flex-1" />
         ) : (
-          status && (
+          icon && (
             <View className="flex-1 items-center justify-center gap-1.5 p-2">
-              {state === 'pending' ? (
-                <Spinner colour="tint" />
-              ) : (
-                <Icon name={state === 'blocked' ? 'blocked' : 'alert'} colour="muted" />
-              )}
+              {state === 'pending' ? <Spinner colour="tint" /> : <Icon name={icon} colour="muted" />}
               <Text size="caption" tone="muted" align="center" typed numberOfLines={2} className="max-w-full">
                 {prompt}
               </Text>

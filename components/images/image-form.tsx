@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dimensionsOf, IMAGE_SIZES, IMAGE_STYLES, type ImageSize, type ImageStyle } from '@/services/contract/choices';
+import type { ImageRequest } from '@/services/contract/images';
 import { IMAGE_PROMPT, measureText } from '@/services/contract/limits';
-import type { Generation, ImageChoices, Wallet } from '@/services/contract/views';
-import { useAmount } from '../credits/amount';
-import { RefusalNotice } from '../credits/refusal-notice';
+import { PaidButton, type Paying } from '../paid/paid-button';
+import { lacksCredits, RefusalNotice } from '../paid/refusal-notice';
 import { Button, Touch } from '../ui/button';
 import { Counter, Field } from '../ui/field';
 import { Flow } from '../ui/flow';
@@ -66,24 +66,24 @@ function SizeChoice({ value, chosen, onChoose }: ChoiceProps<ImageSize>): ReactE
   );
 }
 
+type ImageChoices = Omit<ImageRequest, 'id'>;
+
 interface Props {
   choices: ImageChoices;
   onChange(changes: Partial<ImageChoices>): void;
-  generation: Generation;
-  wallet: Wallet;
-  onCredits(): void;
+  generation: Paying;
+  onGenerate(): void;
 }
 
-export function ImageForm({ choices, onChange, generation, wallet, onCredits }: Props): ReactElement {
+export function ImageForm({ choices, onChange, generation, onGenerate }: Props): ReactElement {
   const { t } = useTranslation();
   const [triedShort, setTriedShort] = useState(false);
   const { prompt, style, size } = choices;
   const { fit } = measureText(prompt, IMAGE_PROMPT);
-  const cost = useAmount()(wallet.costs?.image);
 
   function generate(): void {
     setTriedShort(fit === 'short');
-    if (fit === 'ok') generation.start(choices);
+    if (fit === 'ok') onGenerate();
   }
 
   return (
@@ -118,16 +118,22 @@ export function ImageForm({ choices, onChange, generation, wallet, onCredits }: 
           <SizeChoice key={one} value={one} chosen={one === size} onChoose={() => onChange({ size: one })} />
         ))}
       </View>
-      <RefusalNotice failure={generation.failure} kind="image" wallet={wallet} onCredits={onCredits} />
-      <Button
+      <RefusalNotice action={generation} buyLabel={t('image.buyMore')} />
+      <PaidButton
+        action={generation}
         icon="sparkles"
-        label={t('image.generate', { cost })}
+        label={t('image.generate')}
         onPress={generate}
-        busy={generation.busy}
-        disabled={!wallet.online || fit === 'long'}
+        disabled={fit === 'long'}
       />
-      {generation.failure !== 'not_enough_credits' && (
-        <Button small look="plain" label={t('image.buyMore')} onPress={onCredits} className="-mb-4 -mt-3 self-center" />
+      {!lacksCredits(generation) && (
+        <Button
+          small
+          look="plain"
+          label={t('image.buyMore')}
+          onPress={generation.getCredits}
+          className="-mb-4 -mt-3 self-center"
+        />
       )}
     </View>
   );

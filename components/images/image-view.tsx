@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { GeneratedImage } from '@/services/contract/images';
-import type { Listing } from '@/services/contract/views';
 import { BalanceChip } from '../credits/balance-chip';
+import { UnreachableNotice } from '../paid/refusal-notice';
 import { SectionTitle } from '../ui/group';
 import { List } from '../ui/list';
+import type { Listing } from '../ui/loading';
 import { Placeholder } from '../ui/placeholder';
 import { Screen } from '../ui/screen';
 import { CONTENT_WIDTH } from '../ui/tokens';
@@ -13,7 +14,7 @@ import { GalleryTile, type TileSource } from './gallery-tile';
 
 interface Props {
   form: ReactNode;
-  gallery: Listing<GeneratedImage>;
+  gallery: Listing<GeneratedImage> & { unreachable: boolean };
   tiles: TileSource;
   balance: number | undefined;
   onCredits(): void;
@@ -34,6 +35,11 @@ export function ImageView({ form, gallery, tiles, balance, onCredits }: Props): 
           <View>
             {form}
             <SectionTitle title={t('image.gallery')} />
+            {gallery.unreachable && (
+              <View className="pb-2">
+                <UnreachableNotice />
+              </View>
+            )}
           </View>
         }
         empty={<Placeholder icon="image" title={t('image.empty')} hint={t('image.emptyHint')} />}

@@ -4,11 +4,12 @@ import { Image, useWindowDimensions, View } from 'react-native';
 import { dimensionsOf } from '@/services/contract/choices';
 import type { GeneratedImage } from '@/services/contract/images';
 import type { ReportRequest } from '@/services/contract/reports';
-import type { Generation, Loaded, Wallet } from '@/services/contract/views';
-import { useAmount } from '../credits/amount';
-import { RefusalNotice } from '../credits/refusal-notice';
-import { reportSheet } from '../report-sheet';
+import { OutcomePlaceholder } from '../paid/outcome';
+import { PaidButton, type Paying } from '../paid/paid-button';
+import { RefusalNotice } from '../paid/refusal-notice';
+import { reportSheet } from '../paid/report-sheet';
 import { Button, IconButton } from '../ui/button';
+import type { Loaded } from '../ui/loading';
 import { Notice } from '../ui/notice';
 import { NotLoaded, Placeholder } from '../ui/placeholder';
 import { Screen, Scrolling } from '../ui/screen';
@@ -19,22 +20,24 @@ const SHARE_OF_WINDOW = 0.54;
 
 interface Props {
   image: Loaded<GeneratedImage>;
+  /** The image is pending, and the server cannot be reached. */
+  unreachable: boolean;
   file: Loaded<{ uri: string }>;
   /** Shown until the whole file is here, and offline. */
   thumbnailUri: string | undefined;
-  generation: Generation;
-  wallet: Wallet;
+  generation: Paying;
+  onRegenerate(image: GeneratedImage): void;
   onExport(how: 'save' | 'share'): void;
   onEdit(image: GeneratedImage): void;
   onDelete(): void;
   onReport(report: ReportRequest): void;
-  onCredits(): void;
   onBack(): void;
 }
 
 type ImageProps = Omit<Props, 'image'> & { image: GeneratedImage };
 
-function Canvas({ image: { prompt, size, state, refunded }, file, thumbnailUri }: ImageProps): ReactElement {
+function Canvas({ image, unreachable, file, thumbnailUri }: ImageProps): ReactElement {
+  const { prompt, size, state } = image;
   const { t } = useTranslation();
   const { width, height } = dimensionsOf(size);
   const tallest = SHARE_OF_WINDOW * useWindowDimensions().height;
@@ -53,14 +56,12 @@ function Canvas({ image: { prompt, size, state, refunded }, file, thumbnailUri }
     <View aria-live="polite" className="min-h-80 rounded-group bg-surface">
       {state === 'done' ? (
         <NotLoaded {...file} />
-      ) : state === 'pending' ? (
-        <Placeholder title={t('image.pending')} hint={t('image.pendingHint')} />
+      ) : state !== 'pending' ? (
+        <OutcomePlaceholder outcome={image} />
+      ) : unreachable ? (
+        <Placeholder icon="offline" title={t('paid.unreachable')} hint={t('paid.unreachableHint')} />
       ) : (
-        <Placeholder
-          icon={state === 'blocked' ? 'blocked' : 'alert'}
-          title={t(`outcome.${state}`)}
-          hint={t('outcome.refunded', { count: refunded })}
-        />
+        <Placeholder title={t('image.pending')} hint={t('image.pendingHint')} />
       )}
     </View>
   );
@@ -68,9 +69,8 @@ function Canvas({ image: { prompt, size, state, refunded }, file, thumbnailUri }
 
 function Result(props: ImageProps): ReactElement {
   const { t } = useTranslation();
-  const { image, file, thumbnailUri, generation, wallet, onExport, onEdit, onCredits } = props;
+  const { image, file, thumbnailUri, generation, onRegenerate, onExport, onEdit } = props;
   const { prompt, style, size, state } = image;
-  const cost = useAmount()(wallet.costs?.image);
   const onlyThumbnail = thumbnailUri && (file.state === 'offline' || file.state === 'failed') && file.state;
   return (
     <Scrolling>
@@ -88,14 +88,14 @@ function Result(props: ImageProps): ReactElement {
           <Notice
             calm
             title={t(`state.${onlyThumbnail}`)}
-            action={wallet.online && <Button small label={t('common.retry')} onPress={file.retry} />}
+            action={generation.online && <Button small label={t('common.retry')} onPress={file.retry} />}
           />
         )}
         {state === 'done' && (
           <View className="flex-row flex-wrap gap-2.5">
             <Button
               icon="download"
-              label={t('image.save')}
+              label={t('file.save')}
               disabled={!file.value}
               onPress={() => onExport('save')}
               className="max-w-full grow-[2]"
@@ -103,22 +103,21 @@ function Result(props: ImageProps): ReactElement {
             <Button
               look="tinted"
               icon="share"
-              label={t('image.share')}
+              label={t('file.share')}
               disabled={!file.value}
               onPress={() => onExport('share')}
               className="grow"
             />
           </View>
         )}
-        <RefusalNotice failure={generation.failure} kind="image" wallet={wallet} onCredits={onCredits} />
+        <RefusalNotice action={generation} buyLabel={t('image.buyMore')} />
         {(state === 'done' || state === 'failed') && (
-          <Button
+          <PaidButton
+            action={generation}
             look={state === 'done' ? 'tinted' : 'filled'}
             icon="retry"
-            label={t('image.regenerate', { cost })}
-            busy={generation.busy}
-            disabled={!wallet.online}
-            onPress={() => generation.start(image)}
+            label={t('image.regenerate')}
+            onPress={() => onRegenerate(image)}
           />
         )}
         {state !== 'pending' && (

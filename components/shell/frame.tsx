@@ -9,6 +9,7 @@ import { Flow } from '../ui/flow';
 import { Icon } from '../ui/icon';
 import { AboveKeyboard } from '../ui/keyboard';
 import { usePalette } from '../ui/palette';
+import { type Background, BACKGROUNDS } from '../ui/screen';
 import '../ui/styles.css';
 import { Text } from '../ui/text';
 
@@ -42,9 +43,9 @@ function Banners({ online, standIns }: BannerProps): ReactElement {
 /** Around every screen: theme, direction, safe area, keyboard and banners. */
 export function Frame({
   children,
-  onPage,
+  background,
   ...banners
-}: BannerProps & { onPage: boolean; children: ReactNode }): ReactElement {
+}: BannerProps & { background: Background; children: ReactNode }): ReactElement {
   const { i18n } = useTranslation();
   const { language } = i18n;
   const direction = i18n.dir(language);
@@ -63,7 +64,7 @@ export function Frame({
         <AboveKeyboard>
           <Flow
             direction={direction}
-            className={`flex-1 ${onPage ? 'bg-page' : 'bg-ground'}`}
+            className={`flex-1 ${BACKGROUNDS[background]}`}
             style={{ paddingTop: top, paddingHorizontal: Math.max(left, right) }}
           >
             <Banners {...banners} />

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import type { Toast } from '@/services/contract/views';
 import { Touch } from '../ui/button';
 import { useBottomInset } from '../ui/screen';
 import { Text } from '../ui/text';
@@ -8,34 +7,46 @@ import { Text } from '../ui/text';
 /** Above the tab bar, and above a chat's text box. */
 const LIFT = 116;
 
-export function ToastView({ toast, onHide }: { toast: Toast | null; onHide(): void }): ReactElement {
-  const bottom = LIFT + useBottomInset();
-  // Phones need to be told. A browser watches the status role, and so needs it there beforehand.
-  useEffect(() => void (toast && AccessibilityInfo.announceForAccessibility(toast.text)), [toast]);
+interface Toast {
+  id: number;
+  text: string;
+  actions?: { label: string; run(): void }[];
+}
+
+function ToastView({ toast: { text, actions }, onHide }: { toast: Toast; onHide(): void }): ReactElement {
+  // Phones need to be told. A browser watches the status role around the toasts.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
-    <View role="status" pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom }}>
-      {toast && (
-        <View className="min-h-11 max-w-full flex-row flex-wrap content-center items-center justify-end gap-x-5 rounded-large bg-toast px-5">
-          <Text size="detail" tone="white" className="shrink py-2.5">
-            {toast.text}
+    <View className="min-h-11 max-w-full flex-row flex-wrap content-center items-center justify-end gap-x-5 rounded-large bg-toast px-5">
+      <Text size="detail" tone="white" className="shrink py-2.5">
+        {text}
+      </Text>
+      {actions?.map(({ label, run }) => (
+        <Touch
+          key={label}
+          label={label}
+          className="justify-center"
+          onPress={() => {
+            onHide();
+            run();
+          }}
+        >
+          <Text size="detail" tone="white" strong className="underline">
+            {label}
           </Text>
-          {toast.actions?.map(({ label, run }) => (
-            <Touch
-              key={label}
-              label={label}
-              className="justify-center"
-              onPress={() => {
-                onHide();
-                run();
-              }}
-            >
-              <Text size="detail" tone="white" strong className="underline">
-                {label}
-              </Text>
-            </Touch>
-          ))}
-        </View>
-      )}
+        </Touch>
+      ))}
+    </View>
+  );
+}
+
+export function ToastsView({ toasts, onHide }: { toasts: Toast[]; onHide(id: number): void }): ReactElement {
+  const bottom = LIFT + useBottomInset();
+  return (
+    <View role="status" pointerEvents="box-none" className="absolute inset-x-4 items-center gap-2" style={{ bottom }}>
+      {toasts.map((toast) => (
+        <ToastView key={toast.id} toast={toast} onHide={() => onHide(toast.id)} />
+      ))}
     </View>
   );
 }

@@ -3,17 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ServerConfig } from '@/services/contract/account';
 import { DEMO_NAME, measureText } from '@/services/contract/limits';
-import type { Loaded, SignInFlow } from '@/services/contract/views';
 import { Button, Touch } from '../ui/button';
 import { Counter, Field } from '../ui/field';
 import { Group, Row } from '../ui/group';
 import { Badge } from '../ui/icon';
 import { linkProps } from '../ui/link';
+import type { Loaded } from '../ui/loading';
 import { Logo } from '../ui/logo';
 import { Notice } from '../ui/notice';
 import { NotLoaded } from '../ui/placeholder';
 import { Scrolling, useBottomInset } from '../ui/screen';
 import { Text } from '../ui/text';
+
+interface SignInFlow {
+  status: 'idle' | 'busy' | 'failed';
+  start(demoName: string): void;
+  /** Where Google must draw the button itself: call it with the element that will hold it. */
+  drawButton?(host: unknown): void;
+}
 
 interface Props {
   config: Loaded<ServerConfig>;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { type GestureResponderEvent, Pressable, type PressableProps, View } from 'react-native';
+import { pauseGuardedButtons, useJustPressed } from './double-tap';
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
 import { Text } from './text';
@@ -13,21 +14,42 @@ const LOOKS = {
 
 interface TouchProps extends PressableProps {
   label: string;
+  /** For a press that spends money or cuts paid work short: the second tap of a double tap cannot hit it. */
+  guarded?: boolean;
 }
 
 /** Whatever can be pressed: it has a spoken label, is large enough for a thumb, and shows the press. */
-export function Touch({ label, className = '', ...pressable }: TouchProps): ReactElement {
+export function Touch({
+  label,
+  guarded = false,
+  disabled,
+  onPress,
+  className = '',
+  ...pressable
+}: TouchProps): ReactElement {
+  const paused = useJustPressed((justPressed) => guarded && justPressed);
+
+  function press(event: GestureResponderEvent): void {
+    // On a busy phone, both taps can arrive before the button is drawn as paused.
+    if (guarded && useJustPressed.getState()) return;
+    // Ticking a choice moves nothing, and a quick Send may follow it.
+    if (pressable.role !== 'radio' && pressable.role !== 'checkbox') pauseGuardedButtons();
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={disabled || paused}
+      onPress={press}
       className={`min-h-11 min-w-11 active:opacity-60 ${className}`}
       {...pressable}
     />
   );
 }
 
-interface ButtonProps {
+export interface ButtonProps extends Pick<TouchProps, 'guarded'> {
   label: string;
   /** For screen readers, where the label alone says too little. */
   spoken?: string;
@@ -48,6 +70,7 @@ export function Button({
   icon,
   disabled,
   busy,
+  guarded,
   small,
   className = '',
 }: ButtonProps): ReactElement {
@@ -58,6 +81,7 @@ export function Button({
       label={spoken}
       onPress={onPress}
       disabled={disabled || busy}
+      guarded={guarded}
       className={`flex-row items-center justify-center gap-2 ${shape} ${box} ${className}`}
     >
       {busy ? <Spinner colour={tone} /> : icon && <Icon name={icon} size={small ? 17 : 20} colour={tone} />}
@@ -68,18 +92,33 @@ export function Button({
   );
 }
 
-interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'busy'> {
+interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'busy' | 'guarded'> {
   icon: IconName;
   quiet?: boolean;
   /** On a filled disc. */
   prominent?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, disabled, busy, quiet, prominent }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  disabled,
+  busy,
+  guarded,
+  quiet,
+  prominent,
+}: IconButtonProps): ReactElement {
   const { box, tone } = LOOKS[disabled ? 'disabled' : prominent ? 'filled' : 'plain'];
   const size = icon === 'stop' ? 13 : quiet ? 18 : icon === 'back' ? 28 : 22;
   return (
-    <Touch label={label} onPress={onPress} disabled={disabled || busy} className="items-center justify-center">
+    <Touch
+      label={label}
+      onPress={onPress}
+      disabled={disabled || busy}
+      guarded={guarded}
+      className="items-center justify-center"
+    >
       <View className={`h-9 w-9 items-center justify-center rounded-full ${prominent ? box : ''}`}>
         {busy ? (
           <Spinner colour={tone} />

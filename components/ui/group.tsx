@@ -70,6 +70,8 @@ interface RowProps {
   /** For one of a set of choices. */
   chosen?: boolean;
   href?: string;
+  /** As on `Touch`. */
+  guarded?: boolean;
   onPress?(): void;
 }
 
@@ -83,6 +85,7 @@ export function Row({
   value,
   chosen,
   href,
+  guarded,
   onPress,
 }: RowProps): ReactElement {
   const layout = 'flex-row items-center gap-3 px-4 py-2.5';
@@ -110,7 +113,13 @@ export function Row({
   if (!onPress && !href) return <View className={layout}>{content}</View>;
   const role = href ? linkProps(href) : chosen !== undefined && ({ role: 'radio', 'aria-checked': chosen } as const);
   return (
-    <Touch label={[title, detail, value].filter(Boolean).join(', ')} onPress={onPress} className={layout} {...role}>
+    <Touch
+      label={[title, detail, value].filter(Boolean).join(', ')}
+      onPress={onPress}
+      guarded={guarded}
+      className={layout}
+      {...role}
+    >
       {content}
     </Touch>
   );

@@ -33,6 +33,7 @@ import sparkles from 'lucide-react-native/icons/sparkles';
 import stop from 'lucide-react-native/icons/square';
 import store from 'lucide-react-native/icons/store';
 import user from 'lucide-react-native/icons/user';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDirection } from './flow';
@@ -75,10 +76,12 @@ const ICONS = {
   store,
   user,
 };
+const DIRECTIONAL: IconName[] = ['back', 'forward', 'signOut'];
 const MIRRORED = { transform: [{ scaleX: -1 }] };
-const BADGES = { solid: 'bg-solid', violet: 'bg-violet', green: 'bg-green', amber: 'bg-amber' };
+export const BADGES = { solid: 'bg-solid', violet: 'bg-violet', green: 'bg-green', amber: 'bg-amber' };
 
-export type IconName = keyof typeof ICONS;
+/** One of the shared icons, or one that a feature imports from `lucide-react-native/icons/` itself. */
+export type IconName = keyof typeof ICONS | LucideIcon;
 export type BadgeColour = keyof typeof BADGES;
 
 interface Props {
@@ -89,9 +92,9 @@ interface Props {
 }
 
 export function Icon({ name, size = 22, colour = 'tint', filled }: Props): ReactElement {
-  const Drawing = ICONS[name];
+  const Drawing = typeof name === 'string' ? ICONS[name] : name;
   const paint = usePalette()[colour];
-  const mirrored = useDirection() === 'rtl' && ['back', 'forward', 'signOut'].includes(name);
+  const mirrored = useDirection() === 'rtl' && DIRECTIONAL.includes(name);
   return (
     <View aria-hidden style={mirrored ? MIRRORED : undefined}>
       <Drawing size={size} color={paint} fill={filled ? paint : 'none'} />

@@ -5,7 +5,8 @@ import { Text } from './text';
 
 interface Props {
   title: string;
-  detail?: string;
+  /** One line, or several. */
+  detail?: string | (string | undefined)[];
   icon?: IconName;
   /** Nothing went wrong. */
   calm?: boolean;
@@ -24,11 +25,14 @@ export function Notice({ title, detail, icon, calm, action }: Props): ReactEleme
           <Text size="detail" strong={!calm}>
             {title}
           </Text>
-          {Boolean(detail) && (
-            <Text size="footnote" typed>
-              {detail}
-            </Text>
-          )}
+          {[detail]
+            .flat()
+            .filter(Boolean)
+            .map((line) => (
+              <Text key={line} size="footnote" typed>
+                {line}
+              </Text>
+            ))}
         </View>
       </View>
       {action}

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { LoadState } from '@/services/contract/views';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
+import type { LoadState } from './loading';
 import { Spinner } from './spinner';
 import { Text } from './text';
 
@@ -33,7 +33,7 @@ export function Placeholder({ icon, title, hint, children }: Props): ReactElemen
           {hint}
         </Text>
       )}
-      {children && <View className="mt-3">{children}</View>}
+      {children && <View className="mt-3 items-center gap-3">{children}</View>}
     </View>
   );
 }

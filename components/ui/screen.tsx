@@ -7,13 +7,16 @@ import { useKeyboardOpen } from './keyboard';
 import { Text } from './text';
 
 export const COLUMN = 'w-full max-w-content self-center';
+export const BACKGROUNDS = { ground: 'bg-ground', page: 'bg-page' };
+export type Background = keyof typeof BACKGROUNDS;
 
 interface Props {
   title: string;
   /** A pushed screen has it, and a small title. A tab has a large one. */
   onBack?(): void;
   action?: ReactNode;
-  onPage?: boolean;
+  /** `page` is the plain ground of a chat. */
+  background?: Background;
   children: ReactNode;
 }
 
@@ -23,11 +26,11 @@ export function useBottomInset(): number {
   return useKeyboardOpen() ? 0 : bottom;
 }
 
-export function Screen({ title, onBack, action, onPage, children }: Props): ReactElement {
+export function Screen({ title, onBack, action, background = 'ground', children }: Props): ReactElement {
   const { t } = useTranslation();
   const bottom = useBottomInset();
   return (
-    <View className={`flex-1 ${onPage ? 'bg-page' : 'bg-ground'}`} style={{ paddingBottom: onBack ? bottom : 0 }}>
+    <View className={`flex-1 ${BACKGROUNDS[background]}`} style={{ paddingBottom: onBack ? bottom : 0 }}>
       {onBack ? (
         <View className={`${COLUMN} flex-row items-center gap-2 px-2 py-1`}>
           <View className="min-w-20 flex-row">

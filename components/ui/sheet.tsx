@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Touch } from './button';
+import { pauseGuardedButtons } from './double-tap';
 import { Flow, useDirection } from './flow';
 import { Group, Row } from './group';
 import { Icon, type IconName } from './icon';
@@ -14,6 +15,8 @@ export interface SheetOption {
   icon?: IconName;
   destructive?: boolean;
   chosen?: boolean;
+  /** For an option that spends. */
+  guarded?: boolean;
   run(): void;
 }
 
@@ -38,6 +41,7 @@ function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
@@ -59,13 +63,14 @@ function Sheet({
                 </Text>
               )}
             </View>
-            {options.map(({ label, icon, destructive, chosen, run }) => (
+            {options.map(({ label, icon, destructive, chosen, guarded, run }) => (
               <Row
                 key={label}
                 title={label}
                 tone={destructive ? 'danger' : 'ink'}
                 leading={icon && <Icon name={icon} size={20} colour={destructive ? 'danger' : 'tint'} />}
                 chosen={chosen}
+                guarded={guarded}
                 onPress={() => {
                   onClose();
                   run();
@@ -92,5 +97,10 @@ function Sheet({
 /** For menus, choices and confirmations: an element to draw, and a function that opens it. An option may open another. */
 export function useSheet(): [ReactElement | null, (content: SheetContent) => void] {
   const [content, setContent] = useState<SheetContent | null>(null);
-  return [content && <Sheet content={content} onClose={() => setContent(null)} />, setContent];
+  function close(): void {
+    // A button that spends may lie under the sheet.
+    pauseGuardedButtons();
+    setContent(null);
+  }
+  return [content && <Sheet content={content} onClose={close} />, setContent];
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fileStore } from '@/services/device/file-store';
 import { keepOnDisk, TOTAL_BUDGET } from './disk-cache';
-import { cachedPicture, PICTURE_BUDGET } from './picture-cache';
+import { cachedFile, FILE_BUDGET } from './file-cache';
 import { createQueryClient } from './queries';
 
 const listOf = (pageCount, size) => ({
@@ -51,7 +51,7 @@ test('a damaged entry costs only itself', async () => {
 });
 
 test('pictures are bounded, thumbnails go last, and none is downloaded twice', async () => {
-  const size = 0.4 * PICTURE_BUDGET;
+  const size = 0.4 * FILE_BUDGET;
   jest
     .spyOn(fileStore, 'list')
     .mockResolvedValueOnce(['1.thumbnail.webp', '2.jpeg', '3.jpeg'].map((name, savedAt) => ({ name, size, savedAt })));
@@ -61,6 +61,6 @@ test('pictures are bounded, thumbnails go last, and none is downloaded twice', a
     signedOut: new AbortController().signal,
     download: jest.fn(async () => Uint8Array.of(1)),
   };
-  expect(await cachedPicture(wanted)).toBe(await cachedPicture(wanted));
+  expect(await cachedFile(wanted)).toBe(await cachedFile(wanted));
   expect([remove.mock.calls, wanted.download.mock.calls.length]).toEqual([[[['2.jpeg']]], 1]);
 });

@@ -1,4 +1,5 @@
 import {
+  hashKey,
   type InfiniteData,
   type QueryClient,
   type QueryKey,
@@ -6,12 +7,23 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import type { Cursor } from '@/services/api/client';
 import type { Page } from '@/services/contract/fields';
-import type { Listing } from '@/services/contract/views';
-import { loadStateOf } from './queries';
+import { type LoadState, loadStateOf } from './queries';
 
+export interface Listing<Item> {
+  items: Item[];
+  state: LoadState;
+  /** Of the page after these items. */
+  nextState: LoadState;
+  loadMore(): void;
+  retry(): void;
+}
+
+export type Cursor = string | null;
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
+type FetchPage<Item> = (cursor: Cursor) => Promise<Page<Item>>;
+
+export const EMPTY_LIST: Pages<never> = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
 
 /** What a list keeps when nobody looks at it, in memory and on disk. A refresh fetches every kept page. */
 export const KEPT_PAGES = 3;
@@ -24,31 +36,41 @@ export function itemsOf<Item>(data: Pages<Item> | undefined): Item[] {
   return data?.pages.flatMap(({ items }) => items) ?? [];
 }
 
-/** `key` must keep its identity between renders. */
-export function useList<Item>(
-  key: QueryKey,
-  fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
-  enabled = true,
-): Listing<Item> {
-  const queries = useQueryClient();
-  const query = useInfiniteQuery<Page<Item>, Error, Pages<Item>, QueryKey, Cursor>({
+interface ListQuery<Item> {
+  queryKey: QueryKey;
+  queryFn(context: { pageParam: Cursor }): Promise<Page<Item>>;
+  initialPageParam: Cursor;
+  getNextPageParam(page: Page<Item>): Cursor;
+  meta: { keep: true };
+}
+
+export function listQuery<Item>(key: QueryKey, fetchPage: FetchPage<Item>): ListQuery<Item> {
+  return {
     queryKey: key,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     meta: { keep: true },
+  };
+}
+
+/** A screen underneath may be scrolled far into the same list, which then stays whole. */
+function trimIfUnused(queries: QueryClient, queryHash: string): void {
+  const query = queries.getQueryCache().get<Pages<unknown>>(queryHash);
+  const { data, dataUpdatedAt: updatedAt } = query?.state ?? {};
+  if (query?.getObserversCount() === 0 && data && data.pages.length > KEPT_PAGES)
+    queries.setQueryData(query.queryKey, firstPages(data, KEPT_PAGES), { updatedAt });
+}
+
+/** A paged list, kept on the device so that it shows at once and offline. */
+export function useList<Item>(key: QueryKey, fetchPage: FetchPage<Item>, enabled = true): Listing<Item> {
+  const queries = useQueryClient();
+  const query = useInfiniteQuery<Page<Item>, Error, Pages<Item>, QueryKey, Cursor>({
+    ...listQuery(key, fetchPage),
     enabled,
   });
-  useEffect(
-    () => () => {
-      // A screen underneath may be scrolled far into the same list.
-      if (queries.getQueryCache().find({ queryKey: key })?.getObserversCount()) return;
-      const { data, dataUpdatedAt: updatedAt } = queries.getQueryState<Pages<Item>>(key) ?? {};
-      if (data && data.pages.length > KEPT_PAGES)
-        queries.setQueryData(key, firstPages(data, KEPT_PAGES), { updatedAt });
-    },
-    [queries, key],
-  );
+  const queryHash = hashKey(key);
+  useEffect(() => () => trimIfUnused(queries, queryHash), [queries, queryHash]);
 
   const items = useMemo(() => itemsOf(query.data), [query.data]);
   const fetchNext = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
@@ -98,4 +120,17 @@ export function replaceItem<Item extends { id: string }>(
   item: Item | null,
 ): void {
   editList<Item>(queries, key, { change: (old) => (old.id === id ? item : old) });
+}
+
+/** Puts an item first, in place of any that has its id. */
+export function addItem<Item extends { id: string }>(queries: QueryClient, key: QueryKey, item: Item): void {
+  editList<Item>(queries, key, { add: [item], change: (old) => (old.id === item.id ? null : old) });
+}
+
+export function findItem<Item extends { id: string }>(
+  queries: QueryClient,
+  key: QueryKey,
+  id: string,
+): Item | undefined {
+  return itemsOf(queries.getQueryData<Pages<Item>>(key)).find((item) => item.id === id);
 }

@@ -1,6 +1,14 @@
-import { QueryClient, type QueryObserverResult } from '@tanstack/react-query';
+import { QueryClient, type QueryKey, type QueryObserverResult, useQuery } from '@tanstack/react-query';
 import { failureOf, isUncertain } from '@/services/api/http';
-import type { Loaded, LoadState } from '@/services/contract/views';
+
+/** `offline` means that there is no connection and nothing in the cache. */
+export type LoadState = 'loading' | 'ready' | 'offline' | 'missing' | 'failed';
+
+export interface Loaded<Value> {
+  value: Value | undefined;
+  state: LoadState;
+  retry(): void;
+}
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -29,4 +37,9 @@ export function loadStateOf({ data, error, isPaused, isFetching }: Progress): Lo
 
 export function loadedOf<Value>(query: QueryObserverResult<Value>): Loaded<Value> {
   return { value: query.data, state: loadStateOf(query), retry: () => void query.refetch() };
+}
+
+/** One resource, kept on the device so that it shows at once and offline. */
+export function useKept<Value>(key: QueryKey, fetch: () => Promise<Value>, enabled = true): Loaded<Value> {
+  return loadedOf(useQuery({ queryKey: key, queryFn: fetch, meta: { keep: true }, enabled }));
 }

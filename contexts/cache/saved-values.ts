@@ -1,35 +1,67 @@
 import { useStore } from 'zustand';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { useShallow } from 'zustand/react/shallow';
 import { storage } from '@/services/device/storage';
+import { useScope } from '../session/scope';
+import { storagePrefixOf, type UserScope } from '../session/user-scope';
 
-/** Values that exist only on this device, such as drafts. Unlike the cache, they are never evicted. */
+/**
+ * A family of JSON values that exist only on this device, such as the drafts of chats. Unlike the cache, they are
+ * never evicted. Each is its own entry on disk, so typing in one draft rewrites no other.
+ */
 export class SavedValues<Value> {
-  private constructor(
-    readonly store: StoreApi<Record<string, Value | undefined>>,
-    private readonly prefix: string,
-    private readonly signedOut: AbortSignal,
-  ) {}
+  /** `family` is part of each entry's name on disk: renaming it loses what users have saved. */
+  constructor(private readonly family: string) {}
 
-  static async open<Value>(prefix: string, signedOut: AbortSignal): Promise<SavedValues<Value>> {
-    const saved = Object.fromEntries(await storage.readUnder<Value>(prefix));
-    return new SavedValues<Value>(
-      createStore<Record<string, Value | undefined>>(() => saved),
-      prefix,
-      signedOut,
-    );
+  get({ saved }: UserScope, name: string): Value | undefined {
+    return saved.getState()[`${this.family}:${name}`] as Value | undefined;
   }
 
-  get(name: string): Value | undefined {
-    return this.store.getState()[name];
+  /** By name. */
+  all({ saved }: UserScope): Record<string, Value> {
+    const prefix = `${this.family}:`;
+    const own = Object.entries(saved.getState()).filter(([key]) => key.startsWith(prefix));
+    return Object.fromEntries(own.map(([key, value]) => [key.slice(prefix.length), value as Value]));
   }
 
-  set(name: string, value: Value | undefined): void {
-    if (this.signedOut.aborted) return;
-    this.store.setState({ [name]: value });
-    void (value === undefined ? storage.remove(this.prefix + name) : storage.write(this.prefix + name, value));
+  /** `undefined` removes the value. */
+  set({ saved, signedOut, userId }: UserScope, name: string, value: Value | undefined): void {
+    if (signedOut.aborted) return;
+    const key = `${this.family}:${name}`;
+    const next = { ...saved.getState(), [key]: value };
+    if (value === undefined) delete next[key];
+    saved.setState(next, true);
+    const keyOnDisk = storagePrefixOf(userId) + key;
+    void (value === undefined ? storage.remove(keyOnDisk) : storage.write(keyOnDisk, value));
   }
 }
 
 export function useSaved<Value>(values: SavedValues<Value>, name: string): Value | undefined {
-  return useStore(values.store, (all) => all[name]);
+  const scope = useScope();
+  return useStore(scope.saved, () => values.get(scope, name));
+}
+
+export function useAllSaved<Value>(values: SavedValues<Value>): Record<string, Value> {
+  const scope = useScope();
+  return useStore(
+    scope.saved,
+    useShallow(() => values.all(scope)),
+  );
+}
+
+export interface Drafting<Value> {
+  draft: Value;
+  change(changes: Partial<Value>): void;
+}
+
+/** A form that keeps what is typed in it. */
+export function useSavedDraft<Value extends object>(
+  drafts: SavedValues<Value>,
+  name: string,
+  blank: Value,
+): Drafting<Value> {
+  const scope = useScope();
+  return {
+    draft: useSaved(drafts, name) ?? blank,
+    change: (changes) => drafts.set(scope, name, { ...blank, ...drafts.get(scope, name), ...changes }),
+  };
 }

@@ -1,80 +1,78 @@
 import { useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { unlessGone } from '@/services/api/http';
 import type { Message } from '@/services/contract/chat';
-import type { ChatSession, Listing, Question, ShownMessage } from '@/services/contract/views';
-import { replaceItem, useList } from '../cache/lists';
-import { useSaved } from '../cache/saved-values';
+import { type PaidAction, usePaidAction, usePendingActions } from '../actions/paid-action';
+import { type GrowingText, growingTextOf, stopText } from '../actions/streamed-text';
+import { type Listing, replaceItem, useList } from '../cache/lists';
 import { creditsMoved } from '../credits/balance';
 import { useScope } from '../session/scope';
+import type { UserScope } from '../session/user-scope';
 import { showFailure } from '../toasts';
-import { NEW_CHAT, NO_DRAFT } from './drafts';
-import { messagesKey } from './keys';
+import { draftOf, useNewChatId } from './drafts';
+import { CONVERSATIONS_KEY, messagesKey } from './keys';
+import { type Asked, expectedMessages, readReply, REPLY } from './replies';
 
-export function useNewChatId(): string {
-  return useSaved(useScope().drafts.newChat, NEW_CHAT) ?? '';
+export interface Chat {
+  /** Oldest first. */
+  messages: Listing<Message & { growing?: GrowingText }>;
+  asking: PaidAction<Asked>;
+  activity: 'idle' | 'sending' | 'replying';
+  /** A reply is being written, and the server cannot be reached. */
+  unreachable: boolean;
+  send(): void;
+  stop(): void;
+  retry(question: Message): void;
+  remove(message: Message): void;
 }
 
-export function useDraft(chatId: string): { draft: Question; change(changes: Partial<Question>): void } {
-  const { drafts, turns } = useScope();
-  return {
-    draft: useSaved(drafts.byChat, chatId) ?? NO_DRAFT,
-    change(changes) {
-      drafts.change(chatId, changes);
-      turns.clearFailure(chatId);
-    },
-  };
-}
-
-/** Newest first, as stored. A new chat is known to be empty, unless a question to it went unanswered. */
-function useStoredMessages(chatId: string): Listing<Message> {
-  const { api, drafts, turns } = useScope();
-  const isNew = useNewChatId() === chatId;
-  const unansweredId = useStore(drafts.byChat.store, (all) =>
-    all[chatId]?.sending ? undefined : all[chatId]?.attempt?.id,
+/** Newest first, as stored. A new chat is known to be empty. */
+function useStoredMessages(id: string): Listing<Message> {
+  const { api } = useScope();
+  const isNew = useNewChatId() === id;
+  const stored = useList(
+    messagesKey(id),
+    (cursor) => api.call('GET /conversations/:id/messages', { params: { id }, query: { cursor } }),
+    !isNew,
   );
-  const key = useMemo(() => messagesKey(chatId), [chatId]);
-  const stored = useList(key, (cursor) => api.messages(chatId, cursor), !isNew || unansweredId !== undefined);
-
-  useEffect(() => {
-    if (unansweredId && stored.items.some(({ turnId }) => turnId === unansweredId)) {
-      drafts.accepted(chatId, unansweredId);
-      turns.clearFailure(chatId);
-    }
-    for (const message of stored.items) if (message.state === 'pending') turns.pickUp(chatId, message);
-  }, [chatId, drafts, turns, stored.items, unansweredId]);
-
   return isNew ? { ...stored, state: 'ready' } : stored;
 }
 
-export function useChat(chatId: string): ChatSession {
-  const { api, queries, turns } = useScope();
-  const stored = useStoredMessages(chatId);
-  const { sending: allSending, failures, growing } = useStore(turns.state);
-  const sending = allSending[chatId];
+async function deleteMessage({ api, queries }: UserScope, id: string, messageId: string): Promise<void> {
+  await api.call('DELETE /conversations/:id/messages/:messageId', { params: { id, messageId } }).catch(unlessGone);
+  replaceItem(queries, messagesKey(id), messageId, null);
+  creditsMoved(queries);
+  // The chat may have been named after this message.
+  await queries.invalidateQueries({ queryKey: CONVERSATIONS_KEY });
+}
 
-  const items = useMemo((): ShownMessage[] => {
-    const earlier = stored.items.filter(({ turnId }) => turnId !== sending?.[0]?.turnId);
-    return [...(sending ?? []), ...earlier]
-      .map((message) => (message.state === 'pending' ? { ...message, growing: growing[message.turnId] } : message))
+export function useChat(chatId: string): Chat {
+  const scope = useScope();
+  const stored = useStoredMessages(chatId);
+  const asking = usePaidAction(REPLY, chatId);
+  const { sending } = asking;
+
+  const running = useMemo(
+    () => stored.items.filter(({ state }) => state === 'pending').map(({ turnId }) => turnId),
+    [stored.items],
+  );
+  const { unreachable } = usePendingActions(REPLY, running, { showsRefunds: true });
+  useEffect(() => running.forEach((turnId) => readReply(scope, chatId, turnId)), [scope, chatId, running]);
+
+  const items = useMemo(() => {
+    const isStored = stored.items.some(({ turnId }) => turnId === sending?.id);
+    return [...(sending && !isStored ? expectedMessages(sending) : []), ...stored.items]
+      .map((one) => (one.state === 'pending' ? { ...one, growing: growingTextOf(scope, one.turnId, one.text) } : one))
       .reverse();
-  }, [stored.items, sending, growing]);
-  const running = stored.items.find(({ state }) => state === 'pending');
+  }, [scope, stored.items, sending]);
 
   return {
     messages: { ...stored, items },
-    activity: sending ? 'sending' : running ? 'replying' : 'idle',
-    failure: failures[chatId],
-    send: () => turns.sendDraft(chatId),
-    stop: () => void (running && api.stopReply(chatId, running.turnId).catch(showFailure)),
-    retry: (question) => turns.retry(chatId, question),
-    async remove({ id }) {
-      try {
-        await api.deleteMessage(chatId, id);
-        replaceItem(queries, messagesKey(chatId), id, null);
-        creditsMoved(queries);
-      } catch (error) {
-        showFailure(error);
-      }
-    },
+    asking,
+    activity: sending ? 'sending' : running.length > 0 ? 'replying' : 'idle',
+    unreachable,
+    send: () => asking.start({ ...draftOf(scope, chatId), chatId }),
+    stop: () => running.forEach((turnId) => stopText(scope, turnId)),
+    retry: ({ turnId, text, mode }) => asking.start({ chatId, text, mode, retryOf: turnId }),
+    remove: ({ id }) => void deleteMessage(scope, chatId, id).catch(showFailure),
   };
 }

@@ -1,75 +1,60 @@
 import { randomUUID } from 'expo-crypto';
-import type { Question } from '@/services/contract/views';
-import { SavedValues } from '../cache/saved-values';
+import { useEffect, useMemo } from 'react';
+import type { ChatMode } from '@/services/contract/choices';
+import { type Drafting, SavedValues, useSaved } from '../cache/saved-values';
+import { useScope } from '../session/scope';
+import type { UserScope } from '../session/user-scope';
 
-export interface Attempt extends Question {
-  id: string;
+export interface Question {
+  text: string;
+  mode: ChatMode | null;
 }
 
-export interface Draft extends Question {
-  /** Sent, with no answer yet. Sending the same again repeats its id, so a lost answer cannot charge twice. */
-  attempt?: Attempt;
-  /** The attempt's text has left the box. */
-  sending?: boolean;
+/** By chat. A question stays here until the server has taken it, so no refusal or crash can lose it. */
+export const CHAT_DRAFTS = new SavedValues<Question>('draft');
+/** Holds the id that the next chat will have, so that its draft has a home. */
+const NEW_CHAT = new SavedValues<string>('new-chat');
+
+const BLANK: Question = { text: '', mode: null };
+const BREAK = '\n\n';
+
+export const joinTexts = (...texts: string[]): string => texts.filter(Boolean).join(BREAK);
+
+/** What was typed after a question that was sent. All of the text, if it no longer starts with that question. */
+function typedAfter(sent: string, text: string): string {
+  return (text + BREAK).startsWith(sent + BREAK) ? text.slice(sent.length + BREAK.length) : text;
 }
 
-export const NO_DRAFT: Draft = { text: '', mode: null };
-export const NEW_CHAT = 'id';
+export const draftOf = (scope: UserScope, chatId: string): Question => CHAT_DRAFTS.get(scope, chatId) ?? BLANK;
 
-/** What is typed in each chat, kept until the server has accepted it. */
-export class Drafts {
-  private constructor(
-    readonly byChat: SavedValues<Draft>,
-    /** The id that the next chat will have, so that its draft has a home. */
-    readonly newChat: SavedValues<string>,
-  ) {}
+export function changeDraft(scope: UserScope, chatId: string, changes: Partial<Question>): void {
+  const draft = { ...draftOf(scope, chatId), ...changes };
+  CHAT_DRAFTS.set(scope, chatId, draft.text || draft.mode ? draft : undefined);
+}
 
-  static async open(prefix: string, signedOut: AbortSignal): Promise<Drafts> {
-    const drafts = new Drafts(
-      await SavedValues.open(`${prefix}draft:`, signedOut),
-      await SavedValues.open(`${prefix}new-chat:`, signedOut),
-    );
-    if (!drafts.newChat.get(NEW_CHAT)) drafts.newChat.set(NEW_CHAT, randomUUID());
-    // The app was killed while these were being sent.
-    for (const chatId of Object.keys(drafts.byChat.store.getState())) drafts.giveBack(chatId, { mayHaveArrived: true });
-    return drafts;
-  }
+/** The server has taken this question. */
+export function clearSentQuestion(scope: UserScope, chatId: string, sent: string): void {
+  if (NEW_CHAT.get(scope, 'id') === chatId) NEW_CHAT.set(scope, 'id', randomUUID());
+  changeDraft(scope, chatId, { text: typedAfter(sent, draftOf(scope, chatId).text), mode: null });
+}
 
-  change(chatId: string, changes: Partial<Draft>): void {
-    const draft = { ...this.of(chatId), ...changes };
-    this.byChat.set(chatId, draft.text || draft.mode || draft.attempt ? draft : undefined);
-  }
+export function useNewChatId(): string {
+  const scope = useScope();
+  const saved = useSaved(NEW_CHAT, 'id');
+  const first = useMemo(() => randomUUID(), []);
+  useEffect(() => void (NEW_CHAT.get(scope, 'id') ?? NEW_CHAT.set(scope, 'id', first)), [scope, first]);
+  return saved ?? first;
+}
 
-  /** Takes the text out of the box, to send it. */
-  take(chatId: string): Attempt {
-    const { text, mode, attempt: earlier } = this.of(chatId);
-    const attempt =
-      earlier?.text.trim() === text.trim() && earlier.mode === mode ? earlier : { id: randomUUID(), text, mode };
-    this.change(chatId, { text: '', attempt, sending: true });
-    return attempt;
-  }
-
-  /** Puts the text back, before anything that was typed meanwhile. */
-  giveBack(chatId: string, { mayHaveArrived }: { mayHaveArrived: boolean }): void {
-    const { text, attempt, sending } = this.of(chatId);
-    if (!attempt || !sending) return;
-    this.change(chatId, {
-      text: [attempt.text, text].filter(Boolean).join('\n\n'),
-      attempt: mayHaveArrived ? attempt : undefined,
-      sending: false,
-    });
-  }
-
-  /** The server has this turn, whether it said so at once or the chat showed it later. */
-  accepted(chatId: string, turnId: string): void {
-    if (this.newChat.get(NEW_CHAT) === chatId) this.newChat.set(NEW_CHAT, randomUUID());
-    const { text, attempt, sending } = this.of(chatId);
-    if (attempt?.id !== turnId) return;
-    const left = !sending && text === attempt.text ? '' : text;
-    this.change(chatId, { text: left, mode: null, attempt: undefined, sending: false });
-  }
-
-  private of(chatId: string): Draft {
-    return this.byChat.get(chatId) ?? NO_DRAFT;
-  }
+/** While a question is on its way, the box shows only what was typed after it. */
+export function useDraft(chatId: string, onItsWay = ''): Drafting<Question> {
+  const scope = useScope();
+  const { text, ...rest } = useSaved(CHAT_DRAFTS, chatId) ?? BLANK;
+  return {
+    draft: { ...rest, text: onItsWay ? typedAfter(onItsWay, text) : text },
+    change(changes) {
+      const typed = changes.text === undefined ? {} : { text: joinTexts(onItsWay, changes.text) };
+      changeDraft(scope, chatId, { ...changes, ...typed });
+    },
+  };
 }

@@ -1,5 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Account } from '@/services/contract/account';
+import type { Account, ServerConfig } from '@/services/contract/account';
+import { type Loaded, useKept } from '../cache/queries';
+import { useOnline } from '../connectivity';
+import { useServerConfig } from '../server-config';
+import { useScope } from '../session/scope';
 
 export const ACCOUNT_KEY = ['account'];
 export const LEDGER_KEY = ['ledger'];
@@ -9,4 +13,20 @@ export function creditsMoved(queries: QueryClient, balance?: number): void {
   if (balance !== undefined)
     queries.setQueryData<Account>(ACCOUNT_KEY, (account) => account && { ...account, balance });
   for (const queryKey of [ACCOUNT_KEY, LEDGER_KEY]) void queries.invalidateQueries({ queryKey });
+}
+
+export function useAccount(): Loaded<Account> {
+  const { api } = useScope();
+  return useKept(ACCOUNT_KEY, () => api.call('GET /me'));
+}
+
+/** The numbers are missing until the server has first answered. */
+export interface Wallet {
+  balance: number | undefined;
+  costs: ServerConfig['costs'] | undefined;
+  online: boolean;
+}
+
+export function useWallet(): Wallet {
+  return { balance: useAccount().value?.balance, costs: useServerConfig().value?.costs, online: useOnline() };
 }

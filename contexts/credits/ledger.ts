@@ -1,9 +1,9 @@
 import type { LedgerEntry } from '@/services/contract/credits';
-import type { Listing } from '@/services/contract/views';
-import { useList } from '../cache/lists';
+import { type Listing, useList } from '../cache/lists';
 import { useScope } from '../session/scope';
 import { LEDGER_KEY } from './balance';
 
 export function useLedger(): Listing<LedgerEntry> {
-  return useList(LEDGER_KEY, useScope().api.ledger);
+  const { api } = useScope();
+  return useList(LEDGER_KEY, (cursor) => api.call('GET /ledger', { query: { cursor } }));
 }

@@ -1,12 +1,11 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
-import type { Shop } from '@/services/contract/views';
 import { deviceStore } from '@/services/device/store';
-import { loadedOf } from '../cache/queries';
+import { type Loaded, loadedOf } from '../cache/queries';
 import { useServerConfig } from '../server-config';
 import { useScope } from '../session/scope';
-import { demoStore, useDemoStore } from './demo-store';
+import { type DemoControl, demoStore, useDemoStore } from './demo-store';
 import { Till, type TillState } from './till';
 
 const TillContext = createContext<Till | null>(null);
@@ -24,6 +23,13 @@ export function PurchasesProvider({ children }: { children: ReactNode }): ReactE
   }, [isDemo, scope]);
   useEffect(() => till?.open(), [till]);
   return <TillContext value={till}>{children}</TillContext>;
+}
+
+export interface Shop extends TillState {
+  /** The store's own wording, by product id. */
+  prices: Loaded<Record<string, string>>;
+  buy(productId: string): void;
+  demo?: DemoControl;
 }
 
 /** Null where nothing is sold. */

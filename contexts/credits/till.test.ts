@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { Api } from '@/services/api/client';
 import { deviceStore } from '@/services/device/store';
 import { settle, wire } from '../../tests/phone/wire';
-import { useToast } from '../toasts';
+import { useToasts } from '../toasts';
 import { RETRY_MS, Till } from './till';
 
 jest.useFakeTimers();
@@ -67,7 +67,10 @@ test("a pack shows the store's price, is bound to its buyer, and is finished onl
   expect(iap.finishTransaction).not.toHaveBeenCalled();
   await answer((exchange) => exchange.json(GRANTED));
   expect(iap.finishTransaction.mock.calls).toEqual([[{ purchase: paid('1'), isConsumable: true }]]);
-  expect([useToast.getState().text, till.state.getState()]).toEqual(['+100 credits', { buying: null, notice: null }]);
+  expect([useToasts.getState().at(-1).text, till.state.getState()]).toEqual([
+    '+100 credits',
+    { buying: null, notice: null },
+  ]);
 });
 
 test('a purchase from before a kill is verified at launch, then on foreground, on reconnect and by timer', async () => {

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { failureOf, isUncertain } from '@/services/api/http';
-import type { PurchaseNotice } from '@/services/contract/views';
-import type { Store, StorePurchase } from '@/services/device/adapters';
+import type { PurchaseNotice, Store, StorePurchase } from '@/services/device/adapters';
 import { i18n } from '@/services/i18n';
 import { onResume } from '../connectivity';
 import type { UserScope } from '../session/user-scope';
@@ -68,7 +67,9 @@ export class Till {
     if (this.verifying.has(request.purchaseToken)) return;
     this.verifying.add(request.purchaseToken);
     try {
-      const { state, credits, balance, waitingFor } = await this.scope.api.verifyPurchase(request);
+      const { state, credits, balance, waitingFor } = await this.scope.api.call('POST /purchases/verify', {
+        body: request,
+      });
       if (state === 'pending') return this.tell({ kind: waitingFor === 'approval' ? 'approval' : 'unconfirmed' });
       this.tell(null);
       creditsMoved(this.scope.queries, balance);

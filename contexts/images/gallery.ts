@@ -1,66 +1,72 @@
-import { type QueryKey, useMutation, useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { failureOf } from '@/services/api/http';
-import type { GeneratedImage } from '@/services/contract/images';
-import type { Listing, Loaded } from '@/services/contract/views';
-import { itemsOf, type Pages, replaceItem, useList } from '../cache/lists';
-import { removePictures } from '../cache/picture-cache';
-import { loadedOf } from '../cache/queries';
+import { type QueryKey, useMutation, useQuery } from '@tanstack/react-query';
+import { failureOf, unlessGone } from '@/services/api/http';
+import type { AcceptedImage, GeneratedImage } from '@/services/contract/images';
+import { type PaidAction, usePaidAction, usePendingActions } from '../actions/paid-action';
+import { definePaidTool } from '../actions/tool';
+import { removeFiles } from '../cache/file-cache';
+import { addItem, findItem, type Listing, replaceItem, useList } from '../cache/lists';
+import { type Loaded, loadedOf } from '../cache/queries';
 import { creditsMoved } from '../credits/balance';
 import { useScope } from '../session/scope';
 import type { UserScope } from '../session/user-scope';
 import { showFailure } from '../toasts';
+import type { ImageChoices } from './draft';
 
-export const GALLERY_KEY = ['gallery'];
-const POLL_MS = 600;
-
+const GALLERY_KEY = ['gallery'];
 const imageKey = (id: string): QueryKey => ['image', id];
 
-function replaceInGallery({ queries }: UserScope, id: string, image: GeneratedImage | null): void {
-  replaceItem(queries, GALLERY_KEY, id, image);
-  creditsMoved(queries);
+export const IMAGE = definePaidTool<ImageChoices, AcceptedImage>({
+  kind: 'image',
+  pollMs: 600,
+  send: ({ api }, body) => api.call('POST /images', { body }),
+  shownIn: (id) => [GALLERY_KEY, imageKey(id)],
+  onAccepted: ({ queries }, _request, image) => image && addItem<GeneratedImage>(queries, GALLERY_KEY, image),
+});
+
+/** `place` is the form, or the image that is made again. */
+export function useGeneration(place: string): PaidAction<ImageChoices> {
+  return usePaidAction(IMAGE, place);
 }
 
-/** Starts from the gallery's copy. An image that has ended never changes, so only a pending one is asked for. */
-function imageQuery(scope: UserScope, id: string): UseQueryOptions<GeneratedImage> {
-  return {
-    queryKey: imageKey(id),
-    initialData: () =>
-      itemsOf(scope.queries.getQueryData<Pages<GeneratedImage>>(GALLERY_KEY)).find((image) => image.id === id),
-    staleTime: Infinity,
-    gcTime: 0,
-    refetchInterval: ({ state }) =>
-      state.data?.state === 'pending' && failureOf(state.error) !== 'not_found' && POLL_MS,
-    async queryFn() {
-      const image = await scope.api.image(id).catch((error: unknown) => {
-        if (failureOf(error) === 'not_found') replaceInGallery(scope, id, null);
-        throw error;
-      });
-      if (image.state !== 'pending') replaceInGallery(scope, id, image);
-      return image;
-    },
-  };
+const pendingIdsOf = (images: GeneratedImage[]): string[] =>
+  images.filter(({ state }) => state === 'pending').map(({ id }) => id);
+
+export function useGallery(): Listing<GeneratedImage> & { unreachable: boolean } {
+  const { api } = useScope();
+  const gallery = useList(GALLERY_KEY, (cursor) => api.call('GET /images', { query: { cursor } }));
+  return { ...gallery, ...usePendingActions(IMAGE, pendingIdsOf(gallery.items)) };
 }
 
-export function useGallery(): Listing<GeneratedImage> {
+async function forgetImage({ queries }: UserScope, id: string): Promise<void> {
+  replaceItem(queries, GALLERY_KEY, id, null);
+  await removeFiles(id);
+}
+
+/** Starts from the gallery's copy, and asks the server, since another device may have deleted it. */
+export function useImage(id: string): Loaded<GeneratedImage> & { unreachable: boolean } {
   const scope = useScope();
-  const gallery = useList(GALLERY_KEY, scope.api.images);
-  useQueries({
-    queries: gallery.items.filter(({ state }) => state === 'pending').map(({ id }) => imageQuery(scope, id)),
+  const query = useQuery({
+    queryKey: imageKey(id),
+    initialData: () => findItem<GeneratedImage>(scope.queries, GALLERY_KEY, id),
+    initialDataUpdatedAt: 0,
+    gcTime: 0,
+    queryFn: () =>
+      scope.api.call('GET /images/:id', { params: { id } }).catch(async (error: unknown) => {
+        if (failureOf(error) === 'not_found') await forgetImage(scope, id);
+        throw error;
+      }),
   });
-  return gallery;
-}
-
-export function useImage(id: string): Loaded<GeneratedImage> {
-  return loadedOf(useQuery(imageQuery(useScope(), id)));
+  const pendingIds = pendingIdsOf(query.data ? [query.data] : []);
+  return { ...loadedOf(query), ...usePendingActions(IMAGE, pendingIds, { showsRefunds: true }) };
 }
 
 export function useDeleteImage(id: string, onDeleted: () => void): () => void {
   const scope = useScope();
   const { mutate } = useMutation({
-    mutationFn: () => scope.api.deleteImage(id),
+    mutationFn: () => scope.api.call('DELETE /images/:id', { params: { id } }).catch(unlessGone),
     async onSuccess() {
-      replaceInGallery(scope, id, null);
-      await removePictures(id);
+      creditsMoved(scope.queries);
+      await forgetImage(scope, id);
     },
     onError: showFailure,
   });

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
-import { revoke, signIn as openSession } from '@/services/api/client';
+import { Api, publicApi } from '@/services/api/client';
 import { secretStore } from '@/services/device/secret-store';
 import { orElse } from '@/services/device/storage';
 import { ACCOUNT_KEY } from '../credits/balance';
-import { hideToast } from '../toasts';
+import { hideAllToasts } from '../toasts';
 import { openScope, type Session, type UserScope, wipeUserData } from './user-scope';
 
 export const useCurrentScope = create<UserScope | null>(() => null);
@@ -29,7 +29,7 @@ export function endSession(token: string): void {
   if (!scope || scope.token !== token) return;
   useCurrentScope.setState(null, true);
   scope.close();
-  hideToast();
+  hideAllToasts();
   wiping = forget(token);
 }
 
@@ -43,7 +43,7 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function signIn(idToken: string): Promise<void> {
-  const { token, account } = await openSession(idToken);
+  const { token, account } = await publicApi.call('POST /auth/google', { body: { idToken } });
   await wiping;
   if (useCurrentScope.getState()) return;
   const session = { token, userId: account.id };
@@ -53,8 +53,12 @@ export async function signIn(idToken: string): Promise<void> {
   useCurrentScope.setState(scope, true);
 }
 
-export function signOut({ token }: Session): void {
+export function signOut({ token, lastRequests }: UserScope): void {
   endSession(token);
-  // Offline, the server cannot be told. The token is gone from the device, and expires unused.
-  revoke(token).catch(() => {});
+  // The scope's own client is cut by now.
+  const api = new Api({ token, signal: new AbortController().signal, onRejected() {} });
+  Promise.allSettled([...lastRequests].map((request) => request(api)))
+    .then(() => api.call('POST /auth/sign-out'))
+    // Offline, the server cannot be told. The token is gone from the device, and expires unused.
+    .catch(() => {});
 }

@@ -1,9 +1,15 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ServerConfig } from '@/services/contract/account';
-import type { SignInFlow } from '@/services/contract/views';
 import { googleSignIn } from '@/services/device/google-sign-in';
 import { signIn } from './session';
+
+interface SignInFlow {
+  status: 'idle' | 'busy' | 'failed';
+  start(demoName: string): void;
+  /** Where Google must draw the button itself: call it with the element that will hold it. */
+  drawButton?(host: unknown): void;
+}
 
 export function useSignIn(config: ServerConfig | undefined): SignInFlow {
   const [status, setStatus] = useState<SignInFlow['status']>('idle');

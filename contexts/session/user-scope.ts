@@ -1,16 +1,15 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Api } from '@/services/api/client';
+import type { Credentials } from '@/services/api/http';
 import { storage } from '@/services/device/storage';
 import { keepOnDisk } from '../cache/disk-cache';
-import { removePictures } from '../cache/picture-cache';
+import { removeFiles } from '../cache/file-cache';
 import { createQueryClient } from '../cache/queries';
-import { SavedValues } from '../cache/saved-values';
-import { Drafts } from '../chat/drafts';
-import { Turns } from '../chat/turns';
-import type { ImageDraft } from '../images/draft';
-import { releasePicturesWith } from '../images/files';
 
 const USER_DATA = 'user:';
+/** The number is the version of the cached shapes. */
+const CACHE = 'cache:1:';
 
 export interface Session {
   userId: string;
@@ -22,35 +21,44 @@ export interface UserScope extends Session {
   api: Api;
   queries: QueryClient;
   signedOut: AbortSignal;
-  drafts: Drafts;
-  turns: Turns;
-  imageDrafts: SavedValues<ImageDraft>;
+  /** What exists only on this device, by name. Features use it through `SavedValues`. */
+  saved: StoreApi<Record<string, unknown>>;
+  /** Requests that must still reach the server if the user signs out. They are sent before the token is revoked. */
+  lastRequests: Set<(api: Api) => Promise<unknown>>;
   close(): void;
 }
 
-export async function openScope(session: Session, onRejected: () => void): Promise<UserScope> {
+export const storagePrefixOf = (userId: string): string => `${USER_DATA}${userId}:`;
+
+export async function openScope(session: Session, onRejected: Credentials['onRejected']): Promise<UserScope> {
   const life = new AbortController();
   const signedOut = life.signal;
-  const prefix = `${USER_DATA}${session.userId}:`;
+  const prefix = storagePrefixOf(session.userId);
   const api = new Api({ token: session.token, signal: signedOut, onRejected });
   const queries = createQueryClient();
-  const [stopKeeping, drafts, imageDrafts] = await Promise.all([
-    // The number is the version of the cached shapes.
-    keepOnDisk(queries, `${prefix}cache:1:`),
-    Drafts.open(prefix, signedOut),
-    SavedValues.open<ImageDraft>(`${prefix}image-draft:`, signedOut),
+  const [stopKeeping, savedEntries] = await Promise.all([
+    keepOnDisk(queries, prefix + CACHE),
+    storage.readUnder(prefix, { except: CACHE }),
   ]);
-  releasePicturesWith(queries);
-  const turns = new Turns({ api, queries, drafts, signedOut });
+  const saved = createStore<Record<string, unknown>>(() => Object.fromEntries(savedEntries));
 
   function close(): void {
     stopKeeping();
     life.abort();
     queries.clear();
   }
-  return { ...session, api, queries, signedOut, drafts, turns, imageDrafts, close };
+  return { ...session, api, queries, signedOut, saved, lastRequests: new Set(), close };
+}
+
+/** Gives each sign-in its own instance of something, made on first use and dropped with the sign-in. */
+export function perUser<Value>(create: (scope: UserScope) => Value): (scope: UserScope) => Value {
+  const instances = new WeakMap<UserScope, Value>();
+  return (scope) => {
+    if (!instances.has(scope)) instances.set(scope, create(scope));
+    return instances.get(scope) as Value;
+  };
 }
 
 export async function wipeUserData(): Promise<void> {
-  await Promise.all([storage.removeUnder(USER_DATA), removePictures()]);
+  await Promise.all([storage.removeUnder(USER_DATA), removeFiles()]);
 }

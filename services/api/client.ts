@@ -1,70 +1,65 @@
-import type { Account, AccountChange, ServerConfig, SignInAnswer } from '../contract/account';
-import type { Conversation, Message } from '../contract/chat';
-import type { DemoStoreBehaviour } from '../contract/choices';
-import type { DemoCheckout, DemoStore, LedgerEntry, PurchaseAnswer, PurchaseRequest } from '../contract/credits';
-import type { Page } from '../contract/fields';
-import type { AcceptedImage, GeneratedImage, ImageRequest } from '../contract/images';
-import type { ReportRequest } from '../contract/reports';
-import { type Call, type Credentials, exchange, requestBytes, requestJson } from './http';
+import type { z } from 'zod';
+import type { ROUTES } from '../contract/routes';
+import { type Call, type Credentials, type Download, exchange, type Listener, requestBytes, requestJson } from './http';
 
-export const fetchConfig = (): Promise<ServerConfig> => requestJson({ path: '/api/config' });
+type Table = typeof ROUTES;
 
-export const signIn = (idToken: string): Promise<SignInAnswer> =>
-  requestJson({ method: 'POST', path: '/api/auth/google', body: { idToken } });
+/** The contract's routes by method and path, such as `GET /images/:id`. Only their types reach the bundle. */
+type Routes = { [Key in keyof Table as `${Uppercase<Table[Key]['method']>} ${Table[Key]['path']}`]: Table[Key] };
+type StreamName = { [Name in keyof Routes]: Routes[Name] extends { answer: 'events' } ? Name : never }[keyof Routes];
 
-/** Has its own signal, since it is sent as the session's other calls are being cut. */
-export const revoke = (token: string): Promise<void> =>
-  requestJson(
-    { method: 'POST', path: '/api/auth/sign-out' },
-    { token, signal: new AbortController().signal, onRejected() {} },
-  );
+/** A value that is null or undefined is left out of the address. */
+type Query<Fields> = { [Field in keyof Fields]: Fields[Field] | null };
 
-// Ids come from links too, and must stay one segment of the path.
-const chatPath = (id: string): string => `/conversations/${encodeURIComponent(id)}`;
-const imagePath = (id: string): string => `/images/${encodeURIComponent(id)}`;
+type Options = Pick<Call, 'signal' | 'silenceMs'>;
 
-export type Cursor = string | null;
+type Request<Route> = Options &
+  (Route extends { params: infer Schema } ? { params: z.input<Schema> } : unknown) &
+  (Route extends { query: infer Schema } ? { query?: Query<z.input<Schema>> } : unknown) &
+  (Route extends { body: infer Schema } ? { body: z.input<Schema> } : unknown) &
+  (Route extends { bytes: true } ? Required<Pick<Call, 'bytes'>> : unknown);
 
-/** The API, as one signed-in user. */
+type Arguments<Route> = Options extends Request<Route> ? [request?: Request<Route>] : [request: Request<Route>];
+
+type Answer<Route> = Route extends { answer: infer Schema extends z.ZodType } ? z.output<Schema> : void;
+
+interface AnyRequest extends Omit<Call, 'method' | 'path'> {
+  params?: Record<string, string>;
+  query?: Record<string, string | null | undefined>;
+}
+
+function callOf(name: string, request: unknown = {}): Call {
+  const { params = {}, query = {}, ...rest } = request as AnyRequest;
+  const [method, pattern = ''] = name.split(' ');
+  // Ids come from links too, and must stay one segment of the path.
+  const path = pattern.replace(/:(\w+)/g, (_, param: string) => encodeURIComponent(params[param] ?? ''));
+  const given = Object.entries(query).filter((entry): entry is [string, string] => typeof entry[1] === 'string');
+  const search = given.length > 0 ? `?${new URLSearchParams(given).toString()}` : '';
+  return { ...rest, method, path: `/api${path}${search}` };
+}
+
+/** The API, as one signed-in user or, with no credentials, as anyone. */
 export class Api {
-  constructor(private readonly credentials: Credentials) {}
+  constructor(private readonly credentials?: Credentials) {}
 
-  account = (): Promise<Account> => this.json('GET', '/me');
-  changeAccount = (change: AccountChange): Promise<Account> => this.json('PATCH', '/me', change);
-  deleteAccount = (): Promise<void> => this.json('DELETE', '/me');
-  ledger = (cursor: Cursor): Promise<Page<LedgerEntry>> => this.page('/ledger', cursor);
-  report = (report: ReportRequest): Promise<void> => this.json('POST', '/reports', report);
-
-  conversations = (cursor: Cursor): Promise<Page<Conversation>> => this.page('/conversations', cursor);
-  deleteConversation = (chatId: string): Promise<void> => this.json('DELETE', chatPath(chatId));
-  messages = (chatId: string, cursor: Cursor): Promise<Page<Message>> =>
-    this.page(`${chatPath(chatId)}/messages`, cursor);
-  deleteMessage = (chatId: string, id: string): Promise<void> =>
-    this.json('DELETE', `${chatPath(chatId)}/messages/${id}`);
-  stopReply = (chatId: string, turnId: string): Promise<void> =>
-    this.json('POST', `${chatPath(chatId)}/replies/${turnId}/stop`);
-  stream = (chatId: string, call: Call): Promise<void> =>
-    exchange({ ...call, path: `/api${chatPath(chatId)}${call.path}` }, this.credentials);
-
-  generateImage = (request: ImageRequest): Promise<AcceptedImage> => this.json('POST', '/images', request);
-  images = (cursor: Cursor): Promise<Page<GeneratedImage>> => this.page('/images', cursor);
-  image = (id: string): Promise<GeneratedImage> => this.json('GET', imagePath(id));
-  deleteImage = (id: string): Promise<void> => this.json('DELETE', imagePath(id));
-  download = (path: string): Promise<Uint8Array<ArrayBuffer>> => requestBytes({ path }, this.credentials);
-
-  verifyPurchase = (purchase: PurchaseRequest): Promise<PurchaseAnswer> =>
-    this.json('POST', '/purchases/verify', purchase);
-  demoStore = (): Promise<DemoStore> => this.json('GET', '/demo/store');
-  changeDemoStore = (behaviour: DemoStoreBehaviour): Promise<DemoStore> =>
-    this.json('PUT', '/demo/store', { behaviour });
-  demoCheckout = (productId: string): Promise<DemoCheckout> =>
-    this.json('POST', '/demo/store/purchases', { productId });
-
-  private json<Value>(method: string, path: string, body?: object): Promise<Value> {
-    return requestJson({ method, path: `/api${path}`, body }, this.credentials);
+  call<Name extends keyof Routes>(name: Name, ...[request]: Arguments<Routes[Name]>): Promise<Answer<Routes[Name]>> {
+    return requestJson(callOf(name, request), this.credentials);
   }
 
-  private page<Item>(path: string, cursor: Cursor): Promise<Page<Item>> {
-    return this.json('GET', cursor ? `${path}?cursor=${encodeURIComponent(cursor)}` : path);
+  /** For a route that answers with events. It resolves when the body ends. */
+  listen<Name extends StreamName>(name: Name, request: Request<Routes[Name]> & Listener): Promise<void> {
+    return exchange({ ...callOf(name, request), onBytes: request.onBytes }, this.credentials);
+  }
+
+  /** For a route that answers with a file. */
+  download<Name extends keyof Routes>(name: Name, ...[request]: Arguments<Routes[Name]>): Promise<Download> {
+    return requestBytes(callOf(name, request), this.credentials);
+  }
+
+  /** For a path that an answer gave, such as an image's `url`. */
+  downloadFrom(path: string): Promise<Download> {
+    return requestBytes({ path }, this.credentials);
   }
 }
+
+export const publicApi = new Api();

@@ -1,15 +1,18 @@
 import { fetch } from 'expo/fetch';
-import { ERROR_STATUS, type ErrorBody, type Failure } from '../contract/errors';
+import { ERROR_STATUS, type ErrorBody, type ErrorDetail, type Failure } from '../contract/errors';
 import { HEARTBEAT_MS } from '../contract/limits';
 
 /** Empty for the web build, which the server itself serves. */
-const API_URL = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') ?? '';
+export const API_URL = process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') ?? '';
 
 /** How long a call may be silent. `expo/fetch` has no timeout, and on iOS hangs when a body is cut. */
 export const SILENCE_MS = 3 * HEARTBEAT_MS;
 
 export class ApiError extends Error {
-  constructor(readonly failure: Failure) {
+  constructor(
+    readonly failure: Failure,
+    readonly detail: ErrorDetail = {},
+  ) {
     super(failure);
   }
 }
@@ -21,35 +24,57 @@ export function failureOf(error: unknown): Failure {
 /** False when the server said no. True when it may have done the work, or may do it if asked again. */
 export function isUncertain(error: unknown): boolean {
   const failure = failureOf(error);
-  return failure === 'network' || ERROR_STATUS[failure] >= 500;
+  return failure === 'network' || (ERROR_STATUS[failure] >= 500 && failure !== 'tool_off');
+}
+
+/** For `.catch` on a deletion: what is already gone counts as deleted. */
+export function unlessGone(error: unknown): void {
+  if (failureOf(error) !== 'not_found') throw error;
 }
 
 export interface Credentials {
   token: string;
   /** Ends every call that was made with this token. */
   signal: AbortSignal;
-  onRejected(): void;
+  /** The server answered 401. */
+  onRejected(detail: ErrorDetail): void;
 }
 
 export interface Call {
   method?: string;
   path: string;
+  /** Sent as JSON. */
   body?: object;
+  /** Sent as they are. */
+  bytes?: Uint8Array<ArrayBuffer>;
   signal?: AbortSignal;
-  onAccepted?(): void;
+  /** In place of `SILENCE_MS`, for an upload or for a route that answers only when its work is finished. */
+  silenceMs?: number;
+}
+
+export interface Listener {
+  signal?: AbortSignal;
+  onAccepted?(headers: Answer['headers']): void;
   onBytes(bytes: Uint8Array): void;
+}
+
+export interface Download {
+  bytes: Uint8Array<ArrayBuffer>;
+  /** As the server names it, with no parameters. */
+  mediaType: string | undefined;
 }
 
 type Answer = Awaited<ReturnType<typeof fetch>>;
 
 async function errorOf(response: Answer): Promise<ApiError> {
   // A proxy's error page is not ours, and counts as a network fault.
-  const code = ((await response.json()) as Partial<ErrorBody>).error?.code;
-  return new ApiError(code && code in ERROR_STATUS ? code : 'internal');
+  const { error } = ((await response.json().catch(() => null)) ?? {}) as Partial<ErrorBody>;
+  if (!error) return new ApiError('network');
+  return new ApiError(error.code in ERROR_STATUS ? error.code : 'internal', error);
 }
 
 export function exchange(
-  { method = 'GET', path, body, signal, onAccepted, onBytes }: Call,
+  { method = 'GET', path, body, bytes, signal, silenceMs = SILENCE_MS, onAccepted, onBytes }: Call & Listener,
   credentials?: Credentials,
 ): Promise<void> {
   const connection = new AbortController();
@@ -58,24 +83,28 @@ export function exchange(
   let giveUp = (): void => {};
   const heard = (): void => {
     clearTimeout(silence);
-    silence = setTimeout(giveUp, SILENCE_MS);
+    silence = setTimeout(giveUp, silenceMs);
   };
 
   async function talk(): Promise<void> {
     const headers = {
       ...(body && { 'Content-Type': 'application/json' }),
+      ...(bytes && { 'Content-Type': 'application/octet-stream' }),
       ...(credentials && { Authorization: `Bearer ${credentials.token}` }),
     };
     const response = await fetch(API_URL + path, {
       method,
       headers,
-      body: body && JSON.stringify(body),
+      body: bytes ?? (body && JSON.stringify(body)),
       signal: connection.signal,
     });
     if (connection.signal.aborted) return;
-    if (response.status === 401) credentials?.onRejected();
-    if (!response.ok) throw await errorOf(response);
-    onAccepted?.();
+    if (!response.ok) {
+      const error = await errorOf(response);
+      if (response.status === 401) credentials?.onRejected(error.detail);
+      throw error;
+    }
+    onAccepted?.(response.headers);
     const reader = response.body?.getReader();
     for (;;) {
       heard();
@@ -102,22 +131,27 @@ export function exchange(
     });
 }
 
-export async function requestBytes(
-  call: Omit<Call, 'onBytes'>,
-  credentials?: Credentials,
-): Promise<Uint8Array<ArrayBuffer>> {
+export async function requestBytes(call: Call, credentials?: Credentials): Promise<Download> {
   const chunks: Uint8Array[] = [];
-  await exchange({ ...call, onBytes: (bytes) => chunks.push(bytes) }, credentials);
-  const whole = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
+  let mediaType: string | undefined;
+  await exchange(
+    {
+      ...call,
+      onAccepted: (headers) => (mediaType = headers.get('Content-Type')?.split(';')[0]),
+      onBytes: (chunk) => chunks.push(chunk),
+    },
+    credentials,
+  );
+  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {
-    whole.set(chunk, offset);
+    bytes.set(chunk, offset);
     offset += chunk.length;
   }
-  return whole;
+  return { bytes, mediaType };
 }
 
-export async function requestJson<Value>(call: Omit<Call, 'onBytes'>, credentials?: Credentials): Promise<Value> {
-  const bytes = await requestBytes(call, credentials);
+export async function requestJson<Value>(call: Call, credentials?: Credentials): Promise<Value> {
+  const { bytes } = await requestBytes(call, credentials);
   return (bytes.length > 0 ? JSON.parse(new TextDecoder().decode(bytes)) : undefined) as Value;
 }

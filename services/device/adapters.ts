@@ -1,6 +1,6 @@
 // Each adapter here has a phone module and a `.web.ts` twin, and both satisfy its type.
 import type { PurchaseRequest } from '../contract/credits';
-import type { PurchaseNotice } from '../contract/views';
+import type { Failure } from '../contract/errors';
 
 export interface SecretStore {
   read(): Promise<string | null>;
@@ -37,16 +37,21 @@ export interface FileStore {
   remove(names: string[]): Promise<void>;
 }
 
-export interface PictureFile {
+export interface LocalFile {
   uri: string;
   name: string;
   mediaType: string;
 }
 
-export interface PictureExport {
-  save(file: PictureFile): Promise<'saved' | 'downloaded' | 'denied'>;
-  share(file: PictureFile): Promise<'shared' | 'downloaded'>;
+export interface FileExport {
+  save(file: LocalFile): Promise<'saved' | 'downloaded' | 'denied'>;
+  share(file: LocalFile): Promise<'shared' | 'downloaded'>;
 }
+
+export type PurchaseNotice =
+  | { kind: 'cancelled' | 'approval' | 'unreachable' | 'unconfirmed' }
+  | { kind: 'refused'; message: string }
+  | { kind: 'rejected'; failure: Failure };
 
 export interface StorePurchase {
   request: PurchaseRequest;

@@ -10,9 +10,11 @@ export const fileStore: FileStore = {
   },
   async save(name, bytes) {
     folder.create({ idempotent: true });
-    // Renamed when whole, so that a kill midway leaves no half picture under the real name.
+    // Renamed when whole, so that a kill midway leaves no half file under the real name.
     const file = new File(folder, `${name}.part`);
     file.write(bytes);
+    const earlier = new File(folder, name);
+    if (earlier.exists) earlier.delete();
     file.rename(name);
     return file.uri;
   },

@@ -18,9 +18,10 @@ export const storage = {
   read: <Value>(key: string): Promise<Value | null> =>
     orElse(null, async () => JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') as Value | null),
 
-  /** By the rest of each key. */
-  async readUnder<Value>(prefix: string): Promise<[string, Value][]> {
-    const keys = await orElse([], () => keysUnder(prefix));
+  /** By the rest of each key. Those whose rest starts with `except` are left out. */
+  async readUnder<Value>(prefix: string, { except }: { except?: string } = {}): Promise<[string, Value][]> {
+    const all = await orElse([], () => keysUnder(prefix));
+    const keys = except ? all.filter((key) => !key.startsWith(prefix + except)) : all;
     const values = await Promise.all(keys.map((key) => storage.read<Value>(key)));
     return keys.flatMap((key, index) => (values[index] ? [[key.slice(prefix.length), values[index]]] : []));
   },

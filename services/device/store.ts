@@ -1,7 +1,6 @@
 import * as iap from 'expo-iap';
 import { Platform } from 'react-native';
-import type { PurchaseNotice } from '../contract/views';
-import type { Store, StoreListener, StorePurchase } from './adapters';
+import type { PurchaseNotice, Store, StoreListener, StorePurchase } from './adapters';
 
 const NOTICES: Record<string, 'cancelled' | 'approval' | 'unreachable' | 'unconfirmed'> = {
   'user-cancelled': 'cancelled',

@@ -1,8 +1,14 @@
+import { ACTION_KINDS, FAILURE_REASONS } from '../contract/choices';
 import { ERROR_STATUS } from '../contract/errors';
 import { REPLY_LANGUAGES } from '../contract/languages';
-import { CATALOGUES, i18n, languageFor } from '.';
+import { APP_LANGUAGES, i18n, languageFor } from '.';
 import { fullMoment } from './dates';
 import { directionOf } from './direction';
+import * as STRINGS from './strings';
+
+const CATALOGUES = Object.fromEntries(
+  Object.keys(APP_LANGUAGES).map((language) => [language, i18n.getResourceBundle(language, 'translation')]),
+);
 
 const flatten = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([key, value]) =>
@@ -24,6 +30,19 @@ test.each(Object.keys(CATALOGUES))('%s has every key, slot and plural form, and 
 
 test('every error code has words', () => {
   expect(Object.keys(CATALOGUES.en.failure).sort()).toEqual([...Object.keys(ERROR_STATUS), 'network'].sort());
+});
+
+test('every paid kind and failure reason has words', () => {
+  const keys = [
+    ...ACTION_KINDS.flatMap((kind) => [`ledger.spend.${kind}`, `ledger.refund.${kind}`]),
+    ...FAILURE_REASONS.map((reason) => `reason.${reason}`),
+  ];
+  expect(keys.filter((key) => !i18n.exists(key))).toEqual([]);
+});
+
+test('no two features word the same key', () => {
+  const keys = Object.values(STRINGS).flatMap(({ en }) => flatten(en).map(([key]) => key));
+  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
 });
 
 test('plurals and dates follow the language', () => {

@@ -21,10 +21,11 @@ const CONFIG = {
   googleWebClientId: 'web-client',
   privacyPolicyUrl: null,
 };
-const emptyPage = (exchange) => exchange.json({ items: [], nextCursor: null });
 
 async function press(name, role = 'button') {
   const target = await screen.findByRole(role, { name });
+  // A button that spends takes no press for a moment after another.
+  await waitFor(() => expect(target).toBeEnabled());
   await act(async () => fireEvent.press(target));
 }
 
@@ -36,6 +37,7 @@ function layOut() {
 }
 
 test("the whole app, with the phone's modules: sign in, chat, make an image and save it", async () => {
+  const images = [];
   const net = wire({
     'GET /config': (exchange) => exchange.json(CONFIG),
     'POST /auth/google': (exchange) => exchange.json({ token: 'token', account: ACCOUNT }),
@@ -45,17 +47,12 @@ test("the whole app, with the phone's modules: sign in, chat, make an image and 
         items: [{ id: 'old', title: 'An old chat', updatedAt: '2027-01-01T00:00:00Z' }],
         nextCursor: null,
       }),
-    'GET /images': emptyPage,
-    'GET /images/file': (exchange) => exchange.open().bytes(Uint8Array.of(1, 2)).close(),
-    'POST /images': (exchange) =>
-      exchange.json({
-        ...exchange.body,
-        state: 'done',
-        format: 'jpeg',
-        url: '/api/images/file',
-        thumbnailUrl: null,
-        balance: 25,
-      }),
+    'GET /images': (exchange) => exchange.json({ items: images, nextCursor: null }),
+    'GET /images/file': (exchange) => exchange.file('image/jpeg'),
+    'POST /images'(exchange) {
+      images.push({ ...exchange.body, state: 'done', format: 'jpeg', url: '/api/images/file', thumbnailUrl: null });
+      exchange.json({ ...images[0], balance: 25 });
+    },
   });
   renderRouter('./app');
   expect(await screen.findByText(/your prompts are sent to OpenAI/)).toBeTruthy();
@@ -92,6 +89,7 @@ test("the whole app, with the phone's modules: sign in, chat, make an image and 
   );
   expect(await screen.findByRole('heading', { name: 'Hi there' })).toBeTruthy();
   await act(async () => net.last(/POST .*messages/).event('end', endEvent(10)));
+  await screen.findByRole('button', { name: 'Message options' });
   fireEvent(screen.getByText('Hi there'), 'longPress');
   expect(screen.getByRole('button', { name: 'Delete' })).toBeTruthy();
   await press('Cancel');

@@ -16,12 +16,13 @@ class Exchange {
     return JSON.parse(this.init.body);
   }
 
-  open(status = 200, json?) {
+  open(status = 200, json?, mediaType = 'application/json') {
     const read = async () => {
       while (this.chunks.length === 0) await new Promise((resolve) => (this.wake = resolve));
       return this.chunks.shift();
     };
-    this.respond({ status, ok: status < 300, json: async () => json, body: { getReader: () => ({ read }) } });
+    const headers = new Map([['Content-Type', mediaType]]);
+    this.respond({ status, ok: status < 300, headers, json: async () => json, body: { getReader: () => ({ read }) } });
     return this;
   }
 
@@ -43,6 +44,10 @@ class Exchange {
     return this.open()
       .bytes(Buffer.from(JSON.stringify(value)))
       .close();
+  }
+
+  file(mediaType, bytes = Uint8Array.of(1, 2)) {
+    return this.open(200, undefined, mediaType).bytes(bytes).close();
   }
 
   refuse(status, code) {
@@ -76,5 +81,6 @@ export const endEvent = (length, changes = {}) => ({
   length,
   truncated: false,
   refunded: 0,
+  reason: null,
   ...changes,
 });

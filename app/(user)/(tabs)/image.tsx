@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { ImageForm } from '@/components/images/image-form';
 import { ImageView } from '@/components/images/image-view';
-import { useWallet } from '@/contexts/account';
-import { useGeneration, useImageForm } from '@/contexts/images/draft';
+import { useWallet } from '@/contexts/credits/balance';
+import { useImageForm } from '@/contexts/images/draft';
 import { useThumbnail } from '@/contexts/images/files';
-import { useGallery } from '@/contexts/images/gallery';
+import { useGallery, useGeneration } from '@/contexts/images/gallery';
 import { go } from '@/contexts/navigation';
 
+const openResult = (id: string): void => go.to(`/images/${id}`);
+
 function Form(): ReactElement {
-  const { choices, change } = useImageForm();
+  const { draft, change } = useImageForm();
+  const generation = useGeneration('form');
   return (
     <ImageForm
-      choices={choices}
+      choices={draft}
       onChange={change}
-      generation={useGeneration(go.result)}
-      wallet={useWallet()}
-      onCredits={go.credits}
+      generation={generation}
+      onGenerate={() => generation.start(draft, ({ id }) => openResult(id))}
     />
   );
 }
@@ -25,7 +27,7 @@ export default function Image(): ReactElement {
     <ImageView
       form={<Form />}
       gallery={useGallery()}
-      tiles={{ useThumbnail, onOpen: go.result }}
+      tiles={{ useThumbnail, onOpen: openResult }}
       balance={useWallet().balance}
       onCredits={go.credits}
     />

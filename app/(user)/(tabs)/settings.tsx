@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { SettingsView } from '@/components/settings/settings-view';
-import { useAccount, useLeaving } from '@/contexts/account';
+import { useLeaving } from '@/contexts/account';
+import { useAccount } from '@/contexts/credits/balance';
 import { chooseLanguage, useLanguageChoice } from '@/contexts/language';
 import { go } from '@/contexts/navigation';
 import { useServerConfig } from '@/contexts/server-config';
@@ -13,7 +14,7 @@ export default function Settings(): ReactElement {
       privacyPolicyUrl={useServerConfig().value?.privacyPolicyUrl}
       leaving={useLeaving()}
       onLanguage={chooseLanguage}
-      onReplyLanguage={go.replyLanguage}
+      onReplyLanguage={() => go.to('/reply-language')}
       onCredits={go.credits}
     />
   );

@@ -2,22 +2,30 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ChatView } from '@/components/chat/chat-view';
 import { Composer } from '@/components/chat/composer';
-import { useReport, useWallet } from '@/contexts/account';
-import { useChat, useDraft } from '@/contexts/chat/chat';
+import { type Chat, useChat } from '@/contexts/chat/chat';
 import { useConversations } from '@/contexts/chat/conversations';
-import { useOnline } from '@/contexts/connectivity';
+import { useDraft } from '@/contexts/chat/drafts';
 import { go } from '@/contexts/navigation';
+import { useReport } from '@/contexts/report';
 import { copyText } from '@/contexts/toasts';
-import type { ChatSession } from '@/services/contract/views';
 
-function ChatComposer({ id, chat }: { id: string; chat: ChatSession }): ReactElement {
-  const { draft, change } = useDraft(id);
+function ChatComposer({ id, chat }: { id: string; chat: Chat }): ReactElement {
+  const { sending, online, clearRefusal } = chat.asking;
+  const { draft, change } = useDraft(id, sending?.retryOf ? undefined : sending?.text);
   return (
-    <Composer draft={draft} onChange={change} chat={chat} available={useOnline() && chat.messages.state === 'ready'} />
+    <Composer
+      draft={draft}
+      onChange={(changes) => {
+        change(changes);
+        clearRefusal();
+      }}
+      chat={chat}
+      available={online && chat.messages.state === 'ready'}
+    />
   );
 }
 
-export default function Chat(): ReactElement {
+export default function ChatScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const chat = useChat(id);
   return (
@@ -25,10 +33,8 @@ export default function Chat(): ReactElement {
       key={id}
       title={useConversations().items.find((one) => one.id === id)?.title}
       chat={chat}
-      wallet={useWallet()}
       composer={<ChatComposer id={id} chat={chat} />}
       onBack={go.back}
-      onCredits={go.credits}
       onCopy={copyText}
       onReport={useReport()}
     />

@@ -1,32 +1,36 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ResultView } from '@/components/images/result-view';
-import { useReport, useWallet } from '@/contexts/account';
-import { useGeneration, useImageForm } from '@/contexts/images/draft';
-import { exportPicture, usePictureFile, useThumbnail } from '@/contexts/images/files';
-import { useDeleteImage, useImage } from '@/contexts/images/gallery';
+import { exportFile } from '@/contexts/files/export';
+import { useImageForm } from '@/contexts/images/draft';
+import { useThumbnail, useWholePicture } from '@/contexts/images/files';
+import { useDeleteImage, useGeneration, useImage } from '@/contexts/images/gallery';
 import { go } from '@/contexts/navigation';
+import { useReport } from '@/contexts/report';
 
 export default function Result(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const image = useImage(id);
-  const file = usePictureFile(image.value, 'whole');
+  const file = useWholePicture(image.value);
+  const generation = useGeneration(id);
   const form = useImageForm();
   return (
     <ResultView
       image={image}
+      unreachable={image.unreachable}
       file={file}
-      thumbnailUri={useThumbnail(image.value)}
-      generation={useGeneration(go.otherResult)}
-      wallet={useWallet()}
-      onExport={(how) => file.value && exportPicture(how, file.value)}
+      thumbnailUri={useThumbnail(image.value).value?.uri}
+      generation={generation}
+      onRegenerate={({ prompt, style, size }) =>
+        generation.start({ prompt, style, size }, (next) => go.toSibling(next.id))
+      }
+      onExport={(how) => file.value && exportFile(how, file.value)}
       onEdit={({ prompt, style, size }) => {
         form.change({ prompt, style, size });
-        go.backToImageForm();
+        go.backTo('/image');
       }}
       onDelete={useDeleteImage(id, go.back)}
       onReport={useReport()}
-      onCredits={go.credits}
       onBack={go.back}
     />
   );

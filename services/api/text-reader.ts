@@ -1,53 +1,51 @@
 import { createParser } from 'eventsource-parser';
-import type { DeltaEvent, EndEvent, SendRequest } from '../contract/chat';
+import type { DeltaEvent, EndEvent } from '../contract/actions';
 import type { Api } from './client';
-import { ApiError, type Call, isUncertain } from './http';
+import { ApiError, isUncertain, type Listener } from './http';
 
 const FIRST_PAUSE_MS = 250;
 const LONGEST_PAUSE_MS = 5000;
 
-export interface ReplySource {
+export interface TextSource {
   api: Api;
-  chatId: string;
-  turnId: string;
-  /** What is already known of the reply. */
+  actionId: string;
+  /** What is already known of the text. */
   text: string;
   /** Ends the reading for good. */
   signal: AbortSignal;
   onText(text: string): void;
 }
 
-/** Reads one reply to its end, over as many connections as that takes. Reconnecting is never charged. */
-export class ReplyReader {
+export type EndedText = EndEvent & { text: string };
+
+/** Reads the text of one action to its end, over as many connections as that takes. Reconnecting is never charged. */
+export class TextReader {
   private text: string;
   private end: EndEvent | undefined;
   private attempt = new AbortController();
   private pauseMs = FIRST_PAUSE_MS;
+  private firstConnection: Promise<void> | undefined;
 
-  constructor(private readonly source: ReplySource) {
+  constructor(private readonly source: TextSource) {
     this.text = source.text;
   }
 
-  /** Rejects only if the question was not accepted. Follow it with `readToEnd`. */
-  async ask(request: SendRequest, onAccepted: () => void): Promise<void> {
-    let accepted = false;
-    const accept = (): void => {
-      accepted = true;
-      onAccepted();
-    };
-    await this.connect({ method: 'POST', path: '/messages', body: request, onAccepted: accept }).catch(
-      (error: unknown) => {
-        if (!accepted) throw error;
-      },
-    );
+  /** For a request whose answer is the text itself. It resolves once accepted; follow it with `readToEnd`. */
+  begin(request: (listener: Listener) => Promise<void>): Promise<void> {
+    return new Promise((resolve, reject) => {
+      this.firstConnection = request({ ...this.listener(), onAccepted: () => resolve() }).catch(reject);
+    });
   }
 
-  async readToEnd(): Promise<EndEvent & { text: string }> {
-    const { turnId, signal } = this.source;
+  /** Rejects when the server no longer has the text. */
+  async readToEnd(): Promise<EndedText> {
+    const { api, actionId, signal } = this.source;
+    await this.firstConnection;
     while (!this.end) {
       if (signal.aborted) throw new ApiError('signed_out');
       this.attempt = new AbortController();
-      await this.connect({ path: `/replies/${turnId}?offset=${this.text.length}` }).catch((error: unknown) => {
+      const rest = { params: { id: actionId }, query: { offset: String(this.text.length) } };
+      await api.listen('GET /actions/:id/text', { ...rest, ...this.listener() }).catch((error: unknown) => {
         if (!isUncertain(error)) throw error;
       });
       if (!this.end) await this.pause();
@@ -60,11 +58,11 @@ export class ReplyReader {
     this.attempt.abort();
   }
 
-  private connect(call: Omit<Call, 'onBytes'>): Promise<void> {
+  private listener(): Listener {
     const decoder = new TextDecoder();
     const parser = createParser({ onEvent: ({ event, data }) => this.take(event, JSON.parse(data)) });
     const onBytes = (bytes: Uint8Array): void => parser.feed(decoder.decode(bytes, { stream: true }));
-    return this.source.api.stream(this.source.chatId, { ...call, signal: this.attempt.signal, onBytes });
+    return { signal: this.attempt.signal, onBytes };
   }
 
   /** A gap throws, which ends the connection. The next one starts where our text ends. */

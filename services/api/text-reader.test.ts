@@ -1,7 +1,7 @@
 import { endEvent, settle, wire } from '../../tests/phone/wire';
 import { Api } from './client';
 import { SILENCE_MS } from './http';
-import { ReplyReader } from './reply-reader';
+import { TextReader } from './text-reader';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -11,15 +11,18 @@ async function ask() {
   const { signal } = new AbortController();
   const api = new Api({ token: 'token', signal, onRejected: jest.fn() });
   const shown = [];
-  const reader = new ReplyReader({
+  const reader = new TextReader({
     api,
-    chatId: 'chat',
-    turnId: 'turn',
+    actionId: 'turn',
     text: '',
     signal,
     onText: (text) => shown.push(text),
   });
-  const result = reader.ask({ id: 'turn', text: 'Hi' }, () => {}).then(() => reader.readToEnd());
+  const result = reader
+    .begin((listener) =>
+      api.listen('POST /conversations/:id/messages', { params: { id: 'chat' }, body: {}, ...listener }),
+    )
+    .then(() => reader.readToEnd());
   result.catch(() => {});
   await settle();
   return { net, reader, shown, result, first: net.exchanges[0] };
@@ -45,7 +48,7 @@ test.each([
   expect((await result).text).toBe('One two');
   expect(net.exchanges.map(({ name }) => name)).toEqual([
     'POST /conversations/chat/messages',
-    'GET /conversations/chat/replies/turn?offset=4',
+    'GET /actions/turn/text?offset=4',
   ]);
 });
 

@@ -1,7 +1,7 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { PictureExport } from './adapters';
+import type { FileExport } from './adapters';
 
 const ANDROID_11 = 30;
 
@@ -12,7 +12,7 @@ async function mayAddPhotos(): Promise<boolean> {
   return (await requestPermissionsAsync(addOnly, [])).granted;
 }
 
-export const pictureExport: PictureExport = {
+export const fileExport: FileExport = {
   async save({ uri }) {
     if (!(await mayAddPhotos())) return 'denied';
     // With an album, this would need read access too.

@@ -1,8 +1,8 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
-import { useToast } from '../toasts';
-import { exportPicture } from './files';
+import { useToasts } from '../toasts';
+import { exportFile, shareBytes } from './export';
 
 jest.useFakeTimers();
 const file = { uri: 'file:///cache/fox.jpeg', name: 'fox.jpeg', mediaType: 'image/jpeg' };
@@ -14,15 +14,15 @@ beforeEach(() => {
 });
 
 test('Save asks to add photos only, and adds to no album', async () => {
-  await exportPicture('save', file);
+  await exportFile('save', file);
   expect(requestPermissionsAsync.mock.calls).toEqual([[true, []]]);
   expect(Asset.create.mock.calls).toEqual([[file.uri]]);
-  expect(useToast.getState().text).toBe('Saved to your photos');
+  expect(useToasts.getState().at(-1).text).toBe('Saved to your photos');
 });
 
 test('from Android 11 on, nothing is asked', async () => {
   onVersion(30);
-  await exportPicture('save', file);
+  await exportFile('save', file);
   expect(requestPermissionsAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
   expect(Asset.create).toHaveBeenCalledTimes(1);
 });
@@ -30,8 +30,8 @@ test('from Android 11 on, nothing is asked', async () => {
 test('a denial offers Settings and Share', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
-  await exportPicture('save', file);
-  const { actions } = useToast.getState();
+  await exportFile('save', file);
+  const { actions } = useToasts.getState().at(-1);
   expect(actions.map(({ label }) => label)).toEqual(['Open Settings', 'Share']);
   for (const { run } of actions) run();
   expect([Asset.create.mock.calls, openSettings.mock.calls.length]).toEqual([[], 1]);
@@ -40,6 +40,15 @@ test('a denial offers Settings and Share', async () => {
 
 test('a save that fails says so', async () => {
   Asset.create.mockRejectedValueOnce(new Error('Disk full'));
-  await exportPicture('save', file);
-  expect(useToast.getState().text).toMatch(/couldn't be saved/);
+  await exportFile('save', file);
+  expect(useToasts.getState().at(-1).text).toMatch(/couldn't be saved/);
+});
+
+test("a made file is shared under a user's own title, which stays one plain name", async () => {
+  const made = { title: '../Łucja 李/CV?', extension: 'pdf', mediaType: 'application/pdf', bytes: Uint8Array.of(1) };
+  await shareBytes(made);
+  await shareBytes(made);
+  expect(shareAsync.mock.calls.map(([uri]) => decodeURI(uri).split('/').at(-1))).toEqual(
+    Array(2).fill('Łucja 李 CV.pdf'),
+  );
 });

@@ -2,18 +2,18 @@ import { fileStore } from '@/services/device/file-store';
 import { orElse } from '@/services/device/storage';
 import { ApiError } from '@/services/api/http';
 
-export const PICTURE_BUDGET = 64 * 1024 * 1024;
+export const FILE_BUDGET = 64 * 1024 * 1024;
 const SAVES_PER_TRIM = 20;
 
 const isThumbnail = (name: string): number => Number(name.includes('thumbnail'));
 let saves = 0;
 
-/** Whole images go before thumbnails, and old before new. */
+/** Whole files go before thumbnails, and old before new. */
 async function trim(): Promise<void> {
   const files = (await fileStore.list()).sort(
     (a, b) => isThumbnail(b.name) - isThumbnail(a.name) || b.savedAt - a.savedAt,
   );
-  let room = PICTURE_BUDGET;
+  let room = FILE_BUDGET;
   await fileStore.remove(files.filter(({ size }) => (room -= size) < 0).map(({ name }) => name));
 }
 
@@ -24,8 +24,8 @@ interface Wanted {
   signedOut: AbortSignal;
 }
 
-/** Gives the local address of a picture, which is downloaded only once. */
-export async function cachedPicture({ name, mediaType, download, signedOut }: Wanted): Promise<string> {
+/** Gives the local address of a file, which is downloaded only once. */
+export async function cachedFile({ name, mediaType, download, signedOut }: Wanted): Promise<string> {
   const cached = await orElse(null, () => fileStore.open(name));
   if (cached) return cached;
   const bytes = await download();
@@ -35,7 +35,7 @@ export async function cachedPicture({ name, mediaType, download, signedOut }: Wa
 }
 
 /** Those whose names start so; with no prefix, all. */
-export function removePictures(prefix = ''): Promise<void> {
+export function removeFiles(prefix = ''): Promise<void> {
   return orElse(undefined, async () =>
     fileStore.remove((await fileStore.list()).map(({ name }) => name).filter((name) => name.startsWith(prefix))),
   );

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ActionKind } from '@/services/contract/choices';
+import { useAmount } from '../credits/amount';
+import { StyleArt } from '../images/style-art';
+import { Touch } from '../ui/button';
+import { BADGES, Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import type { Tool } from './tools';
+
+const CHAT_ART = (
+  <View className="h-28 justify-center gap-2 bg-solid px-4">
+    <View className="h-7 w-3/5 max-w-28 self-end rounded-full bg-white opacity-40" />
+    <View className="w-4/5 max-w-40 flex-row items-center gap-2 rounded-group bg-white p-2.5">
+      <Icon name="sparkles" size={20} colour="solid" />
+      <View className="flex-1 gap-1.5 opacity-40">
+        <View className="h-1.5 rounded-full bg-solid" />
+        <View className="h-1.5 w-3/5 rounded-full bg-solid" />
+      </View>
+    </View>
+  </View>
+);
+
+const IMAGE_ART = (
+  <View className="h-28 flex-row items-center justify-center bg-violet">
+    <View className="-mx-1.5 h-16 w-16 -rotate-6 overflow-hidden rounded-group border-2 border-white">
+      <StyleArt style="art" />
+    </View>
+    <View className="-mx-1.5 h-18 w-18 rotate-6 overflow-hidden rounded-group border-2 border-white">
+      <StyleArt style="wallpaper" />
+    </View>
+  </View>
+);
+
+const ART: Partial<Record<ActionKind, ReactElement>> = { chat: CHAT_ART, image: IMAGE_ART };
+
+interface Props {
+  tool: Tool;
+  cost: number | undefined;
+  onPress(): void;
+}
+
+export function ToolTile({ tool, cost, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const amountOf = useAmount();
+  const [title, hint, price] = [t(tool.title), t(tool.hint), tool.free ? t('paid.free') : amountOf(cost)];
+  return (
+    <Touch
+      label={`${title}, ${hint}, ${price}`}
+      onPress={onPress}
+      className="grow basis-2/5 overflow-hidden rounded-large bg-surface"
+    >
+      {ART[tool.kind] ?? (
+        <View className={`h-28 items-center justify-center ${BADGES[tool.colour]}`}>
+          <Icon name={tool.icon} size={44} colour="white" />
+        </View>
+      )}
+      <View className="grow gap-0.5 p-3.5">
+        <Text size="heading" strong>
+          {title}
+        </Text>
+        <Text size="detail" tone="muted" className="grow">
+          {hint}
+        </Text>
+        <Text size="footnote" strong tone="tint" className="pt-1">
+          {price}
+        </Text>
+      </View>
+    </Touch>
+  );
+}

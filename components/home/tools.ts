@@ -1,0 +1,28 @@
+import type { ParseKeys } from 'i18next';
+import type { ActionKind } from '@/services/contract/choices';
+import type { BadgeColour, IconName } from '../ui/icon';
+
+export interface Tool {
+  /** The tile shows this kind's cost, and hides while the server has that kind switched off. */
+  kind: ActionKind;
+  /** It opens with something free, so its tile names no cost. */
+  free?: boolean;
+  title: ParseKeys;
+  hint: ParseKeys;
+  icon: IconName;
+  colour: BadgeColour;
+  href: string;
+}
+
+/** Home's tiles, in order. */
+export const toolsFor = (newChatId: string): Tool[] => [
+  {
+    kind: 'chat',
+    title: 'tabs.chats',
+    hint: 'home.chatHint',
+    icon: 'chat',
+    colour: 'solid',
+    href: `/chat/${newChatId}`,
+  },
+  { kind: 'image', title: 'tabs.image', hint: 'home.imageHint', icon: 'image', colour: 'violet', href: '/image' },
+];

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FAILURE_REASONS, type FailureReason } from '@/services/contract/choices';
+import type { IconName } from '../ui/icon';
+import { Notice } from '../ui/notice';
+import { Placeholder } from '../ui/placeholder';
+import { Text } from '../ui/text';
+
+/** Paid work that ended with no result. A newer server may name a state or a reason that this app has no words for. */
+export interface Outcome {
+  state: string;
+  reason?: FailureReason | null;
+  refunded: number;
+}
+
+interface Words {
+  icon: IconName;
+  title: string;
+  why: string | undefined;
+  refund: string | undefined;
+}
+
+function useWords({ state, reason, refunded }: Outcome): Words {
+  const { t } = useTranslation();
+  const isKnown = state === 'failed' || state === 'blocked' || state === 'stopped';
+  const cause = state === 'blocked' ? state : FAILURE_REASONS.find((known) => known === reason);
+  return {
+    icon: state === 'blocked' ? 'blocked' : state === 'failed' ? 'alert' : 'info',
+    title: t(`outcome.${isKnown ? state : 'unknown'}`),
+    why: cause && t(`reason.${cause}`),
+    refund: refunded > 0 ? t('outcome.refunded', { count: refunded }) : undefined,
+  };
+}
+
+interface Props {
+  outcome: Outcome;
+  /** Such as a Retry button. */
+  action?: ReactNode;
+}
+
+/** Says what happened and what came back, beside other content. */
+export function OutcomeNotice({ outcome, action }: Props): ReactElement {
+  const { icon, title, why, refund } = useWords(outcome);
+  return <Notice icon={icon} calm={icon === 'info'} title={title} detail={[why, refund]} action={action} />;
+}
+
+/** The same, in the place of the result. */
+export function OutcomePlaceholder({ outcome, action }: Props): ReactElement {
+  const { icon, title, why, refund } = useWords(outcome);
+  return (
+    <Placeholder icon={icon} title={title} hint={why}>
+      {refund && (
+        <Text size="detail" strong tone="success" align="center">
+          {refund}
+        </Text>
+      )}
+      {action}
+    </Placeholder>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shortMoment } from '@/services/i18n/dates';
+import { Button } from '../ui/button';
+import { Notice } from '../ui/notice';
+import type { Paying } from './paid-button';
+
+interface Props {
+  action: Omit<Paying, 'online' | 'busy'>;
+  /** In place of "Get credits". */
+  buyLabel?: string;
+}
+
+/** False again after a top-up. */
+export function lacksCredits({ refusal, balance = 0, cost = Infinity }: Props['action']): boolean {
+  return refusal?.failure === 'not_enough_credits' && balance < cost;
+}
+
+/** Why a paid action was not taken. Draws nothing when there is nothing to say. */
+export function RefusalNotice({ action, buyLabel }: Props): ReactElement | null {
+  const { t, i18n } = useTranslation();
+  if (lacksCredits(action)) {
+    const buy = <Button small label={buyLabel ?? t('credits.get')} onPress={action.getCredits} />;
+    return <Notice title={t('failure.not_enough_credits')} icon="credits" action={buy} />;
+  }
+  if (!action.refusal || action.refusal.failure === 'not_enough_credits') return null;
+  const { failure, retryAt } = action.refusal;
+  const wait = retryAt && failure !== 'too_fast' && t('paid.retryAt', { moment: shortMoment(retryAt, i18n.language) });
+  return <Notice title={t(`failure.${failure}`)} detail={wait || undefined} />;
+}
+
+/** For work that is under way while its checks get no answer. */
+export function UnreachableNotice(): ReactElement {
+  const { t } = useTranslation();
+  return <Notice icon="offline" title={t('paid.unreachable')} detail={t('paid.unreachableHint')} />;
+}

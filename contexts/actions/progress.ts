@@ -1,0 +1,36 @@
+import { createStore } from 'zustand/vanilla';
+import { ApiError, failureOf } from '@/services/api/http';
+import type { Failure } from '@/services/contract/errors';
+import { perUser, type UserScope } from '../session/user-scope';
+
+/** Why a request was not taken. */
+export interface Refusal {
+  failure: Failure;
+  /** When a limit lifts. */
+  retryAt?: string;
+}
+
+/** The last request that was made in one place, such as one chat. */
+export interface Progress {
+  request: { id: string };
+  /** With none, the request is on its way. */
+  refusal?: Refusal;
+}
+
+/** By place. */
+export const progressOf = perUser(() => createStore<Record<string, Progress | undefined>>(() => ({})));
+
+export function refusalOf(error: unknown): Refusal {
+  const seconds = error instanceof ApiError ? error.detail.retryAfter : undefined;
+  return {
+    failure: failureOf(error),
+    retryAt: seconds ? new Date(Date.now() + 1000 * seconds).toISOString() : undefined,
+  };
+}
+
+/** Takes down what was said of a request that turns out to have arrived. */
+export function withdrawRefusal(scope: UserScope, id: string): void {
+  const progress = progressOf(scope);
+  for (const [place, last] of Object.entries(progress.getState()))
+    if (last?.request.id === id && last.refusal) progress.setState({ [place]: undefined });
+}

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { useActionTracking } from './actions/tracking';
+import { keepDeletions } from './chat/deletion';
+import { useScope } from './session/scope';
+import { perUser } from './session/user-scope';
+import { upgradeSavedValues } from './upgrade';
+
+const startOnce = perUser((scope) => {
+  upgradeSavedValues(scope);
+  keepDeletions(scope);
+});
+
+/** What goes on for as long as a user is signed in, whichever screen is open. It draws nothing. */
+export function BackgroundWork(): null {
+  const scope = useScope();
+  useEffect(() => startOnce(scope), [scope]);
+  useActionTracking();
+  return null;
+}

@@ -1,0 +1,77 @@
+import { onlineManager } from '@tanstack/react-query';
+import type { Api } from '@/services/api/client';
+import { failureOf, isUncertain, unlessGone } from '@/services/api/http';
+import { i18n } from '@/services/i18n';
+import { replaceItem } from '../cache/lists';
+import { SavedValues } from '../cache/saved-values';
+import { onBackground, onResume } from '../connectivity';
+import { creditsMoved } from '../credits/balance';
+import { useScope } from '../session/scope';
+import type { UserScope } from '../session/user-scope';
+import { hideToast, LONG_TOAST_MS, showToast } from '../toasts';
+import { CHAT_DRAFTS } from './drafts';
+import { CONVERSATIONS_KEY, messagesKey } from './keys';
+
+/** By id: chats that look deleted, and that the server has not been told of. Saved, so that a crash undoes nothing. */
+export const DELETED_CHATS = new SavedValues<true>('deleted-chat');
+
+const deleteOnServer = (api: Api, id: string): Promise<void> =>
+  api.call('DELETE /conversations/:id', { params: { id } }).catch(unlessGone);
+
+async function finishDeletion(scope: UserScope, id: string): Promise<void> {
+  const { api, queries, signedOut } = scope;
+  try {
+    // If the answer was lost, a second try learns that the chat is gone.
+    await deleteOnServer(api, id).catch((error: unknown) =>
+      isUncertain(error) ? deleteOnServer(api, id) : Promise.reject(error),
+    );
+    replaceItem(queries, CONVERSATIONS_KEY, id, null);
+    queries.removeQueries({ queryKey: messagesKey(id) });
+    CHAT_DRAFTS.set(scope, id, undefined);
+    creditsMoved(queries);
+  } catch (error) {
+    if (signedOut.aborted) return;
+    showToast({ text: i18n.t('chats.notDeleted', { why: i18n.t(`failure.${failureOf(error)}`) }), important: true });
+    void queries.invalidateQueries({ queryKey: CONVERSATIONS_KEY });
+  }
+  DELETED_CHATS.set(scope, id, undefined);
+}
+
+/** Call it once for each sign-in. It finishes the deletions that the last run left, and those that a sign-out would cut. */
+export function keepDeletions(scope: UserScope): void {
+  const waiting = (): string[] => Object.keys(DELETED_CHATS.all(scope));
+  const leftOver = waiting();
+  function finishLeftOver(): void {
+    if (onlineManager.isOnline()) for (const id of leftOver.splice(0)) void finishDeletion(scope, id);
+  }
+  finishLeftOver();
+  scope.signedOut.addEventListener('abort', onResume(finishLeftOver));
+  scope.lastRequests.add((api) => Promise.allSettled(waiting().map((id) => deleteOnServer(api, id))));
+}
+
+/** The server is told once Undo has passed, or as soon as the app is left. */
+function deleteWithUndo(scope: UserScope, id: string): void {
+  const toast = showToast({ text: i18n.t('chats.deleted'), actions: [{ label: i18n.t('common.undo'), run: undo }] });
+  const timer = setTimeout(commit, LONG_TOAST_MS);
+  const stopWatching = onBackground(commit);
+  function endOffer(): void {
+    clearTimeout(timer);
+    stopWatching();
+    hideToast(toast);
+  }
+  function commit(): void {
+    endOffer();
+    void finishDeletion(scope, id);
+  }
+  function undo(): void {
+    endOffer();
+    DELETED_CHATS.set(scope, id, undefined);
+  }
+  DELETED_CHATS.set(scope, id, true);
+}
+
+export function useDeleteConversation(): (id: string) => void {
+  const scope = useScope();
+  return (id) =>
+    onlineManager.isOnline() ? deleteWithUndo(scope, id) : void showToast({ text: i18n.t('chats.deleteOffline') });
+}

@@ -1,0 +1,10 @@
+import type { ReportRequest } from '@/services/contract/reports';
+import { i18n } from '@/services/i18n';
+import { useScope } from './session/scope';
+import { showFailure, showToast } from './toasts';
+
+export function useReport(): (report: ReportRequest) => void {
+  const { api } = useScope();
+  return (body) =>
+    void api.call('POST /reports', { body }).then(() => showToast({ text: i18n.t('report.sent') }), showFailure);
+}

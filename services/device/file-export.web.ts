@@ -1,0 +1,19 @@
+import type { FileExport, LocalFile } from './adapters';
+
+async function download({ uri, name }: LocalFile): Promise<'downloaded'> {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  return 'downloaded';
+}
+
+export const fileExport: FileExport = {
+  save: download,
+  async share(file) {
+    const files = [new File([await (await fetch(file.uri)).blob()], file.name, { type: file.mediaType })];
+    // Many desktop browsers have no share sheet.
+    if (!navigator.canShare?.({ files })) return download(file);
+    await navigator.share({ files }).catch((error: DOMException) => {
+      if (error.name !== 'AbortError') throw error;
+    });
+    return 'shared';
+  },
+};

@@ -1,0 +1,8 @@
+// Each file holds the words of one feature. Spanish and Arabic are model-translated from the English.
+export * as account from './account';
+export * as chat from './chat';
+export * as common from './common';
+export * as credits from './credits';
+export * as home from './home';
+export * as images from './images';
+export * as paid from './paid';

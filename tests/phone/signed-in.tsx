@@ -1,0 +1,43 @@
+import { render } from '@testing-library/react-native';
+import { BackgroundWork } from '@/contexts/background-work';
+import { ScopeProvider } from '@/contexts/session/scope';
+import { restoreSession, signIn, signOut, useCurrentScope } from '@/contexts/session/session';
+import { useToasts } from '@/contexts/toasts';
+import { settle, wire } from './wire';
+
+// Helpers for tests of contexts, which need a signed-in user but no screen. They need fake timers.
+
+export const wireWithSignIn = (routes = {}) =>
+  wire({
+    'POST /auth/google': (exchange) =>
+      exchange.json({ token: `token-${exchange.body.idToken}`, account: { id: exchange.body.idToken, balance: 30 } }),
+    ...routes,
+  });
+
+export async function signInAs(name) {
+  await signIn(name);
+  return useCurrentScope.getState();
+}
+
+export async function signOutIfIn() {
+  const scope = useCurrentScope.getState();
+  if (scope) signOut(scope);
+  await settle();
+}
+
+/** As when the app is killed and opened again. */
+export async function restart() {
+  useCurrentScope.getState()?.close();
+  await restoreSession();
+  return useCurrentScope.getState();
+}
+
+/** Starts what the signed-in layout starts, such as the tracking of paid actions. */
+export const startBackgroundWork = (scope) =>
+  render(
+    <ScopeProvider scope={scope}>
+      <BackgroundWork />
+    </ScopeProvider>,
+  );
+
+export const toastTexts = () => useToasts.getState().map(({ text }) => text);
