@@ -1,6 +1,7 @@
 import type { Core } from './core';
 import { baseFeature } from './core/base-feature';
 import type { Feature } from './core/feature';
+import { uploadsFeature } from './core/uploads/feature';
 import { accountFeature } from './features/account';
 import { authFeature } from './features/auth';
 import { careerFeature } from './features/career';
@@ -16,6 +17,7 @@ import type { Providers } from './setup/providers';
 /** The one list of features. An account is purged from last to first, so a feature follows those that it points at. */
 export const FEATURES: ((core: Core, providers: Providers) => Feature)[] = [
   baseFeature,
+  uploadsFeature,
   statusFeature,
   authFeature,
   accountFeature,
