@@ -58,6 +58,7 @@ const AS_WRITTEN = [
     'Rated $$ or $$$',
     '$$ (fair) and $$',
   ],
+  ...['It is $100 = 90€, or 5$.', 'pay $5 (my_plan) or US$', 'A $ sign = money, a $ b', 'R$ 5,00 e R$ 10,00'],
   ...['Use the <br> tag', 'run it with --force (c) "now"...', '<img src=x onerror=alert(1)> <script>alert(1)</script>'],
   ...['[tap](javascript:alert(1)) main.py', 'never closed \\(x + 1', 'a [x] b'],
 ];
@@ -90,6 +91,8 @@ test.each([
   ['So:\n\\[\na\n=\n- b\n\\] and on', 'So:\n⟪a\n=\n- b⟫ and on'],
   ['1. So:\n   $$\n   a\n   + b\n   $$\n2. On', '1 So:\n⟪a\n+ b⟫\n2 On'],
   ['\\begin{align}\na &= 1 \\\\\n- b\n\\end{align}', '⟪\\begin{align}\na &= 1 \\\\\n- b\n\\end{align}⟫'],
+  ['$$\n\na = b\n\n$$\n\n$$42$$ $sin x$ $2xyz$', '⟪a = b⟫\n⟪42⟫ ⟨sin x⟩ ⟨2xyz⟩'],
+  ['$$\nnever_closed\n\n- on', '$$\nnever_closed\n• on'],
   ['Dear \\[Your Name\\], see \\[1\\] and `$x$`', 'Dear [Your Name], see [1] and <code>$x$</code>'],
   ['```\n`a | b` $|x|$\n```', '`a | b` $|x|$'],
 ])('%j reads as %j', (text, expected) => {

@@ -10,7 +10,7 @@ export interface Formula {
 /** Finds what may be a formula. `formulaIn` decides. */
 export const MAYBE_FORMULA = [
   /\\\((?:(?!\\\()[^]){1,4000}?\\\)/,
-  /\\\[[^]{1,4000}?\\\]/,
+  /\\\[(?:(?!(?<!\\)\\\[)[^]){1,4000}?\\\]/,
   /\\begin\{(?:equation|align|gather)\*?\}[^]{1,4000}?\\end\{(?:equation|align|gather)\*?\}/,
   /\\begin\{(?:aligned|cases|[pbv]?matrix)\}[^]{1,4000}?\\end\{(?:aligned|cases|[pbv]?matrix)\}/,
   /(?<!\$)\$\$(?!\$)[^`]{1,4000}?(?<!\$)\$\$(?!\$)/,
@@ -22,17 +22,27 @@ export const MAYBE_FORMULA = [
 const FORMULA_HERE = new RegExp(MAYBE_FORMULA, 'y');
 
 export const LATEX_SIGN = /\\[A-Za-z,;]|[\^_={}<>]/;
-/** Three Latin letters, or any letter of a script that maths does not use. */
-const WORD = /[A-Za-z]{3}|[\u0400-\u1FFF\u2E80-\uD7A3]/;
+/** A word that stands apart and is no function's name, or any letter of a script that maths does not use. */
+const WORD =
+  /(?<!\S)\(?(?!sin|cos|tan|log|mod)(?:[A-Za-zà-ÿ]{3,}|or|to|is|at|so|et|ou|de)[,.:)]?(?!\S)|[\u0400-\u1FFF\u2E80-\uD7A3]/;
 
 /** Whether what stands between two single dollar signs is only the way from one price to the next. */
 function liesBetweenPrices(body: string): boolean {
   const [spaceBefore, spaceAfter] = [/^\s/.test(body), /\s$/.test(body)];
   if (spaceBefore !== spaceAfter || body.includes('**')) return true;
-  if (spaceBefore) return !/\\[A-Za-z]|[A-Za-z)] ?[\^_=<>]/.test(body);
+  if (/\\[A-Za-z]/.test(body)) return false;
+  if (/^[\d\s]/.test(body) && WORD.test(body)) return true;
+  if (spaceBefore) return !/[A-Za-z)] ?[\^_=<>]/.test(body);
   if (LATEX_SIGN.test(body)) return false;
-  if (/^[.,;:)/]|[,;:(/*-]$/.test(body)) return true;
-  return /^\d/.test(body) ? /[A-Za-z]{2,}\s|\|/.test(body) || WORD.test(body) : /\s/.test(body) && WORD.test(body);
+  return /^[.,;:)/]|[,;:(/*-]$|^\d.*(\||\b(US|CA|AU|NZ|HK)$)/.test(body) || (/\s/.test(body) && WORD.test(body));
+}
+
+/** `\[Your name\]` and `\[1\]` are escaped brackets, and `$$ or $$` are price ratings. */
+function isProse(source: string): boolean {
+  const body = source.slice(2, -2);
+  if (LATEX_SIGN.test(body)) return false;
+  if (/^\\\[\d+\\\]$/.test(source) || /^ +\| /.test(body)) return true;
+  return !/[+\n]/.test(body) && (WORD.test(body) || !/\w/.test(body));
 }
 
 export function formulaIn(source: string): Formula | undefined {
@@ -41,12 +51,8 @@ export function formulaIn(source: string): Formula | undefined {
     const body = source.slice(1, -1);
     return liesBetweenPrices(body) ? undefined : { tex: body.trim(), display: false };
   }
-  const body = source.slice(2, -2);
-  const tex = body.trim();
-  if (source.startsWith('\\(')) return { tex, display: false };
-  // `\[Your name\]` and `\[1\]` are escaped brackets, and `$$ or $$` are price ratings.
-  const isProse = !LATEX_SIGN.test(body) && /^\d+$|^\W*$|^ +\| |^ (or|to) $|^[^+\n]*$(?<=[A-Za-z]{3}.*)/.test(body);
-  return isProse ? undefined : { tex, display: true };
+  const display = !source.startsWith('\\(');
+  return display && isProse(source) ? undefined : { tex: source.slice(2, -2).trim(), display };
 }
 
 function inlineFormula(state: StateInline, silent: boolean): boolean {
@@ -76,15 +82,21 @@ function closerAwaitedBy(line: string): string | undefined {
   return environment && !line.includes(`\\end${environment}`) ? `\\end${environment}` : undefined;
 }
 
-/** Keeps a formula's lines, which may look like list items or underlines, in one paragraph. A blank line ends it at the latest. */
+/**
+ * Keeps a formula's lines, which may look like list items or underlines, in one paragraph.
+ * A blank line ends it, except right after its opening mark or before its closing one.
+ */
 function formulaLines(state: StateBlock, start: number, end: number, silent: boolean): boolean {
   const lineAt = (line: number): string => state.src.slice(state.bMarks[line], state.eMarks[line]).trim();
   const closer = closerAwaitedBy(lineAt(start));
   if (!closer || (state.sCount[start] ?? 0) - state.blkIndent >= 4) return false;
   if (silent) return true;
   let next = start + 1;
-  while (next < end && !state.isEmpty(next) && (state.sCount[next] ?? 0) >= state.blkIndent) {
-    if (lineAt(next++).includes(closer)) break;
+  for (let line = next; (line = state.skipEmptyLines(line)) < end && (state.sCount[line] ?? 0) >= state.blkIndent;) {
+    const besideMark = (next === start + 1 && lineAt(start).length === 2) || lineAt(line).startsWith(closer);
+    if (line > next && !besideMark) break;
+    next = line + 1;
+    if (lineAt(line++).includes(closer)) break;
   }
   state.push('paragraph_open', 'p', 1).map = [start, next];
   const content = state.getLines(start, next, state.blkIndent, false).trim();

@@ -18,7 +18,7 @@ const SPECIAL_NAMES =
   'contains|[gs]et(?:item|attr)|version|future|pycache|proto|tests|mocks';
 /** `__init__`, and any such name in a path or a call. Other words between underscores are bold. */
 const SPECIAL_NAME = new RegExp(
-  String.raw`__(?:${SPECIAL_NAMES})__|__\w+__(?=\.\w|[(/\\])|(?<=\w[./\\])_+\w+|__[a-z]+(?:_[a-z]+)+__`,
+  String.raw`__(?:${SPECIAL_NAMES})__|__\w{1,60}__(?=\.\w|[(/\\])|(?<=\w[./\\])_+\w+|__[a-z]+(?:_[a-z]+){1,5}__`,
   'y',
 );
 

@@ -4,7 +4,7 @@ import { formulaIn, MAYBE_FORMULA } from './formula-rules';
 import { STAR } from './literal-rules';
 
 const TILDE = 0x7e;
-const CLOSED = new RegExp(`(\`+)[^\`][^]*?\\1|${MAYBE_FORMULA}`, 'g');
+const CLOSED = new RegExp(`(?<!\`)(\`+)[^\`][^]*?\\1|${MAYBE_FORMULA}`, 'g');
 const OPEN_CODE = /(?<![\w`])`[^\s`][^`]*$/;
 const HALF_ARRIVED = new RegExp(
   [

@@ -4,7 +4,7 @@ import { formulaIn, MAYBE_FORMULA } from './formula-rules';
 
 /** markdown-it has replaced this character by now, so no text holds it. */
 const HIDDEN_PIPE = '\0';
-const CODE_OR_FORMULA = new RegExp(`(\`+)(?! +\\| )[^\`].*?\\1|${MAYBE_FORMULA}`, 'g');
+const CODE_OR_FORMULA = new RegExp(`(?<!\`)(\`+)(?! +\\| )[^\`].*?\\1|${MAYBE_FORMULA}`, 'g');
 const BREAK_TAG = /<br ?\/?>/iy;
 
 function hidePipesIn(source: string): string {
