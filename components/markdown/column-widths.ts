@@ -1,5 +1,10 @@
 // React Native has no table layout, so a column's width is worked out from its text. Widths are in ems, and so follow the text size.
-import type { Span } from './blocks';
+import type { Formula } from './formula-rules';
+
+interface Piece {
+  text: string;
+  formula?: Formula;
+}
 
 /** A longer line wraps. */
 const WIDEST_LINE = 14;
@@ -21,10 +26,10 @@ function widthOf(text: string): number {
 }
 
 /** A formula counts as one word, in which each command is one character. */
-const shapeOf = ({ text, formula }: Span): string =>
+const shapeOf = ({ text, formula }: Piece): string =>
   formula ? formula.tex.replace(/\\[A-Za-z]+|[=+-]/g, 'M').replace(/[\s{}^_]/g, '') : text;
 
-function widthOfCell(cell: Span[]): number {
+function widthOfCell(cell: Piece[]): number {
   const text = cell.map(shapeOf).join('');
   const widest = (pieces: string[]): number => pieces.reduce((most, piece) => Math.max(most, widthOf(piece)), 1);
   // A line may wrap, so its estimate need not be generous.
@@ -33,7 +38,7 @@ function widthOfCell(cell: Span[]): number {
 }
 
 /** Returns `above` itself when the row fits it. */
-export function widthsFor(cells: Span[][], above: number[]): number[] {
+export function widthsFor(cells: Piece[][], above: number[]): number[] {
   const widths = cells.map((cell, column) => Math.max(widthOfCell(cell), above[column] ?? 0));
   return widths.every((width, column) => width === above[column]) ? above : widths;
 }
