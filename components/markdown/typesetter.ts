@@ -1,4 +1,5 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
 import type { Formula } from './formula-rules';
 import type { Drawing, typeset } from './typeset';
 
@@ -7,6 +8,7 @@ const LONGEST_TEX = 1500;
 /** The drawings of so many characters of TeX are kept, which is some thousands of formulas. */
 const KEPT_TEX = 100_000;
 const RETRY_MS = 5000;
+const PRELOAD_AFTER_MS = 2000;
 
 const drawings = new Map<string, Drawing | undefined>();
 let keptTex = 0;
@@ -61,4 +63,13 @@ function subscribe(notify: () => void): () => void {
 /** Loads the typesetter on first use. Until then, and for a formula that does not parse, there is no drawing. */
 export function useTypesetter(): (formula: Formula) => Drawing | undefined {
   return useSyncExternalStore(subscribe, () => loaded !== undefined) ? drawingOf : () => undefined;
+}
+
+/** A browser fetches the typesetter once the first screen is up, so that cached replies are typeset offline too. */
+export function usePreloadedTypesetter(): void {
+  useEffect(() => {
+    if (Platform.OS !== 'web') return undefined;
+    const timer = setTimeout(() => void loadTypesetter(), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
 }
