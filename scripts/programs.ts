@@ -38,7 +38,6 @@ export function findPostgres(): string {
   });
 }
 
-<<<<<<< ours
 /** SeaweedFS, a real S3 server. Debian has no package of it, so it comes from conda-forge. */
 export function findSeaweed(): string {
   const prefix = join(homedir(), '.cache', 'seaweedfs');
@@ -49,8 +48,8 @@ export function findSeaweed(): string {
   if (!weed)
     throw new Error(`The S3 tests need SeaweedFS. Set SEAWEEDFS_PATH, or run: micromamba ${install.join(' ')}`);
   return weed;
-=======
+}
+
 export function findPgBouncer(): string {
   return findOrInstall('pgbouncer', 'PGBOUNCER_PATH', () => onPath(['pgbouncer'], ['/usr/sbin']));
->>>>>>> theirs
 }
