@@ -23,6 +23,7 @@ export const Account = z.object({
   balance: Credits,
   replyLanguage: z.string(),
   welcomeWithheld: z.boolean().describe('An earlier, deleted account already had the welcome credits.'),
+  banned: z.boolean().describe('A banned account can only be read, signed out of and deleted.'),
 });
 export type Account = z.infer<typeof Account>;
 
@@ -60,8 +61,8 @@ export const ACCOUNT_ROUTES = {
     body: SignInRequest,
     answer: SignInAnswer,
   },
-  signOut: { method: 'post', path: '/auth/sign-out', summary: 'Revoke this session' },
-  account: { method: 'get', path: '/me', summary: 'The account and its balance', answer: Account },
+  signOut: { method: 'post', path: '/auth/sign-out', summary: 'Revoke this session', evenIfBanned: true },
+  account: { method: 'get', path: '/me', summary: 'The account and its balance', answer: Account, evenIfBanned: true },
   changeAccount: {
     method: 'patch',
     path: '/me',
@@ -69,5 +70,5 @@ export const ACCOUNT_ROUTES = {
     body: AccountChange,
     answer: Account,
   },
-  deleteAccount: { method: 'delete', path: '/me', summary: 'Delete the account and all its data' },
+  deleteAccount: { method: 'delete', path: '/me', summary: 'Delete the account and all its data', evenIfBanned: true },
 } as const satisfies Routes;

@@ -21,7 +21,15 @@ export const ACTION_KINDS = [
 ] as const;
 export type ActionKind = (typeof ACTION_KINDS)[number];
 
-export const LEDGER_REASONS = ['welcome', 'purchase', 'spend', 'refund'] as const;
+export const LEDGER_REASONS = [
+  'welcome',
+  'purchase',
+  'spend',
+  'refund',
+  'grant',
+  'store_refund',
+  'store_refund_reversed',
+] as const;
 export const ROLES = ['user', 'assistant'] as const;
 export const REPORT_KINDS = [
   'reply',

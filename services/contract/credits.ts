@@ -11,6 +11,7 @@ export const LedgerEntry = z.object({
   action: z.enum(ACTION_KINDS).nullable().describe('What a spend or a refund was for.'),
   outcome: z.enum(ACTION_STATES).nullable().describe('For a refund, how the action ended.'),
   failureReason: Reason,
+  note: z.string().nullable().describe('For a grant, what the operator wrote.'),
   createdAt: Moment,
 });
 export type LedgerEntry = z.infer<typeof LedgerEntry>;
@@ -27,7 +28,9 @@ export type PurchaseRequest = z.infer<typeof PurchaseRequest>;
 
 export const PurchaseAnswer = z.object({
   state: z.enum(['granted', 'pending']),
-  credits: Credits.describe('What the purchase is worth, also when it was granted earlier. 0 while pending.'),
+  credits: Credits.describe(
+    'What the purchase is worth, less what the store has refunded, also when it was granted earlier. 0 while pending.',
+  ),
   balance: Credits,
   waitingFor: z.enum(['approval', 'store']).nullable().describe('Why a purchase is pending.'),
 });
@@ -59,6 +62,13 @@ export const CREDIT_ROUTES = {
     body: PurchaseRequest,
     answer: PurchaseAnswer,
     perMinute: 60,
+  },
+  appStoreNotice: {
+    method: 'post',
+    path: '/purchases/app-store/notifications',
+    summary: 'For Apple: App Store Server Notifications V2',
+    open: true,
+    body: z.object({ signedPayload: z.string().min(1) }),
   },
   demoStore: {
     method: 'get',

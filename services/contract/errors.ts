@@ -6,6 +6,7 @@ export const ERROR_STATUS = {
   sign_in_failed: 401,
   not_enough_credits: 402,
   foreign_origin: 403,
+  banned: 403,
   not_found: 404,
   conflict: 409,
   purchase_of_other_account: 409,
@@ -36,6 +37,8 @@ export interface ErrorDetail {
   retryAfter?: number;
   /** With a 401: the token's account was deleted. */
   accountDeleted?: true;
+  /** With a refused purchase: it is the caller's own and can never be granted, so it may be finished with the store. */
+  final?: true;
   /** With `undrawable_text`: the characters that no font has. */
   characters?: string[];
 }

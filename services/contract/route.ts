@@ -7,6 +7,8 @@ export interface Route {
   summary: string;
   /** Needs no token. */
   open?: true;
+  /** Answers a banned user too. */
+  evenIfBanned?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   /** JSON. */

@@ -8,6 +8,8 @@ import type { Api } from './http/api';
 /** What the operator is shown of a reported result. */
 export interface Reported {
   content: string;
+  /** The stored picture or clip, with its media type. The report keeps it when its owner deletes it. */
+  file?: { fileId: string; type: string };
 }
 
 /** Throws `not_found` unless the result is this user's. */

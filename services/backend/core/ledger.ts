@@ -24,13 +24,14 @@ export function listLedger(db: Db, userId: string, cursor: number | undefined): 
     filter: eq(ledger.userId, userId),
     position: ledger.position,
     cursor,
-    toItem: ({ id, delta, reason, actionKind, outcome, failureReason, createdAt }) => ({
+    toItem: ({ id, delta, reason, actionKind, outcome, failureReason, note, createdAt }) => ({
       id,
       delta,
       reason,
       action: actionKind,
       outcome,
       failureReason,
+      note,
       createdAt: createdAt.toISOString(),
     }),
   });

@@ -1,12 +1,13 @@
 import {
   Environment,
-  type JWSTransactionDecodedPayload,
+  NotificationTypeV2,
   SignedDataVerifier,
   Type,
   VerificationException,
   VerificationStatus,
 } from '@apple/app-store-server-library';
-import { invalidPurchase, type VerifyPurchase } from './store';
+import { Refusal } from '../core/http/errors';
+import { type AppStore, appStoreKey, invalidPurchase, type Receipt, type RefundNotice, WHOLE_SHARE } from './store';
 
 export interface AppStoreAccess {
   bundleId: string;
@@ -16,49 +17,77 @@ export interface AppStoreAccess {
   onlineChecks: boolean;
 }
 
-function hasStatus(error: unknown, status: VerificationStatus): boolean {
-  return error instanceof VerificationException && error.status === status;
+// A sandbox notification may lack the app's id, which the production verifier checks before the environment.
+const MAYBE_SANDBOX = [VerificationStatus.INVALID_ENVIRONMENT, VerificationStatus.INVALID_APP_IDENTIFIER];
+
+function hasStatus(error: unknown, ...statuses: VerificationStatus[]): boolean {
+  return error instanceof VerificationException && statuses.includes(error.status);
 }
 
-export function appStore({ bundleId, appId, rootCertificates, onlineChecks }: AppStoreAccess): VerifyPurchase {
+async function readReceipt(verifier: SignedDataVerifier, jws: string): Promise<Receipt> {
+  const transaction = await verifier.verifyAndDecodeTransaction(jws);
+  const { environment, transactionId, productId, purchaseDate } = transaction;
+  if (transaction.revocationDate !== undefined) throw invalidPurchase('it was refunded');
+  if (!transactionId || !productId || transaction.type !== Type.CONSUMABLE)
+    throw invalidPurchase('it is not for a pack');
+  return {
+    key: appStoreKey(environment, transactionId),
+    orderNumber: transactionId,
+    productId,
+    quantity: transaction.quantity ?? 1,
+    quantityRefunded: 0,
+    boughtAt: purchaseDate ? new Date(purchaseDate) : undefined,
+    buyerId: transaction.appAccountToken,
+    paid: true,
+    test: environment === Environment.SANDBOX,
+  };
+}
+
+async function readNotice(verifier: SignedDataVerifier, signedPayload: string): Promise<RefundNotice | undefined> {
+  const { notificationType, notificationUUID, signedDate, data } =
+    await verifier.verifyAndDecodeNotification(signedPayload);
+  const reversed = notificationType === NotificationTypeV2.REFUND_REVERSED;
+  if (!reversed && notificationType !== NotificationTypeV2.REFUND) return undefined;
+  const { environment, transactionId, revocationPercentage } = await verifier.verifyAndDecodeTransaction(
+    data?.signedTransactionInfo ?? '',
+  );
+  if (!notificationUUID || !signedDate || !transactionId) {
+    throw new Refusal('bad_input', 'The notification lacks its id, its date or its transaction.');
+  }
+  return {
+    id: `app-store:${notificationUUID}`,
+    key: appStoreKey(environment, transactionId),
+    issuedAt: new Date(signedDate),
+    share: reversed ? 0 : (revocationPercentage ?? WHOLE_SHARE),
+  };
+}
+
+export function appStore({ bundleId, appId, rootCertificates, onlineChecks }: AppStoreAccess): AppStore {
   // Never a verifier for the environment that a payload names: those for Xcode and local testing check no signature.
   const production = new SignedDataVerifier(rootCertificates, onlineChecks, Environment.PRODUCTION, bundleId, appId);
   const sandbox = new SignedDataVerifier(rootCertificates, onlineChecks, Environment.SANDBOX, bundleId, appId);
 
-  const decode = (jws: string): Promise<JWSTransactionDecodedPayload> =>
-    production
-      .verifyAndDecodeTransaction(jws)
+  function verified<Result>(read: (verifier: SignedDataVerifier) => Promise<Result>, forged: Refusal): Promise<Result> {
+    return read(production)
       .catch((error: unknown) => {
         // App Review and TestFlight buy in the sandbox, against the production server.
-        if (hasStatus(error, VerificationStatus.INVALID_ENVIRONMENT)) return sandbox.verifyAndDecodeTransaction(jws);
+        if (hasStatus(error, ...MAYBE_SANDBOX)) return read(sandbox);
         throw error;
       })
       .catch((error: unknown) => {
-        if (hasStatus(error, VerificationStatus.RETRYABLE_VERIFICATION_FAILURE)) throw error;
-        throw invalidPurchase('the App Store did not sign it for this app');
+        if (error instanceof Refusal || hasStatus(error, VerificationStatus.RETRYABLE_VERIFICATION_FAILURE))
+          throw error;
+        throw forged;
       });
+  }
 
-  return async (jws) => {
-    const {
-      environment,
-      transactionId,
-      productId,
-      type,
-      revocationDate,
-      quantity = 1,
-      appAccountToken,
-    } = await decode(jws);
-    if (revocationDate !== undefined) throw invalidPurchase('it was refunded');
-    if (!transactionId || !productId || type !== Type.CONSUMABLE) throw invalidPurchase('it is not for a pack');
-    // Not the token itself: signing a purchase again gives another string.
-    const key = `app-store:${environment}:${transactionId}`;
-    return {
-      key,
-      productId,
-      quantity,
-      buyerId: appAccountToken,
-      paid: true,
-      test: environment === Environment.SANDBOX,
-    };
+  return {
+    verify: (jws) =>
+      verified((verifier) => readReceipt(verifier, jws), invalidPurchase('the App Store did not sign it for this app')),
+    readNotice: (signedPayload) =>
+      verified(
+        (verifier) => readNotice(verifier, signedPayload),
+        new Refusal('bad_input', 'signedPayload: the App Store did not sign it for this app'),
+      ),
   };
 }

@@ -1,7 +1,8 @@
 import { androidpublisher, type androidpublisher_v3, auth } from '@googleapis/androidpublisher';
-import { invalidPurchase, playKey, type PlayStore, type Receipt } from './store';
+import { invalidPurchase, playKey, type PlayStore, type Receipt, type RefundNotice, WHOLE_SHARE } from './store';
 
 type Purchase = androidpublisher_v3.Schema$ProductPurchaseV2;
+type Voided = androidpublisher_v3.Schema$VoidedPurchase;
 
 export type PlayAccess = { packageName: string } & ({ keyFile: string } | { standInUrl: string });
 
@@ -26,17 +27,34 @@ function receiptOf(token: string, purchase: Purchase | undefined): Receipt {
   const [item, ...others] = purchase.productLineItem ?? [];
   if (!item?.productId || others.length > 0) throw invalidPurchase('it is not for a single pack');
   const paid = state === 'PURCHASED';
-  const quantity = item.productOfferDetails?.refundableQuantity ?? item.productOfferDetails?.quantity ?? 1;
+  const bought = item.productOfferDetails?.quantity ?? 1;
+  const quantity = item.productOfferDetails?.refundableQuantity ?? bought;
   if (paid && quantity < 1) throw invalidPurchase('it was refunded');
   const buyerId = purchase.obfuscatedExternalAccountId ?? undefined;
   return {
     key: playKey(token),
+    orderNumber: purchase.orderId ?? undefined,
     productId: item.productId,
     quantity,
+    quantityRefunded: Math.max(0, bought - quantity),
+    boughtAt: purchase.purchaseCompletionTime ? new Date(purchase.purchaseCompletionTime) : undefined,
     buyerId,
     paid,
     test: Boolean(purchase.testPurchaseContext),
   };
+}
+
+/** Play gives a refund no id, and names a quantity only while some of the purchase is left. */
+function noticesOf({
+  purchaseToken: token,
+  voidedTimeMillis,
+  voidedQuantity,
+}: Voided): (RefundNotice & { token: string })[] {
+  if (!token) return [];
+  const key = playKey(token);
+  const id = `${key}:${voidedTimeMillis}:${voidedQuantity ?? 'all'}`;
+  const amount = voidedQuantity ? { quantity: voidedQuantity } : { share: WHOLE_SHARE };
+  return [{ id, key, token, issuedAt: new Date(Number(voidedTimeMillis ?? 0)), ...amount }];
 }
 
 function awaitsConsumption(purchase: Purchase | undefined): boolean {
@@ -66,6 +84,21 @@ export function googlePlay(access: PlayAccess): PlayStore {
         // The app consumes too, and may have been first.
         if (awaitsConsumption(await lookUp(token))) throw error;
       });
+    },
+    async *refundsSince(since) {
+      const query = { packageName, includeQuantityBasedPartialRefund: true, startTime: since?.getTime().toString() };
+      let token: string | undefined;
+      do {
+        const { data } = await purchases.voidedpurchases.list({ ...query, token });
+        yield (data.voidedPurchases ?? []).flatMap(noticesOf);
+        token = data.tokenPagination?.nextPageToken ?? undefined;
+      } while (token);
+    },
+    async orderOf(token) {
+      const [item] = (await lookUp(token))?.productLineItem ?? [];
+      return item?.productId
+        ? { productId: item.productId, quantity: item.productOfferDetails?.quantity ?? 1 }
+        : undefined;
     },
   };
 }

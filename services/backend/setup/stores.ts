@@ -32,7 +32,7 @@ export async function chooseStores(settings: Settings, onClose: OnClose): Promis
   }
   if (bundleId && appId && roots) {
     const rootCertificates = roots.map((path) => readSettingFile('APP_STORE_ROOT_CERTIFICATES', path));
-    stores.verifyAppStore = (await import('../providers/app-store')).appStore({
+    stores.appStore = (await import('../providers/app-store')).appStore({
       bundleId,
       appId,
       rootCertificates,

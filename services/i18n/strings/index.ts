@@ -5,4 +5,5 @@ export * as common from './common';
 export * as credits from './credits';
 export * as home from './home';
 export * as images from './images';
+export * as operator from './operator';
 export * as paid from './paid';

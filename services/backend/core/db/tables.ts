@@ -62,6 +62,12 @@ export const endedSessions = pgTable('ended_sessions', {
   expiresAt: timestamp(ZONED).notNull(),
 });
 
+/** Kept by identity, so that it holds for an account that is deleted and made again. */
+export const bans = pgTable('bans', {
+  identityHash: text().primaryKey(),
+  createdAt: timestamp(ZONED).notNull().defaultNow(),
+});
+
 export const ledger = pgTable(
   'ledger',
   {
@@ -75,12 +81,17 @@ export const ledger = pgTable(
     actionKind: text({ enum: ACTION_KINDS }),
     outcome: text({ enum: ACTION_STATES }),
     failureReason: text({ enum: FAILURE_REASONS }),
+    /** The operator's words to the user, on a grant. */
+    note: text(),
     createdAt: timestamp(ZONED).notNull().defaultNow(),
   },
   (t) => [
     index('ledger_page').on(t.userId, t.position),
     unique('ledger_once_per_action').on(t.actionId, t.reason),
-    check('ledger_only_spends_take', sql`(${t.delta} < 0) = (${t.reason} = 'spend')`),
+    check(
+      'ledger_sign_fits_reason',
+      sql`${t.reason} = 'grant' or (${t.delta} < 0) = (${t.reason} in ('spend', 'store_refund'))`,
+    ),
   ],
 );
 

@@ -57,7 +57,7 @@ function parse(schema: z.ZodType, value: unknown): unknown {
 export class Api {
   readonly hono = new Hono<Env>();
 
-  constructor(private readonly authenticate: (authorization: string | undefined) => Promise<Caller>) {}
+  constructor(private readonly authenticate: (authorization: string | undefined, route: Route) => Promise<Caller>) {}
 
   on<R extends Route>(route: R, handle: (call: Call<R>) => Promise<Answer<R>> | Answer<R>): void {
     const limit = limitPerMinute(route.perMinute ?? (route.method === 'get' ? READS_PER_MINUTE : WRITES_PER_MINUTE));
@@ -65,7 +65,7 @@ export class Api {
     this.hono.on(route.method, route.path, async (c) => {
       // The adapter makes the signal when it is first read, and one that is made after the caller left never fires.
       if (route.bytes || route.answer === 'file') void c.req.raw.signal;
-      const user = route.open ? undefined : await this.authenticate(c.req.header('Authorization'));
+      const user = route.open ? undefined : await this.authenticate(c.req.header('Authorization'), route);
       if (user) await limit(user.id);
       const answer = await handle({
         user,

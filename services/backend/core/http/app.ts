@@ -1,6 +1,7 @@
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import type { Core } from '..';
+import { refuseBanned } from '../bans';
 import { authenticate } from '../sessions';
 import { Api, type Env } from './api';
 import { answerError } from './error-answer';
@@ -9,7 +10,9 @@ import { refuseOtherSites } from './origins';
 import { serveWebBuild } from './web-build';
 
 export function createApp({ db, settings, log, features }: Core, webFolder: string | undefined): Hono<Env> {
-  const api = new Api((authorization) => authenticate(db, settings, authorization));
+  const api = new Api(async (authorization, route) =>
+    refuseBanned(await authenticate(db, settings, authorization), route, settings),
+  );
   for (const feature of features) feature.routes(api);
   api.hono.all('*', () => {
     throw notFound('route');

@@ -10,7 +10,7 @@ const world = await startWorld({ env: { LEASE_SECONDS: '3' } });
 
 async function everyRow() {
   const tables = await world.sql(
-    `select tablename from pg_tables where schemaname = 'public' and tablename <> 'provider_usage'`,
+    `select tablename from pg_tables where schemaname = 'public' and tablename not in ('provider_usage', 'play_polls')`,
   );
   const rows = await Promise.all(
     tables.map(async ({ tablename }) => [tablename, await world.sql(`select * from ${tablename}`)]),

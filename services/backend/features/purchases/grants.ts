@@ -6,10 +6,11 @@ import { users } from '../../core/db/tables';
 import { post } from '../../core/ledger';
 import { asUser, type LockedUser } from '../../core/user-lock';
 import type { Db } from '../../core/db/database';
-import { playConsumptions, purchases } from './tables';
 import { sha256 } from '../../core/hash';
 import { Refusal } from '../../core/http/errors';
 import { invalidPurchase, type Receipt } from '../../providers/store';
+import { settleRefunds } from './refunds';
+import { playConsumptions, purchases } from './tables';
 
 function ofAnotherAccount(): Refusal {
   return new Refusal('purchase_of_other_account', 'This purchase was made by another account.');
@@ -28,7 +29,12 @@ export async function earlierGrant(
     .where(eq(purchases.keyHash, sha256(key)));
   if (!earlier) return undefined;
   if (earlier.userId !== null && earlier.userId !== userId) throw ofAnotherAccount();
-  return { state: 'granted', credits: earlier.userId ? earlier.credits : 0, balance, waitingFor: null };
+  return {
+    state: 'granted',
+    credits: earlier.userId ? earlier.credits - earlier.refunded : 0,
+    balance,
+    waitingFor: null,
+  };
 }
 
 async function checkTestCap(tx: Db, user: LockedUser, credits: number, cap: number): Promise<void> {
@@ -44,7 +50,7 @@ async function checkTestCap(tx: Db, user: LockedUser, credits: number, cap: numb
 }
 
 export function grant(
-  { db, settings }: Core,
+  { db, settings, log }: Core,
   userId: string,
   receipt: Receipt,
   request: PurchaseRequest,
@@ -62,17 +68,25 @@ export function grant(
     const credits = pack.credits * quantity;
     if (test) await checkTestCap(tx, user, credits, settings.TEST_PURCHASE_CAP);
 
-    await tx
-      .insert(purchases)
-      .values({ keyHash: sha256(key), userId, credits, test, testerHash: test ? user.identityHash : null });
+    const keyHash = sha256(key);
+    await tx.insert(purchases).values({
+      keyHash,
+      userId,
+      credits,
+      test,
+      testerHash: test ? user.identityHash : null,
+      orderNumber: receipt.orderNumber,
+      productId,
+      quantity,
+      quantityWithheld: receipt.quantityRefunded,
+      createdAt: receipt.boughtAt ?? sql`now()`,
+    });
     if (request.platform === 'android')
       await tx.insert(playConsumptions).values({ productId, token: request.purchaseToken });
-    return {
-      state: 'granted',
-      credits,
-      balance: await post(tx, { userId, delta: credits, reason: 'purchase' }),
-      waitingFor: null,
-    };
+    const granted = await post(tx, { userId, delta: credits, reason: 'purchase' });
+    // The notice of a refund can come before the app sends a receipt that was signed earlier.
+    const moved = await settleRefunds(tx, log, keyHash, { ...user, balance: granted });
+    return { state: 'granted', credits: credits + moved, balance: granted + moved, waitingFor: null };
   });
 }
 
@@ -84,6 +98,7 @@ export const unlinkPurchases: Purge = {
       .update(purchases)
       .set({
         userId: null,
+        orderNumber: sql`encode(sha256(convert_to(${purchases.orderNumber}, 'UTF8')), 'hex')`,
         testerHash: sql`case when ${purchases.test} then (select identity_hash from ${users} where id = ${userId}) end`,
       })
       .where(eq(purchases.userId, userId))

@@ -5,15 +5,23 @@ import type { Api } from '../../core/http/api';
 import type { Stores } from '../../providers/store';
 import { consumeDue } from './consumption';
 import { unlinkPurchases } from './grants';
-import { verifyPurchase } from './verification';
+import { pollPlayRefunds } from './play-refunds';
+import { applyWaitingRefunds } from './refunds';
+import { takeAppStoreNotice, verifyPurchase } from './verification';
 
 export function purchasesFeature(core: Core, stores: Stores & { addDemoRoutes?(api: Api): void }): Feature {
+  const { play } = stores;
   return {
     routes(api) {
       api.on(CREDIT_ROUTES.verifyPurchase, ({ user, body }) => verifyPurchase(core, stores, user, body));
+      api.on(CREDIT_ROUTES.appStoreNotice, ({ body }) => takeAppStoreNotice(core, stores, body.signedPayload));
       stores.addDemoRoutes?.(api);
     },
-    chores: [{ name: 'consume purchases', pass: () => consumeDue(core, stores) }],
+    chores: [
+      { name: 'consume purchases', pass: () => consumeDue(core, stores) },
+      { name: 'apply store refunds', pass: () => applyWaitingRefunds(core) },
+      { name: 'poll Play for refunds', pass: async () => play && pollPlayRefunds(core, play) },
+    ],
     purge: [unlinkPurchases],
   };
 }

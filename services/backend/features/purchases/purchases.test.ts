@@ -9,10 +9,10 @@ import { consumeDue } from './consumption';
 const play = await startPlayStandIn();
 afterAll(() => play.close());
 const apple = await makeChain();
-const verifyAppStore = appStore({ bundleId: 'our.app', appId: 1, rootCertificates: [apple.root], onlineChecks: false });
+const access = { bundleId: 'our.app', appId: 1, rootCertificates: [apple.root], onlineChecks: false };
 const world = await startWorld({
   env: { DEMO_PLAY_URL: play.url, TEST_PURCHASE_CAP: '250' },
-  providers: { verifyAppStore },
+  providers: { appStore: appStore(access) },
 });
 const second = await world.addInstance();
 

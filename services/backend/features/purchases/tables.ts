@@ -12,9 +12,22 @@ export const purchases = pgTable(
     test: boolean().notNull(),
     /** Of a test purchase's buyer, so that deleting the account does not reset the cap on them. */
     testerHash: text(),
+    /** The store's name for the order, or its hash once the account is deleted. 0.1.0 kept none of these four. */
+    orderNumber: text(),
+    productId: text(),
+    /** How many packs were granted. */
+    quantity: integer(),
+    createdAt: timestamp(ZONED),
+    /** Packs that Play had refunded before the grant, which were never granted. */
+    quantityWithheld: integer().notNull().default(0),
+    /** The credits that the store has refunded. */
+    refunded: integer().notNull().default(0),
+    /** How many of them came back from the buyer's balance. The rest is the operator's shortfall. */
+    takenBack: integer().notNull().default(0),
   },
   (t) => [
     index('purchases_user').on(t.userId),
+    index('purchases_order').on(t.orderNumber),
     index('purchases_tester')
       .on(t.testerHash)
       .where(sql`${t.testerHash} is not null`),
@@ -28,4 +41,32 @@ export const playConsumptions = pgTable('play_consumptions', {
   token: text().notNull(),
   attempts: integer().notNull().default(0),
   dueAt: timestamp(ZONED).notNull().defaultNow(),
+});
+
+/** What the stores have said of refunds, also of purchases that were not granted, since those may yet be. */
+export const refundNotices = pgTable(
+  'refund_notices',
+  {
+    idHash: text().primaryKey(),
+    keyHash: text().notNull(),
+    /** Each has one of these two, as `RefundNotice` explains. */
+    share: integer(),
+    quantity: integer(),
+    issuedAt: timestamp(ZONED).notNull(),
+    applied: boolean().notNull().default(false),
+  },
+  (t) => [
+    index('refund_notices_purchase').on(t.keyHash),
+    index('refund_notices_waiting')
+      .on(t.keyHash)
+      .where(sql`not ${t.applied}`),
+  ],
+);
+
+/** One row, through which the instances take turns to ask Play for refunds. */
+export const playPolls = pgTable('play_polls', {
+  id: integer().primaryKey().default(1),
+  startedAt: timestamp(ZONED).notNull().defaultNow(),
+  /** When the last poll that read every page began. */
+  readUntil: timestamp(ZONED),
 });

@@ -1,10 +1,16 @@
 import type { PurchaseAnswer, PurchaseRequest } from '../../../contract/credits';
 import type { Core } from '../../core';
+import { sha256 } from '../../core/hash';
 import { Refusal } from '../../core/http/errors';
 import type { Caller } from '../../core/sessions';
 import { playKey, type Stores } from '../../providers/store';
 import { consumeDue } from './consumption';
 import { earlierGrant, grant } from './grants';
+import { applyRefunds, recordNotices } from './refunds';
+
+function notSetUp(store: string): Refusal {
+  return new Refusal('store_not_configured', `This server is not set up for ${store} purchases.`);
+}
 
 export async function verifyPurchase(
   core: Core,
@@ -15,15 +21,10 @@ export async function verifyPurchase(
   const { db, chores, log } = core;
   const { balance } = user.account;
   const fromPlay = body.platform === 'android';
-  const verify = fromPlay ? stores.play?.verify : stores.verifyAppStore;
-  if (!verify) {
-    throw new Refusal(
-      'store_not_configured',
-      `This server is not set up for ${fromPlay ? 'Google Play' : 'App Store'} purchases.`,
-    );
-  }
+  const store = fromPlay ? stores.play : stores.appStore;
+  if (!store) throw notSetUp(fromPlay ? 'Google Play' : 'App Store');
 
-  const receipt = await verify(body.purchaseToken).catch((error: unknown) => {
+  const receipt = await store.verify(body.purchaseToken).catch((error: unknown) => {
     if (error instanceof Refusal) return error;
     log.warn({ error, platform: body.platform }, 'a store could not be asked');
   });
@@ -38,4 +39,17 @@ export async function verifyPurchase(
   if (earlier) return earlier;
   if (receipt) throw receipt;
   return { state: 'pending', credits: 0, balance, waitingFor: 'store' };
+}
+
+/** Apple sends a notification again after a 5xx, so that is the answer whenever it could not be checked or stored. */
+export async function takeAppStoreNotice(core: Core, { appStore }: Stores, signedPayload: string): Promise<void> {
+  if (!appStore) throw notSetUp('App Store');
+  const notice = await appStore.readNotice(signedPayload).catch((error: unknown) => {
+    if (error instanceof Refusal) throw error;
+    core.log.warn({ error, platform: 'ios' }, 'a store could not be asked');
+    throw new Refusal('unavailable', "Apple's certificates could not be checked. Try again.");
+  });
+  if (!notice) return;
+  await recordNotices(core.db, [notice]);
+  await applyRefunds(core, sha256(notice.key));
 }

@@ -1,31 +1,16 @@
-import { eq } from 'drizzle-orm';
 import { REPORT_ROUTES } from '../../../contract/reports';
 import type { Core } from '../../core';
 import type { Feature } from '../../core/feature';
-import { notFound } from '../../core/http/errors';
-import { asUser } from '../../core/user-lock';
-import { reports } from './tables';
+import { fileReport, purgeReports, releaseOldFiles } from './queue';
 
-export function reportsFeature({ db, features }: Core): Feature {
+const TEN_MINUTES_MS = 600_000;
+
+export function reportsFeature(core: Core): Feature {
   return {
     routes(api) {
-      api.on(REPORT_ROUTES.report, ({ user, body }) =>
-        asUser(db, user.id, async (tx) => {
-          const find = features.map(({ reportable }) => reportable?.[body.kind]).find(Boolean);
-          if (!find) throw notFound(body.kind);
-          const { content } = await find(tx, user.id, body.targetId);
-          await tx
-            .insert(reports)
-            .values({ ...body, userId: user.id, content })
-            .onConflictDoNothing();
-        }),
-      );
+      api.on(REPORT_ROUTES.report, ({ user, body }) => fileReport(core, user.id, body));
     },
-    purge: [
-      {
-        table: reports,
-        step: (tx, userId) => tx.delete(reports).where(eq(reports.userId, userId)).returning({ kind: reports.kind }),
-      },
-    ],
+    chores: [{ name: 'release reported files', everyMs: TEN_MINUTES_MS, pass: () => releaseOldFiles(core) }],
+    purge: [purgeReports(core.media)],
   };
 }

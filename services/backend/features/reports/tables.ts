@@ -1,4 +1,5 @@
-import { pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { REPORT_KINDS, REPORT_REASONS } from '../../../contract/choices';
 import { CASCADE, ZONED } from '../../core/db/columns';
 import { users } from '../../core/db/tables';
@@ -6,6 +7,7 @@ import { users } from '../../core/db/tables';
 export const reports = pgTable(
   'reports',
   {
+    id: uuid().primaryKey().defaultRandom(),
     userId: uuid()
       .notNull()
       .references(() => users.id, CASCADE),
@@ -14,7 +16,19 @@ export const reports = pgTable(
     reason: text({ enum: REPORT_REASONS }).notNull(),
     /** A copy of the reported text, or of the prompt behind a picture. */
     content: text().notNull(),
+    /** The report is one of this file's owners, for as long as it names it. */
+    fileId: uuid(),
+    fileType: text(),
     createdAt: timestamp(ZONED).notNull().defaultNow(),
+    closedAt: timestamp(ZONED),
   },
-  (t) => [primaryKey({ columns: [t.userId, t.targetId] })],
+  (t) => [
+    index('reports_user').on(t.userId, t.createdAt),
+    uniqueIndex('reports_open')
+      .on(t.userId, t.targetId, t.reason)
+      .where(sql`${t.closedAt} is null`),
+    index('reports_with_file')
+      .on(t.createdAt)
+      .where(sql`${t.fileId} is not null`),
+  ],
 );

@@ -1,0 +1,55 @@
+import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import type { Core } from '../../core';
+import { inSeconds } from '../../core/db/database';
+import { sha256 } from '../../core/hash';
+import { playKey, type PlayStore } from '../../providers/store';
+import { applyWaitingRefunds, recordNotices } from './refunds';
+import { playPolls, purchases } from './tables';
+
+const DAY_MS = 86_400_000;
+/** Each poll reads this far back into the last, in case Play lists a refund late. */
+const OVERLAP_MS = DAY_MS;
+/** Play refuses a start that is over 30 days ago, and takes that much when it is given none. */
+const LONGEST_WINDOW_MS = 29 * DAY_MS;
+
+/** 0.1.0 kept only the credits of a purchase, and a refund of some of its packs needs to know how many it had. */
+async function learnQuantity({ db, settings, log }: Core, play: PlayStore, token: string): Promise<void> {
+  const lacksQuantity = and(eq(purchases.keyHash, sha256(playKey(token))), isNull(purchases.quantity));
+  const [purchase] = await db.select().from(purchases).where(lacksQuantity);
+  if (!purchase) return;
+  const order = await play.orderOf(token);
+  if (!order) return log.error({ user: purchase.userId }, 'Play refunded part of a purchase that it no longer knows');
+
+  // Fewer were granted than bought if some had been refunded by then, which shows in the credits.
+  const pack = settings.PACKS.find(({ productId }) => productId === order.productId);
+  const granted = pack && purchase.credits % pack.credits === 0 ? purchase.credits / pack.credits : order.quantity;
+  const quantity = Math.min(granted, order.quantity);
+  await db
+    .update(purchases)
+    .set({ productId: order.productId, quantity, quantityWithheld: order.quantity - quantity })
+    .where(lacksQuantity);
+}
+
+/** Reads Play's voided purchases, unless another instance has just done so. */
+export async function pollPlayRefunds(core: Core, play: PlayStore): Promise<void> {
+  const { db, settings } = core;
+  const [turn] = await db
+    .insert(playPolls)
+    .values({})
+    .onConflictDoUpdate({
+      target: playPolls.id,
+      set: { startedAt: sql`now()` },
+      setWhere: lte(playPolls.startedAt, inSeconds(-settings.GOOGLE_PLAY_POLL_SECONDS)),
+    })
+    .returning();
+  if (!turn) return;
+
+  const start = (turn.readUntil?.getTime() ?? 0) - OVERLAP_MS;
+  const since = turn.startedAt.getTime() - start < LONGEST_WINDOW_MS ? new Date(start) : undefined;
+  for await (const notices of play.refundsSince(since)) {
+    for (const notice of notices) if ('quantity' in notice) await learnQuantity(core, play, notice.token);
+    await recordNotices(db, notices);
+  }
+  await db.update(playPolls).set({ readUntil: turn.startedAt });
+  await applyWaitingRefunds(core);
+}

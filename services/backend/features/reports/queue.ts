@@ -1,0 +1,75 @@
+import { and, eq, isNotNull, isNull, lt, type SQL, sql } from 'drizzle-orm';
+import type { ReportRequest } from '../../../contract/reports';
+import type { Core } from '../../core';
+import { type Db, PURGE_BATCH } from '../../core/db/database';
+import { ownedBatch, type Purge } from '../../core/db/purge';
+import { notFound } from '../../core/http/errors';
+import type { Media } from '../../core/media/media';
+import { asUser, withUserLock } from '../../core/user-lock';
+import { reports } from './tables';
+
+export const IS_OPEN = isNull(reports.closedAt);
+
+type Parts = Pick<Core, 'db' | 'media'>;
+
+/** Each report is a row of its own. Only the repeat of one that is still open adds nothing. */
+export function fileReport({ db, media, features }: Core, userId: string, request: ReportRequest): Promise<void> {
+  return asUser(db, userId, async (tx) => {
+    const find = features.map(({ reportable }) => reportable?.[request.kind]).find(Boolean);
+    if (!find) throw notFound(request.kind);
+    const { content, file } = await find(tx, userId, request.targetId);
+    const [filed] = await tx
+      .insert(reports)
+      .values({ ...request, userId, content, fileId: file?.fileId, fileType: file?.type })
+      .onConflictDoNothing()
+      .returning({ id: reports.id });
+    if (filed && file) await media.share(tx, file.fileId);
+  });
+}
+
+async function releaseFile(tx: Db, media: Media, which: SQL): Promise<void> {
+  const [held] = await tx.select({ fileId: reports.fileId }).from(reports).where(which);
+  await tx.update(reports).set({ fileId: null }).where(which);
+  await media.release(tx, [held?.fileId ?? null]);
+}
+
+/** False if it was closed already. */
+export function closeReport({ db, media }: Parts, { id, userId }: { id: string; userId: string }): Promise<boolean> {
+  return withUserLock(db, userId, async (tx) => {
+    await releaseFile(tx, media, eq(reports.id, id));
+    const closed = await tx
+      .update(reports)
+      .set({ closedAt: sql`now()` })
+      .where(and(eq(reports.id, id), IS_OPEN))
+      .returning({ id: reports.id });
+    return closed.length > 0;
+  });
+}
+
+/** True if there may be more. */
+export async function releaseOldFiles({ db, media, chores }: Core): Promise<boolean> {
+  const old = await db
+    .select({ id: reports.id, userId: reports.userId })
+    .from(reports)
+    .where(and(isNotNull(reports.fileId), lt(reports.createdAt, sql`now() - interval '30 days'`)))
+    .limit(PURGE_BATCH);
+  const released = await chores.runEach('release a reported file', old, ({ id, userId }) =>
+    withUserLock(db, userId, (tx) => releaseFile(tx, media, eq(reports.id, id))),
+  );
+  return released && old.length === PURGE_BATCH;
+}
+
+export function purgeReports(media: Media): Purge {
+  return {
+    table: reports,
+    async step(tx, userId) {
+      const removed = await tx
+        .delete(reports)
+        .where(ownedBatch(tx, reports, userId, reports.createdAt))
+        .returning({ fileId: reports.fileId });
+      const fileIds = removed.map(({ fileId }) => fileId);
+      await media.release(tx, fileIds);
+      return removed;
+    },
+  };
+}
