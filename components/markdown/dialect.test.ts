@@ -81,6 +81,8 @@ test.each([
   ['Stopped **inside bo', 'Stopped <b>inside bo</b>'],
   ['Stopped **inside bold*', 'Stopped <b>inside bold</b>'],
   ['- Stopped **in *both* and `co', '• Stopped <b>in </b><b><i>both</i></b><b> and </b><b><code>co</code></b>'],
+  ['*Stopped in italics, not an', '<i>Stopped in italics, not an</i>'],
+  ['Free*\n\n*While stocks last.', 'Free*\n*While stocks last.'],
   ['Stopped **', 'Stopped'],
   ['one<br>two<BR />\nthree', 'one\ntwo\nthree'],
   ['- [ ] Pack\n- [x] Book\n1. [X] **Go**', '•☐ Pack\n•☑ Book\n1☑ <b>Go</b>'],

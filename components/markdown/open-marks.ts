@@ -6,6 +6,8 @@ import { STAR } from './literal-rules';
 const TILDE = 0x7e;
 const CLOSED = new RegExp(`(?<!\`)(\`+)[^\`][^]*?\\1|${MAYBE_FORMULA}`, 'g');
 const OPEN_CODE = /(?<![\w`])`[^\s`][^`]*$/;
+/** Three words or more that break off. Any other lone star of a finished reply may be a footnote's or a pointer's, and stays. */
+const CUT_ITALICS = /\*[^\s*]+ [^\s*]+ [^*]+$(?<![.!?:)"。؟])/;
 const HALF_ARRIVED = new RegExp(
   [
     // Formulas. Most of them cannot be typeset before their end.
@@ -46,13 +48,15 @@ function tidyEnd({ tokens, env }: StateCore): void {
   }
 }
 
-/** Gives each emphasis that is still open a closing mark. In a finished reply a single star stays, since it may mark a footnote. */
+/** Gives each emphasis that is still open a closing mark. */
 function closeEmphasis(state: StateInline): void {
   const { delimiters, tokens, env } = state;
   if (tokens !== env.lastInline) return;
   for (const opener of [...delimiters].reverse()) {
     const { marker, length = 0, open, end } = opener;
-    const closable = marker === TILDE || (marker === STAR && length <= 3 && (length > 1 || env.streaming));
+    const closable =
+      marker === TILDE ||
+      (marker === STAR && length <= 3 && (length > 1 || env.streaming || CUT_ITALICS.test(state.src)));
     if (!open || end >= 0 || !closable) continue;
     const next = tokens.slice(opener.token + 1, opener.token + 4).find(({ content }) => content !== '*');
     if (!env.streaming && /^[/.,)]/.test(next?.content ?? '')) continue;

@@ -113,9 +113,6 @@ test('a cached reply is typeset when the connection is lost after the app was lo
   await fetched;
   await context.setOffline(true);
   await app.tab('Chat');
-  await page
-    .getByRole('button', { name: /demo:echo/ })
-    .last()
-    .click();
+  await app.press(/^\[demo:echo\]/);
   await expect(formula(page, 'x^2')).toBeVisible();
 });
