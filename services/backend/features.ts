@@ -12,6 +12,7 @@ import { purchasesFeature } from './features/purchases';
 import { reportsFeature } from './features/reports';
 import { resumeFeature } from './features/resume';
 import { statusFeature } from './features/status';
+import { writingFeature } from './features/writing';
 import type { Providers } from './setup/providers';
 
 /** The one list of features. An account is purged from last to first, so a feature follows those that it points at. */
@@ -25,6 +26,7 @@ export const FEATURES: ((core: Core, providers: Providers) => Feature)[] = [
   chatFeature,
   imagesFeature,
   resumeFeature,
+  writingFeature,
   personalityFeature,
   careerFeature,
   // Last, so that reports are the first to go.

@@ -8,6 +8,7 @@ import { PERSONALITY_ROUTES } from './personality';
 import { REPORT_ROUTES } from './reports';
 import { UPLOAD_ROUTES } from './uploads';
 import { RESUME_ROUTES } from './resume';
+import { WRITING_ROUTES } from './writing';
 
 /** The whole API. The server validates by this table; the app's client and the OpenAPI document are derived from it. */
 export const ROUTES = {
@@ -19,6 +20,7 @@ export const ROUTES = {
   ...CHAT_ROUTES,
   ...IMAGE_ROUTES,
   ...RESUME_ROUTES,
+  ...WRITING_ROUTES,
   ...PERSONALITY_ROUTES,
   ...CAREER_ROUTES,
 } as const;

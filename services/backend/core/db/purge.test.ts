@@ -6,11 +6,16 @@ const world = await startWorld();
 
 /** Tables that outlive an account on purpose. None may point at a user; docs/privacy.md says what each holds. */
 const OF_NO_ACCOUNT = [
+  'bans',
   'ended_sessions',
   'loose_files',
   'play_consumptions',
+  'play_polls',
   'provider_usage',
   'quota_uses',
+  'refund_notices',
+  'shared_files',
+  'type_descriptions',
   'welcome_grants',
 ];
 

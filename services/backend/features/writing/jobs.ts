@@ -1,0 +1,63 @@
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { WritingOptions, WritingRequest } from '../../../contract/writing';
+import { DEFAULT_PLATFORM, isForAJob } from '../../../contract/writing.values';
+import type { Core } from '../../core';
+import type { Job } from '../../core/actions/job';
+import type { Db } from '../../core/db/database';
+import type { Caller } from '../../core/sessions';
+import type { PromptMessage } from '../../providers/openai-messages';
+import type { Model } from '../../providers/openai-model';
+import { resumeText } from '../resume/exports';
+import { promptFor } from './prompts';
+import { writings } from './tables';
+
+const Verdict = z.object({
+  score: z.int().min(0).max(100),
+  explanation: z.string().refine((text) => text.trim() !== ''),
+});
+
+/** Only those that the tool uses, so that no other sends a resume to the model. */
+export function optionsOf({ tool, options = {} }: WritingRequest): WritingOptions {
+  if (isForAJob(tool)) return { targetJob: options.targetJob || undefined, resumeId: options.resumeId };
+  return tool === 'post' ? { platform: options.platform ?? DEFAULT_PLATFORM } : {};
+}
+
+function detectorJob(model: Model, id: string, prepare: Job['prepare'], prompt: () => PromptMessage[]): Job {
+  let verdict: z.infer<typeof Verdict> | undefined;
+  return {
+    prepare,
+    async work(context) {
+      const answer = await model.askJson(context, { name: 'ai_detector', schema: Verdict, messages: prompt() });
+      if (answer === 'blocked') return answer;
+      verdict = answer;
+      return 'done';
+    },
+    async keep(tx) {
+      if (verdict)
+        await tx
+          .update(writings)
+          .set({ score: verdict.score, output: verdict.explanation.trim() })
+          .where(eq(writings.id, id));
+    },
+  };
+}
+
+export function writingJob({ texts }: Core, model: Model, user: Caller, request: WritingRequest): Job {
+  const { id, tool, input } = request;
+  const options = optionsOf(request);
+  let resume: string | undefined;
+  const prompt = (): PromptMessage[] =>
+    promptFor({ tool, input, options, resume, replyLanguage: user.account.replyLanguage });
+
+  async function prepare(tx: Db): Promise<void> {
+    if (options.resumeId) resume = await resumeText(tx, user.id, options.resumeId);
+    await tx.insert(writings).values({ id, userId: user.id, tool, input, options });
+  }
+
+  if (tool === 'detector') return detectorJob(model, id, prepare, prompt);
+  return texts.job(
+    { id, userId: user.id, kind: 'writing' },
+    { prepare, write: (context, onText) => model.streamChat(context, { messages: prompt(), onText }) },
+  );
+}

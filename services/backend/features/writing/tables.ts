@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+import { bigint, bigserial, boolean, index, integer, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { WritingOptions } from '../../../contract/writing';
+import { WRITING_TOOLS } from '../../../contract/writing.values';
+import { NUMBER, ZONED } from '../../core/db/columns';
+import { actions, users } from '../../core/db/tables';
+
+export const writings = pgTable(
+  'writings',
+  {
+    id: uuid()
+      .primaryKey()
+      .references(() => actions.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    serial: bigserial(NUMBER),
+    saved: boolean().notNull().default(false),
+    /** Puts every saved result before all others, so that one cursor pages through both. */
+    position: bigint(NUMBER)
+      .notNull()
+      .generatedAlwaysAs(sql`serial + saved::int * 100000000000000`),
+    tool: text({ enum: WRITING_TOOLS }).notNull(),
+    input: text().notNull(),
+    options: jsonb().$type<WritingOptions>().notNull(),
+    output: text().notNull().default(''),
+    truncated: boolean().notNull().default(false),
+    score: integer(),
+    createdAt: timestamp(ZONED).notNull().defaultNow(),
+  },
+  (t) => [index('writings_page').on(t.userId, t.position)],
+);

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { Reason, Refunded, Truncated } from './actions';
+import { ACTION_STATES } from './choices';
+import { Credits, Id, Moment, pageOf, typedText } from './fields';
+import { byId, paged, type Routes } from './route';
+import { isEnoughToJudge, PLATFORMS, TARGET_JOB, WRITING_INPUT, WRITING_TOOLS } from './writing.values';
+
+export const WritingOptions = z.object({
+  targetJob: typedText(TARGET_JOB).optional(),
+  resumeId: Id.optional().describe('A resume of this user, for a cover letter or interview prep to draw on.'),
+  platform: z.enum(PLATFORMS).optional().describe('For a post. LinkedIn by default.'),
+});
+export type WritingOptions = z.infer<typeof WritingOptions>;
+
+export const WritingRequest = z
+  .object({ id: Id, tool: z.enum(WRITING_TOOLS), input: typedText(WRITING_INPUT), options: WritingOptions.optional() })
+  .refine(({ tool, input }) => tool !== 'detector' || isEnoughToJudge(input), {
+    path: ['input'],
+    message: 'is too short to judge; the detector needs about 40 words',
+  });
+export type WritingRequest = z.infer<typeof WritingRequest>;
+
+export const Writing = z.object({
+  id: z.uuid(),
+  tool: z.enum(WRITING_TOOLS),
+  input: z.string(),
+  options: z.object({ targetJob: z.string(), resumeId: z.uuid(), platform: z.enum(PLATFORMS) }).partial(),
+  state: z.enum(ACTION_STATES),
+  output: z.string().describe("The text so far, in Markdown, or the detector's explanation."),
+  score: z.int().min(0).max(100).nullable().describe("The detector's opinion of how likely a model wrote the input."),
+  truncated: Truncated,
+  saved: z.boolean(),
+  refunded: Refunded,
+  reason: Reason,
+  createdAt: Moment,
+});
+export type Writing = z.infer<typeof Writing>;
+
+export const AcceptedWriting = Writing.extend({ balance: Credits });
+export type AcceptedWriting = z.infer<typeof AcceptedWriting>;
+
+export const WRITING_ROUTES = {
+  write: {
+    method: 'post',
+    path: '/writing',
+    summary: 'Run a writing tool (paid). Watch its text at /actions/{id}/text',
+    body: WritingRequest,
+    answer: AcceptedWriting,
+    status: 202,
+  },
+  writings: {
+    method: 'get',
+    path: '/writing',
+    summary: 'Results, the saved ones first',
+    query: paged,
+    answer: pageOf(Writing),
+  },
+  writing: { method: 'get', path: '/writing/:id', summary: 'One result and its state', params: byId, answer: Writing },
+  saveWriting: {
+    method: 'patch',
+    path: '/writing/:id',
+    summary: 'Keep a result at the top, or no longer',
+    params: byId,
+    body: z.object({ saved: z.boolean() }),
+    answer: Writing,
+  },
+  deleteWriting: { method: 'delete', path: '/writing/:id', summary: 'Delete a result', params: byId },
+} as const satisfies Routes;

@@ -1,0 +1,42 @@
+import type { TextLimit } from './limits';
+
+export const WRITING_TOOLS = ['cover_letter', 'interview', 'post', 'humanizer', 'detector'] as const;
+export type WritingTool = (typeof WRITING_TOOLS)[number];
+
+export const WRITING_INPUT: TextLimit = { min: 3, max: 8000 };
+export const TARGET_JOB: TextLimit = { min: 0, max: 200 };
+
+/** These take a target job, and can draw on a resume. */
+export const isForAJob = (tool: WritingTool): boolean => tool === 'cover_letter' || tool === 'interview';
+
+export const PLATFORMS = ['linkedin', 'x', 'instagram', 'threads'] as const;
+export type Platform = (typeof PLATFORMS)[number];
+export const DEFAULT_PLATFORM: Platform = 'linkedin';
+
+export const PLATFORM_FACTS: Record<Platform, { name: string; limit: number }> = {
+  linkedin: { name: 'LinkedIn', limit: 3000 },
+  x: { name: 'X', limit: 280 },
+  instagram: { name: 'Instagram', limit: 2200 },
+  threads: { name: 'Threads', limit: 500 },
+};
+
+const LINK = /https?:\/\/\S+/g;
+const LINK_ON_X = '-'.repeat(23);
+const DOUBLE_ON_X = /[^\0-\u10FF\u2000-\u200D\u2010-\u201F\u2032-\u2037]/gu;
+
+/** X counts a link as 23, and CJK and emoji as 2. An emoji of several parts is overcounted here, which is the safe side. */
+export function postLength(text: string, platform: Platform): number {
+  const composed = text.normalize();
+  return Array.from(platform === 'x' ? composed.replace(LINK, LINK_ON_X).replace(DOUBLE_ON_X, '--') : composed).length;
+}
+
+/** About 40 words of English. Letters are counted, since some scripts have no spaces between words. */
+export const DETECTOR_LETTERS = 180;
+const LETTER = /[\p{L}\p{M}]/gu;
+/** One of these says about as much as three Latin letters. */
+const SYLLABLE = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/gu;
+
+export function isEnoughToJudge(text: string): boolean {
+  const count = (pattern: RegExp): number => text.normalize().match(pattern)?.length ?? 0;
+  return count(LETTER) + 2 * count(SYLLABLE) >= DETECTOR_LETTERS;
+}
