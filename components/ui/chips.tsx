@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Touch } from './button';
+import { Text } from './text';
+
+interface Props<Value> {
+  /** Of the whole choice, for screen readers. */
+  label: string;
+  values: readonly Value[];
+  chosen: Value;
+  nameOf(value: Value): string;
+  onChoose(value: Value): void;
+}
+
+/** One of a few short choices, on a form's grey ground. */
+export function Chips<Value extends string>({ label, values, chosen, nameOf, onChoose }: Props<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {values.map((value) => (
+        <Touch
+          key={value}
+          role="radio"
+          aria-checked={value === chosen}
+          label={nameOf(value)}
+          onPress={() => onChoose(value)}
+          className={`grow justify-center rounded-full px-3 py-2 ${value === chosen ? 'bg-solid' : 'bg-surface'}`}
+        >
+          <Text size="detail" strong align="center" tone={value === chosen ? 'white' : 'ink'}>
+            {nameOf(value)}
+          </Text>
+        </Touch>
+      ))}
+    </View>
+  );
+}
