@@ -2,6 +2,7 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { name, version } from '../../package.json';
+import { addOperatorCommands } from './commands/operator';
 import { serve } from './commands/serve';
 import { StartError } from './core/log';
 import { SETTING_NAMES } from './core/settings';
@@ -22,6 +23,8 @@ const program = new Command(name)
   .showHelpAfterError(`See ${name} --help.`)
   .addHelpText('after', SETTINGS)
   .action(() => serve(fileURLToPath(new URL('../web', import.meta.url))));
+
+addOperatorCommands(program);
 
 program
   .command('copy-media')

@@ -8,6 +8,7 @@ import { createLogger, type Logger, StartError } from './core/log';
 import type { Settings } from './core/settings';
 import { FEATURES } from './features';
 import { openDatabase } from './setup/database';
+import { serveMetrics } from './setup/metrics';
 import type { OnClose } from './setup/on-close';
 import { chooseProviders, type Providers } from './setup/providers';
 
@@ -25,6 +26,7 @@ export interface Options {
 
 export interface RunningServer {
   url: string;
+  metricsUrl: string | undefined;
   /** Takes requests with no port in between. */
   app: Hono<Env>;
   core: Core;
@@ -48,6 +50,7 @@ async function start(settings: Settings, options: Options, onClose: OnClose): Pr
   const database = await openDatabase(settings, log);
   onClose(database.close);
   const core = await createCore(settings, database.db, log);
+  const metricsUrl = await serveMetrics(core, database, onClose);
   addFeatures(core, providers, onClose);
   onClose(() => core.chores.close());
 
@@ -63,7 +66,7 @@ async function start(settings: Settings, options: Options, onClose: OnClose): Pr
   const everyMs = (settings.LEASE_SECONDS * 1000) / PASSES_PER_LEASE;
   for (const chore of core.features.flatMap(({ chores = [] }) => chores)) core.chores.repeat({ everyMs, ...chore });
   log.info({ url: http.url, production: settings.production, costs: core.runner.costs }, 'the server started');
-  return { url: http.url, app, core, providers };
+  return { url: http.url, metricsUrl, app, core, providers };
 }
 
 export async function startServer(settings: Settings, options: Options = {}): Promise<RunningServer> {

@@ -8,6 +8,7 @@ import type { Logger } from './log';
 import { chooseStore } from './media/choose-store';
 import { MediaLinks } from './media/links';
 import { Media } from './media/media';
+import { Metrics } from './metrics';
 import type { Settings } from './settings';
 import { StreamedTexts } from './text/streamed-texts';
 import { Uploads } from './uploads/uploads';
@@ -22,6 +23,7 @@ export interface Core {
   runner: ActionRunner;
   freeCalls: FreeCalls;
   usage: UsageTally;
+  metrics: Metrics;
   texts: StreamedTexts;
   media: Media;
   uploads: Uploads;
@@ -32,6 +34,7 @@ export interface Core {
 export async function createCore(settings: Settings, db: Db, log: Logger): Promise<Core> {
   const chores = new Chores(log);
   const usage = new UsageTally(db);
+  const metrics = new Metrics(log);
   const links = new MediaLinks(sharedSecretOf(settings), settings.MEDIA_LINK_SECONDS);
   const media = new Media({
     db,
@@ -46,9 +49,10 @@ export async function createCore(settings: Settings, db: Db, log: Logger): Promi
     db,
     chores,
     usage,
-    runner: new ActionRunner({ db, settings, log, chores, usage }),
-    freeCalls: new FreeCalls({ db, settings, log, usage }),
-    texts: new StreamedTexts(db, log),
+    metrics,
+    runner: new ActionRunner({ db, settings, log, chores, usage, metrics }),
+    freeCalls: new FreeCalls({ db, settings, log, usage, metrics }),
+    texts: new StreamedTexts(db, log, metrics),
     media,
     uploads: new Uploads(db, media),
     features: [],

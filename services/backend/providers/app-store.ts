@@ -27,7 +27,6 @@ function hasStatus(error: unknown, ...statuses: VerificationStatus[]): boolean {
 async function readReceipt(verifier: SignedDataVerifier, jws: string): Promise<Receipt> {
   const transaction = await verifier.verifyAndDecodeTransaction(jws);
   const { environment, transactionId, productId, purchaseDate } = transaction;
-  if (transaction.revocationDate !== undefined) throw invalidPurchase('it was refunded');
   if (!transactionId || !productId || transaction.type !== Type.CONSUMABLE)
     throw invalidPurchase('it is not for a pack');
   return {
@@ -38,7 +37,7 @@ async function readReceipt(verifier: SignedDataVerifier, jws: string): Promise<R
     quantityRefunded: 0,
     boughtAt: purchaseDate ? new Date(purchaseDate) : undefined,
     buyerId: transaction.appAccountToken,
-    paid: true,
+    state: transaction.revocationDate === undefined ? 'paid' : 'refunded',
     test: environment === Environment.SANDBOX,
   };
 }

@@ -20,16 +20,18 @@ function connect(access: PlayAccess): androidpublisher_v3.Androidpublisher {
   return androidpublisher({ ...options, auth: standInAuth, rootUrl: access.standInUrl });
 }
 
+function stateOf({ purchaseStateContext }: Purchase, packsLeft: number): Receipt['state'] {
+  if (purchaseStateContext?.purchaseState === 'CANCELLED') return 'cancelled';
+  if (purchaseStateContext?.purchaseState !== 'PURCHASED') return 'pending';
+  return packsLeft > 0 ? 'paid' : 'refunded';
+}
+
 function receiptOf(token: string, purchase: Purchase | undefined): Receipt {
   if (!purchase) throw invalidPurchase('Google Play does not know it for this app');
-  const state = purchase.purchaseStateContext?.purchaseState;
-  if (state === 'CANCELLED') throw invalidPurchase('it was cancelled');
   const [item, ...others] = purchase.productLineItem ?? [];
   if (!item?.productId || others.length > 0) throw invalidPurchase('it is not for a single pack');
-  const paid = state === 'PURCHASED';
   const bought = item.productOfferDetails?.quantity ?? 1;
   const quantity = item.productOfferDetails?.refundableQuantity ?? bought;
-  if (paid && quantity < 1) throw invalidPurchase('it was refunded');
   const buyerId = purchase.obfuscatedExternalAccountId ?? undefined;
   return {
     key: playKey(token),
@@ -39,7 +41,7 @@ function receiptOf(token: string, purchase: Purchase | undefined): Receipt {
     quantityRefunded: Math.max(0, bought - quantity),
     boughtAt: purchase.purchaseCompletionTime ? new Date(purchase.purchaseCompletionTime) : undefined,
     buyerId,
-    paid,
+    state: stateOf(purchase, quantity),
     test: Boolean(purchase.testPurchaseContext),
   };
 }

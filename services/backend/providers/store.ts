@@ -1,3 +1,4 @@
+import type { ErrorDetail } from '../../contract/errors';
 import { Refusal } from '../core/http/errors';
 
 /** What a store says of a purchase. Nothing here comes from the app. */
@@ -12,7 +13,8 @@ export interface Receipt {
   quantityRefunded: number;
   boughtAt: Date | undefined;
   buyerId: string | undefined;
-  paid: boolean;
+  /** The last two are for good. */
+  state: 'paid' | 'pending' | 'cancelled' | 'refunded';
   test: boolean;
 }
 
@@ -70,6 +72,6 @@ export function appStoreKey(environment: string | undefined, transactionId: stri
   return `app-store:${environment}:${transactionId}`;
 }
 
-export function invalidPurchase(why: string): Refusal {
-  return new Refusal('purchase_invalid', `This purchase can't be granted: ${why}.`);
+export function invalidPurchase(why: string, detail?: ErrorDetail): Refusal {
+  return new Refusal('purchase_invalid', `This purchase can't be granted: ${why}.`, detail);
 }

@@ -5,6 +5,7 @@ import { type Db, PURGE_BATCH } from '../db/database';
 import { actions } from '../db/tables';
 import { post } from '../ledger';
 import type { Logger } from '../log';
+import type { Metrics } from '../metrics';
 import { countUse, type Quota } from '../quotas';
 import { type LockedUser, withUserLock } from '../user-lock';
 import type { EndedAction, Outcome, PaidKind } from './kinds';
@@ -25,6 +26,7 @@ export class Endings {
   constructor(
     private readonly db: Db,
     private readonly log: Logger,
+    private readonly metrics: Metrics,
     private readonly kinds: ReadonlyMap<ActionKind, PaidKind>,
     private readonly allowance: Quota,
   ) {}
@@ -96,6 +98,7 @@ export class Endings {
     await keep?.(tx);
     await this.kinds.get(kind)?.onEnded?.(tx, ended);
     this.log.info({ action: id, kind, state, reason, refunded }, 'an action ended');
+    this.metrics.countAction(kind, state);
     return ended;
   }
 }

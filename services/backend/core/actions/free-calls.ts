@@ -25,13 +25,14 @@ export class FreeCalls {
     { userId, tool, deadlineSeconds }: FreeCall,
     work: (context: WorkContext) => Promise<Result>,
   ): Promise<Result> {
-    const { db, log, usage } = this.parts;
+    const { db, log, usage, metrics } = this.parts;
     await asUser(db, userId, (tx, user) => takeQuota(tx, this.quota, user));
     try {
       const signal = AbortSignal.timeout(deadlineSeconds * 1000);
       return await work({ userId, signal, onUsage: (used) => usage.add(tool, used) });
     } catch (error) {
       log.warn({ tool, error }, 'a free model call failed');
+      metrics.countProviderError(tool, error);
       await asUser(db, userId, (tx, user) => returnQuota(tx, this.quota, user));
       throw error;
     }

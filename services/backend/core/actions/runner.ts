@@ -39,11 +39,12 @@ export class ActionRunner {
     const rule = `At most ${limit} actions an hour may be stopped, deleted or blocked at no charge.`;
     this.db = parts.db;
     this.allowance = { name: 'unpaid', limit, seconds: 3600, refusal: { code: 'allowance_used', rule } };
-    this.endings = new Endings(parts.db, parts.log, this.kinds, this.allowance);
+    this.endings = new Endings(parts.db, parts.log, parts.metrics, this.kinds, this.allowance);
   }
 
   register(kind: PaidKind): void {
     this.kinds.set(kind.name, kind);
+    this.parts.metrics.addKind(kind.name);
     if (!kind.off) this.costs[kind.name] = this.parts.settings[costSettingOf(kind.name)] ?? kind.defaultCost;
   }
 

@@ -3,6 +3,7 @@ import pRetry from 'p-retry';
 import type { Db } from '../db/database';
 import { actions } from '../db/tables';
 import { type Logger, OwnError, WorkError } from '../log';
+import type { Metrics } from '../metrics';
 import type { Settings } from '../settings';
 import type { UsageTally } from '../usage';
 import { withUserLock } from '../user-lock';
@@ -20,6 +21,7 @@ export interface WorkerParts {
   settings: Settings;
   log: Logger;
   usage: UsageTally;
+  metrics: Metrics;
 }
 
 export interface RunningJob {
@@ -29,7 +31,7 @@ export interface RunningJob {
 }
 
 async function work(
-  { log, usage }: WorkerParts,
+  { log, usage, metrics }: WorkerParts,
   kind: PaidKind,
   intent: Intent,
   job: Job,
@@ -48,6 +50,7 @@ async function work(
     const error: unknown = signal.aborted ? signal.reason : thrown;
     const reason = error instanceof WorkError ? error.reason : 'service';
     log.warn({ action: intent.id, kind: kind.name, reason, error }, 'an action failed and is refunded');
+    if (error instanceof WorkError) metrics.countProviderError(kind.name, error);
     return { state: 'failed', reason };
   } finally {
     clearTimeout(deadline);

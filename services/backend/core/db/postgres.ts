@@ -78,5 +78,5 @@ export async function openPostgres(
   const db: Db = drizzle(pool, DRIZZLE_OPTIONS);
   db.transaction = transactionsOn(pool);
   // A frozen database never answers a goodbye.
-  return { db, close: () => pTimeout(pool.end(), { milliseconds: CLOSE_MS, message: false }) };
+  return { db, pool, close: () => pTimeout(pool.end(), { milliseconds: CLOSE_MS, message: false }) };
 }

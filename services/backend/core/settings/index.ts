@@ -5,6 +5,7 @@ import { StartError } from '../log';
 import { costSettingOf, CREDITS } from './credits';
 import type { SettingsGroup } from './fields';
 import { MEDIA } from './media';
+import { METRICS } from './metrics';
 import { MODEL } from './model';
 import { SERVER } from './server';
 import { SIGN_IN } from './sign-in';
@@ -12,7 +13,7 @@ import { STORES } from './stores';
 
 export { StartError };
 
-const GROUPS = [SERVER, MEDIA, SIGN_IN, MODEL, CREDITS, STORES] as const;
+const GROUPS = [SERVER, METRICS, MEDIA, SIGN_IN, MODEL, CREDITS, STORES] as const;
 
 type FieldsOf<Groups> = Groups extends readonly [{ fields: infer First }, ...infer Rest]
   ? First & FieldsOf<Rest>

@@ -9,6 +9,7 @@ import type { Db } from '../db/database';
 import { actions, users } from '../db/tables';
 import { notFound } from '../http/errors';
 import { type Logger, OwnError } from '../log';
+import type { Metrics } from '../metrics';
 import type { LiveText } from './live-text';
 import { savePieces, takePieces, textSoFar } from './pieces';
 import { type TextHome, TextJob, type TextWriter } from './text-job';
@@ -37,6 +38,7 @@ export class StreamedTexts {
   constructor(
     private readonly db: Db,
     private readonly log: Logger,
+    private readonly metrics: Metrics,
   ) {}
 
   /** Makes a paid kind one that writes text. What was saved before a crash or a deletion goes to its home too. */
@@ -52,7 +54,7 @@ export class StreamedTexts {
   }
 
   job({ id, kind }: TextKey, writer: TextWriter): Job {
-    return new TextJob(id, writer, this.homeOf(kind), this.live);
+    return new TextJob(id, writer, this.homeOf(kind), this.live, this.metrics.timeFirstToken(kind));
   }
 
   /** Refuses unless the action is this user's, writes text, and still has its result. */

@@ -35,6 +35,7 @@ export class TextJob implements Job {
     private readonly writer: TextWriter,
     private readonly home: TextHome,
     private readonly liveTexts: Map<string, LiveText>,
+    private readonly onFragment: (fragment: string) => void,
   ) {}
 
   get delivered(): boolean {
@@ -50,6 +51,7 @@ export class TextJob implements Job {
     this.liveTexts.set(this.id, live);
     const finish = await this.writer.write(context, (fragment) => {
       live.add(fragment);
+      this.onFragment(fragment);
       return !live.text.full;
     });
     if (finish === 'blocked') return 'blocked';

@@ -45,7 +45,7 @@ async function checkTestCap(tx: Db, user: LockedUser, credits: number, cap: numb
       and(or(eq(purchases.userId, user.id), eq(purchases.testerHash, user.identityHash)), eq(purchases.test, true)),
     );
   if (Number(had?.credits) + credits > cap) {
-    throw new Refusal('test_purchase_limit', `Test purchases are limited to ${cap} credits a person.`);
+    throw new Refusal('test_purchase_limit', `Test purchases are limited to ${cap} credits a person.`, { final: true });
   }
 }
 
@@ -61,7 +61,8 @@ export function grant(
     const earlier = await earlierGrant(tx, userId, key, balance);
     if (earlier) return earlier;
     if (receipt.buyerId?.toLowerCase() !== userId) throw ofAnotherAccount();
-    if (!receipt.paid) return { state: 'pending', credits: 0, balance, waitingFor: 'approval' };
+    if (receipt.state === 'pending') return { state: 'pending', credits: 0, balance, waitingFor: 'approval' };
+    if (receipt.state !== 'paid') throw invalidPurchase(`it was ${receipt.state}`, { final: true });
 
     const pack = settings.PACKS.find((candidate) => candidate.productId === productId);
     if (!pack) throw invalidPurchase('its product is not one of the packs');

@@ -5,12 +5,19 @@ import type { Api } from '../../core/http/api';
 import type { Stores } from '../../providers/store';
 import { consumeDue } from './consumption';
 import { unlinkPurchases } from './grants';
-import { pollPlayRefunds } from './play-refunds';
+import { lastPollSeconds, pollPlayRefunds } from './play-refunds';
 import { applyWaitingRefunds } from './refunds';
 import { takeAppStoreNotice, verifyPurchase } from './verification';
 
 export function purchasesFeature(core: Core, stores: Stores & { addDemoRoutes?(api: Api): void }): Feature {
   const { play } = stores;
+  if (play) {
+    core.metrics.gauge(
+      'play_refunds_read_timestamp_seconds',
+      "When Play's refunds were last read in full.",
+      async () => [{ value: await lastPollSeconds(core.db) }],
+    );
+  }
   return {
     routes(api) {
       api.on(CREDIT_ROUTES.verifyPurchase, ({ user, body }) => verifyPurchase(core, stores, user, body));

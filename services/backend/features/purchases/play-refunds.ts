@@ -1,6 +1,6 @@
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import type { Core } from '../../core';
-import { inSeconds } from '../../core/db/database';
+import { type Db, inSeconds } from '../../core/db/database';
 import { sha256 } from '../../core/hash';
 import { playKey, type PlayStore } from '../../providers/store';
 import { applyWaitingRefunds, recordNotices } from './refunds';
@@ -52,4 +52,10 @@ export async function pollPlayRefunds(core: Core, play: PlayStore): Promise<void
   }
   await db.update(playPolls).set({ readUntil: turn.startedAt });
   await applyWaitingRefunds(core);
+}
+
+/** As Unix time, which is 0 if no poll has ever succeeded. */
+export async function lastPollSeconds(db: Db): Promise<number> {
+  const [poll] = await db.select().from(playPolls);
+  return (poll?.readUntil?.getTime() ?? 0) / 1000;
 }

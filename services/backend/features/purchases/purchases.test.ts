@@ -184,3 +184,22 @@ test('the server consumes after the grant, retries until that holds, and then fo
   await expect.poll(waiting).toHaveLength(0);
   expect(play.orders.get(ours).consumed).toBe(true);
 });
+
+test("a refusal is final only for the caller's own purchase that can never be granted", async () => {
+  const [user, other] = [await world.signIn(), await world.signIn()];
+  const isFinal = async (token, platform?) => (await user.verify(await token, platform)).body.error.final ?? false;
+  const revoked = { revocationDate: Date.now() };
+  expect([
+    await isFinal(onPlay(user, { state: 'CANCELLED' })),
+    await isFinal(onPlay(user, { refunded: 1 })),
+    await isFinal(onPlay(user, { test: true, quantity: 3 })),
+    await isFinal(onAppStore(user, revoked), 'ios'),
+  ]).toEqual(Array(4).fill(true));
+  expect([
+    await isFinal(onPlay(other, { state: 'CANCELLED' })),
+    await isFinal(onAppStore(other, revoked), 'ios'),
+    await isFinal(onPlay(user, { productId: 'a_hat' })),
+    await isFinal('unknown'),
+    await isFinal((await makeChain()).sign(transaction(user, revoked)), 'ios'),
+  ]).toEqual(Array(5).fill(false));
+});

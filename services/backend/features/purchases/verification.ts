@@ -12,13 +12,18 @@ function notSetUp(store: string): Refusal {
   return new Refusal('store_not_configured', `This server is not set up for ${store} purchases.`);
 }
 
+function noteStoreError({ log, metrics }: Core, platform: PurchaseRequest['platform'], error: unknown): void {
+  log.warn({ error, platform }, 'a store could not be asked');
+  metrics.countProviderError(`${platform}_purchase`, error);
+}
+
 export async function verifyPurchase(
   core: Core,
   stores: Stores,
   user: Caller,
   body: PurchaseRequest,
 ): Promise<PurchaseAnswer> {
-  const { db, chores, log } = core;
+  const { db, chores } = core;
   const { balance } = user.account;
   const fromPlay = body.platform === 'android';
   const store = fromPlay ? stores.play : stores.appStore;
@@ -26,7 +31,7 @@ export async function verifyPurchase(
 
   const receipt = await store.verify(body.purchaseToken).catch((error: unknown) => {
     if (error instanceof Refusal) return error;
-    log.warn({ error, platform: body.platform }, 'a store could not be asked');
+    noteStoreError(core, body.platform, error);
   });
   if (receipt && !(receipt instanceof Refusal)) {
     const answer = await grant(core, user.id, receipt, body);
@@ -46,7 +51,7 @@ export async function takeAppStoreNotice(core: Core, { appStore }: Stores, signe
   if (!appStore) throw notSetUp('App Store');
   const notice = await appStore.readNotice(signedPayload).catch((error: unknown) => {
     if (error instanceof Refusal) throw error;
-    core.log.warn({ error, platform: 'ios' }, 'a store could not be asked');
+    noteStoreError(core, 'ios', error);
     throw new Refusal('unavailable', "Apple's certificates could not be checked. Try again.");
   });
   if (!notice) return;

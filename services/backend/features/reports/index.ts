@@ -1,11 +1,15 @@
 import { REPORT_ROUTES } from '../../../contract/reports';
 import type { Core } from '../../core';
 import type { Feature } from '../../core/feature';
-import { fileReport, purgeReports, releaseOldFiles } from './queue';
+import { fileReport, IS_OPEN, purgeReports, releaseOldFiles } from './queue';
+import { reports } from './tables';
 
 const TEN_MINUTES_MS = 600_000;
 
 export function reportsFeature(core: Core): Feature {
+  core.metrics.gauge('open_reports', 'Reports that nobody has closed.', async () => [
+    { value: await core.db.$count(reports, IS_OPEN) },
+  ]);
   return {
     routes(api) {
       api.on(REPORT_ROUTES.report, ({ user, body }) => fileReport(core, user.id, body));
