@@ -20,7 +20,7 @@ const BADGES = {
 } as const;
 
 export function LedgerRow({
-  entry: { delta, reason, action, outcome, createdAt },
+  entry: { delta, reason, action, outcome, note, createdAt },
 }: {
   entry: LedgerEntry;
 }): ReactElement {
@@ -31,7 +31,7 @@ export function LedgerRow({
   return (
     <Row
       title={title}
-      detail={why + fullMoment(createdAt, i18n.language)}
+      detail={(note ? `${note}\n` : why) + fullMoment(createdAt, i18n.language)}
       leading={
         <Badge {...BADGES[reason !== 'spend' ? reason : kind === 'chat' || kind === 'image' ? kind : 'other']} />
       }

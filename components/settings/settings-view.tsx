@@ -11,13 +11,13 @@ import type { Loaded } from '../ui/loading';
 import { NotLoaded } from '../ui/placeholder';
 import { Screen, Scrolling } from '../ui/screen';
 import { useSheet } from '../ui/sheet';
-import { Spinner } from '../ui/spinner';
+import { type Leaving, LeavingRows } from './leaving-rows';
 
 interface Props {
   account: Loaded<Account>;
   language: LanguageChoice;
   privacyPolicyUrl: string | null | undefined;
-  leaving: { signOut(): void; deleteAccount(): void; deleting: boolean };
+  leaving: Leaving;
   onLanguage(choice: LanguageChoice): void;
   onReplyLanguage(): void;
   onCredits(): void;
@@ -47,12 +47,6 @@ export function SettingsView({
         chosen: choice === language,
         run: () => onLanguage(choice as LanguageChoice),
       })),
-    });
-  const confirmDeletion = (): void =>
-    openSheet({
-      title: t('settings.deleteTitle'),
-      hint: t('settings.deleteHint', { amount }),
-      options: [{ label: t('settings.deleteConfirm'), icon: 'remove', destructive: true, run: leaving.deleteAccount }],
     });
 
   return (
@@ -109,22 +103,7 @@ export function SettingsView({
               />
             </Group>
           )}
-          <Group>
-            <Row
-              title={t('settings.signOut')}
-              tone="tint"
-              leading={<Icon name="signOut" />}
-              onPress={leaving.signOut}
-            />
-            {user && (
-              <Row
-                title={t('settings.delete')}
-                tone="danger"
-                leading={leaving.deleting ? <Spinner /> : <Icon name="remove" colour="danger" />}
-                onPress={confirmDeletion}
-              />
-            )}
-          </Group>
+          <LeavingRows account={user} leaving={leaving} openSheet={openSheet} />
         </View>
       </Scrolling>
       {sheet}

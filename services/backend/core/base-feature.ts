@@ -48,7 +48,7 @@ export function baseFeature({ db, runner, texts, media, usage, chores }: Core): 
         step: (tx, userId) =>
           tx
             .update(ledger)
-            .set({ userId: null, actionId: null })
+            .set({ userId: null, actionId: null, note: null })
             .where(ownedBatch(tx, ledger, userId, ledger.position))
             .returning({ id: ledger.id }),
       },
