@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { typedText } from './fields';
 import { AUTO_LANGUAGE, REPLY_LANGUAGES } from './languages';
-import { PAPER_SIZES, RESUME_DATE, RESUME_LINE_MAX, RESUME_MAX_BYTES, RESUME_TEMPLATES } from './resume.values';
+import {
+  entryKey,
+  PAPER_SIZES,
+  RESUME_DATE,
+  RESUME_LINE_MAX,
+  RESUME_MAX_BYTES,
+  RESUME_TEMPLATES,
+} from './resume.values';
 
 const LANGUAGE_CODES = REPLY_LANGUAGES.map(({ code }) => code);
 
@@ -41,6 +48,10 @@ export const Contact = z.object({
 });
 export type Contact = z.infer<typeof Contact>;
 
+function entriesOf<Entry extends z.ZodType<Job | Study>>(entry: Entry): z.ZodArray<Entry> {
+  return z.array(entry).refine((all) => new Set(all.map(entryKey)).size === all.length, 'must not repeat an id');
+}
+
 export const ResumeContent = z.object({
   label: Line.default('').describe('Tells resumes apart in a list. It is not printed.'),
   template: z.enum(RESUME_TEMPLATES),
@@ -55,8 +66,8 @@ export const ResumeContent = z.object({
     .describe('What `auto` gives while the text is too short to tell.'),
   contact: Contact,
   summary: Prose,
-  experience: z.array(Job),
-  education: z.array(Study),
+  experience: entriesOf(Job),
+  education: entriesOf(Study),
   skills: z.array(Line),
 });
 export type ResumeContent = z.infer<typeof ResumeContent>;

@@ -6,6 +6,8 @@ import { ResumeContent } from './resume-content';
 import { IMPORT_TEXT, JOB_ADVERT, REWRITABLE_SECTIONS } from './resume.values';
 import { byId, paged, type Routes } from './route';
 
+const Count = z.coerce.number().int().positive();
+
 export const ResumeSave = ResumeContent.extend({
   revision: z
     .int32()
@@ -26,13 +28,11 @@ export const Resume = ResumeContent.extend({
 });
 export type Resume = z.infer<typeof Resume>;
 
-export const ResumePage = z.object({
-  image: z.string().describe('A data URI of the page, drawn from the PDF.'),
-  width: z.int(),
-  height: z.int(),
-  pageCount: z.int(),
+export const ResumePages = z.object({
+  revision: z.int(),
+  urls: z.array(z.string()).describe("A picture of each page of the PDF, at a path that needs the owner's token."),
 });
-export type ResumePage = z.infer<typeof ResumePage>;
+export type ResumePages = z.infer<typeof ResumePages>;
 
 export const ImportRequest = ResumeContent.pick({ paper: true, likelyLanguage: true })
   .extend({ id: Id, text: typedText(IMPORT_TEXT).optional(), uploadId: Id.optional() })
@@ -92,12 +92,21 @@ export const RESUME_ROUTES = {
     answer: 'file',
     perMinute: 120,
   },
+  resumePages: {
+    method: 'get',
+    path: '/resumes/:id/pages',
+    summary: "The pages of a resume's PDF",
+    params: byId,
+    answer: ResumePages,
+    perMinute: 120,
+  },
   resumePage: {
     method: 'get',
     path: '/resumes/:id/pages/:number',
-    summary: "A picture of one page of a resume's PDF, counted from 1",
-    params: byId.extend({ number: z.coerce.number().int().positive() }),
-    answer: ResumePage,
+    summary: 'A WebP picture of one page, counted from 1',
+    params: byId.extend({ number: Count }),
+    query: z.object({ revision: Count.optional() }),
+    answer: 'file',
     perMinute: 120,
   },
   importResume: {

@@ -25,6 +25,10 @@ const MONEY_RULES = {
   'a charged reply is empty': `select m.id from messages m join actions a on a.id = turn_id where role = 'assistant' and text = ''
     and state <> 'pending' and not exists (select from ledger where action_id = a.id and reason = 'refund')`,
   'an image and its charge disagree': `select id from images join actions using (id) where (state = 'done') <> (file_id is not null)`,
+  'a rewrite and its charge disagree': `select id from resume_rewrites join actions using (id), jsonb_array_elements(passages) p
+    where (state = 'done') <> (p->>'after' <> '')`,
+  'an import that was not charged left a resume': `select id from resumes join actions using (id)
+    where kind = 'resume_import' and state <> 'done'`,
   'a roadmap and its charge disagree': `select id from roadmaps join actions using (id)
     where case when state = 'done' then jsonb_array_length(steps) not between 5 and 8 else steps <> '[]' end`,
   'purchases and their ledger rows disagree': `select 1 as id where (select coalesce(sum(credits), 0) from purchases)

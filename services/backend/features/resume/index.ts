@@ -1,4 +1,3 @@
-import contentDisposition from 'content-disposition';
 import { eq, inArray } from 'drizzle-orm';
 import { RESUME_ROUTES } from '../../../contract/resume';
 import type { Core } from '../../core';
@@ -7,7 +6,9 @@ import { actions } from '../../core/db/tables';
 import type { Feature } from '../../core/feature';
 import { asUser } from '../../core/user-lock';
 import type { Model } from '../../providers/openai-model';
+import { importRoutes } from './import/routes';
 import { Printer } from './pdf/printer';
+import { pdfRoutes } from './pdf/routes';
 import { describeResume, listResumes, requireResume, resumeText, saveResume } from './resumes';
 import { requireRewrite } from './rewrite/rewrites';
 import { rewriteRoutes } from './rewrite/routes';
@@ -19,7 +20,10 @@ export function resumeFeature(core: Core, { model }: { model: Model }): Feature 
   const terms = { defaultCost: 1, deadlineSeconds: settings.DEADLINE_SECONDS };
 
   return {
-    kinds: [{ name: 'resume_rewrite', ...terms, maxActive: 10 }],
+    kinds: [
+      { name: 'resume_rewrite', ...terms, maxActive: 10 },
+      { name: 'resume_import', ...terms, maxActive: 3 },
+    ],
 
     routes(api) {
       api.on(RESUME_ROUTES.resumes, ({ user, query }) => listResumes(db, user.id, query.cursor));
@@ -43,23 +47,8 @@ export function resumeFeature(core: Core, { model }: { model: Model }): Feature 
         );
       });
 
-      api.on(RESUME_ROUTES.resumePdf, async ({ user, params }) => {
-        const resume = await requireResume(db, user.id, params.id);
-        const { pdf } = await printer.pdf(resume.content, resume.printedIn);
-        const headers = {
-          'Content-Type': 'application/pdf',
-          'Content-Disposition': contentDisposition(describeResume(resume).fileName, { fallback: 'Resume.pdf' }),
-          'Cache-Control': 'no-store',
-          'X-Content-Type-Options': 'nosniff',
-        };
-        return new Response(pdf, { headers });
-      });
-
-      api.on(RESUME_ROUTES.resumePage, async ({ user, params }) => {
-        const { content, printedIn } = await requireResume(db, user.id, params.id);
-        return printer.page(content, printedIn, params.number);
-      });
-
+      pdfRoutes(api, db, printer);
+      importRoutes(api, core, model);
       rewriteRoutes(api, core, model);
     },
 

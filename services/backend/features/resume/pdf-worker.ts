@@ -1,16 +1,14 @@
 import workerpool from 'workerpool';
 import type { ResumeContent } from '../../../contract/resume-content';
-import type { PagePicture } from './pdf/page-picture';
 import { typeset, type Unprintable } from './pdf/typeset';
 
-export type Drawn = { picture: PagePicture | null; pageCount: number } | Unprintable;
+export type Drawn = { picture: Buffer | null } | Unprintable;
 
 async function drawPage(resume: ResumeContent, language: string, pageNumber: number): Promise<Drawn> {
   const made = typeset(resume, language);
   if (!('pdf' in made)) return made;
   const { pagePicture } = await import('./pdf/page-picture');
-  const picture = pageNumber > made.pageCount ? null : await pagePicture(made.pdf, pageNumber);
-  return { picture, pageCount: made.pageCount };
+  return { picture: pageNumber > made.pageCount ? null : await pagePicture(made.pdf, pageNumber) };
 }
 
 workerpool.worker({ typeset, drawPage, memory: () => process.memoryUsage.rss() });

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { uuid } from '../../../../tests/support/client';
 import { BLANK_RESUME, longResume, readPdf, RESUME } from '../../../../tests/support/resumes';
@@ -49,7 +50,7 @@ test("another user can do nothing with someone's resume", async () => {
   await user.call('POST', `/resumes/${id}/rewrites`, { id: rewrite, section: 'summary' });
   const other = await world.signIn();
   const attempts = [
-    ...['', '/pdf', '/pages/1', '/rewrites'].map((path) => ['GET', `/resumes/${id}${path}`]),
+    ...['', '/pdf', '/pages', '/pages/1', '/rewrites'].map((path) => ['GET', `/resumes/${id}${path}`]),
     ['PUT', `/resumes/${id}`, BLANK_RESUME],
     ['DELETE', `/resumes/${id}`],
     ['POST', `/resumes/${id}/rewrites`, { id: uuid(), section: 'summary' }],
@@ -85,6 +86,7 @@ test('other features get a resume as plain text', async () => {
   expect(await resumeText(world.core.db, user.id, id)).toContain(
     'Transport Planner, Aire Valley Foods\nJun 2017 – Dec 2020\n- Planned daily routes for 60 chilled vehicles\n',
   );
+  expect(await resumeText(world.core.db, user.id, id, { anonymous: true })).toMatch(/^Summary\n/);
 });
 
 test('the PDF is free, and has a safe name', async () => {
@@ -100,16 +102,20 @@ test('the PDF is free, and has a safe name', async () => {
 
 test('there is a picture of each page, and of no other', async () => {
   const { user, id } = await saved({ ...longResume(7), paper: 'letter' });
-  const [first, second] = [await user.get(`/resumes/${id}/pages/1`), await user.get(`/resumes/${id}/pages/2`)];
-  expect(second).toMatchObject({ pageCount: 2, image: expect.stringMatching(/^data:image\/webp;base64,/) });
-  expect(second.height / second.width).toBeCloseTo(11 / 8.5);
-  expect(second.image).not.toBe(first.image);
+  const { urls } = await user.get(`/resumes/${id}/pages`);
+  const fetchPage = (url) => user.fetch('GET', url.replace('/api', ''));
+  const [first, second] = await Promise.all(urls.map(async (url) => (await fetchPage(url)).bytes()));
+  const { format, width, height } = await sharp(second).metadata();
+  expect([urls.length, format, height / width]).toEqual([2, 'webp', expect.closeTo(11 / 8.5)]);
+  expect(Buffer.compare(first, second)).not.toBe(0);
+  await user.call('PUT', `/resumes/${id}`, RESUME);
+  expect((await fetchPage(urls[0])).status).toBe(409);
   expect((await user.call('GET', `/resumes/${id}/pages/3`)).status).toBe(404);
 });
 
 test('a character that no font has is named, and the resume stays saved', async () => {
   const { user, id } = await saved({ ...RESUME, summary: 'Shipped 🚀 in ᏣᎳᎩ' });
-  for (const path of ['pdf', 'pages/1']) {
+  for (const path of ['pdf', 'pages']) {
     expect(await user.call('GET', `/resumes/${id}/${path}`)).toMatchObject({
       status: 422,
       body: { error: { characters: ['Ꮳ', 'Ꮃ', 'Ꭹ', '🚀'], message: expect.stringContaining('🚀 (U+1F680)') } },

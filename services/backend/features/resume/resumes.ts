@@ -22,10 +22,11 @@ export async function requireResume(db: Db, userId: string, id: string): Promise
   return found(await db.select().from(resumes).where(owned), 'resume');
 }
 
-/** One of a user's resumes as plain text, for other features' prompts. It is empty if the resume is. */
-export async function resumeText(db: Db, userId: string, id: string): Promise<string> {
+/** One of a user's resumes as plain text, for other features' prompts. An anonymous one lacks name and contacts. */
+export async function resumeText(db: Db, userId: string, id: string, { anonymous = false } = {}): Promise<string> {
   const { content, printedIn } = await requireResume(db, userId, id);
-  return plainTextOf(outlineOf(content, printedIn));
+  const outline = outlineOf(content, printedIn);
+  return plainTextOf(anonymous ? { ...outline, name: '', contacts: [] } : outline);
 }
 
 export function listResumes(db: Db, userId: string, cursor: number | undefined): Promise<Page<Resume>> {
@@ -40,6 +41,11 @@ export function listResumes(db: Db, userId: string, cursor: number | undefined):
 export async function requireRoomForResume(tx: Db, userId: string): Promise<void> {
   if ((await tx.$count(resumes, eq(resumes.userId, userId))) < RESUMES_MAX) return;
   throw new Refusal('too_many_resumes', `An account keeps at most ${RESUMES_MAX} resumes. Delete one first.`);
+}
+
+export function requireRevision({ revision }: Pick<ResumeRow, 'revision'>, expected: number | undefined): void {
+  if (expected === undefined || expected === revision) return;
+  throw new Refusal('resume_changed', `This resume was changed elsewhere, and is at revision ${revision}.`);
 }
 
 /** Under the user's lock, which keeps two saves from both passing the check of the revision. */
@@ -59,9 +65,7 @@ export async function saveResume(tx: Db, userId: string, id: string, save: Resum
     return found(await inserted.onConflictDoNothing().returning(), 'resume');
   }
   if (stored.userId !== userId) throw notFound('resume');
-  if (edited !== undefined && edited !== stored.revision) {
-    throw new Refusal('resume_changed', `This resume was changed elsewhere, and is at revision ${stored.revision}.`);
-  }
+  requireRevision(stored, edited);
   const changed = tx.update(resumes).set({ ...values, updatedAt: sql`now()` });
   return only(await changed.where(eq(resumes.id, id)).returning());
 }

@@ -13,8 +13,9 @@ const TEXT_FACES: Record<ResumeTemplate, string[]> = {
 /** More of Vazirmatn's text can be read back from a PDF, but it lacks some letters of Sindhi and Pashto. */
 const ARABIC_FACES = ['Vazirmatn', 'Noto Sans Arabic'];
 const SCRIPTS =
-  'Hebrew Georgian Armenian Ethiopic Devanagari Bengali Gurmukhi Gujarati Oriya Tamil Telugu Kannada Malayalam Sinhala Thai Lao Myanmar Khmer';
-const SCRIPT_FACES = SCRIPTS.split(' ').map((script) => `Noto Sans ${script}`);
+  'Hebrew Georgian Armenian Ethiopic Devanagari Bengali Gurmukhi Gujarati Oriya Tamil Telugu Kannada Malayalam Sinhala Thai Lao Myanmar';
+/** Khmer is in Battambang, because what Typst sets in Noto's Khmer can't be read back. */
+const SCRIPT_FACES = [...SCRIPTS.split(' ').map((script) => `Noto Sans ${script}`), 'Battambang'];
 const SYMBOL_FACES = ['Noto Sans', 'Inter', 'Noto Sans Arabic'];
 
 const coverages = new Map<string, Set<number>>();

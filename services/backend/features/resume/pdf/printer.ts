@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-import type { ResumePage } from '../../../../contract/resume';
 import type { ResumeContent } from '../../../../contract/resume-content';
 import { RESUME_PAGES_MAX } from '../../../../contract/resume.values';
 import { notFound, Refusal } from '../../../core/http/errors';
@@ -28,6 +27,8 @@ function refusalOf(obstacle: Unprintable): Refusal {
 export class Printer {
   private readonly pool = workerPool('pdf-worker', {
     maxWorkers: WORKERS,
+    // A small young heap is collected often, and that is what frees Typst's documents.
+    flags: ['--max-semi-space-size=1'],
     env: { FONTCONFIG_FILE: join(TYPST_FOLDER, 'no-system-fonts.conf') },
   });
 
@@ -37,12 +38,11 @@ export class Printer {
     return made;
   }
 
-  async page(resume: ResumeContent, language: string, pageNumber: number): Promise<ResumePage> {
+  async page(resume: ResumeContent, language: string, pageNumber: number): Promise<Buffer> {
     const drawn = await this.run<Drawn>('drawPage', [resume, language, pageNumber]);
     if (!('picture' in drawn)) throw refusalOf(drawn);
     if (!drawn.picture) throw notFound('page');
-    const { webp, ...size } = drawn.picture;
-    return { image: `data:image/webp;base64,${webp.toString('base64')}`, ...size, pageCount: drawn.pageCount };
+    return drawn.picture;
   }
 
   /** The bytes that the first idle worker holds. */

@@ -34,7 +34,7 @@ function extraLeadingOf(text: string, heading: string): number {
   return Math.max(needOf(heading), needOf(text) / 2);
 }
 
-/** What a design reads as `sys.inputs.sheet`, or the characters that stand in its way. */
+/** What a design reads as `sheet.json`, or the characters that stand in its way. */
 export function sheetOf(resume: ResumeContent, language: string): { json: string } | { undrawable: string[] } {
   const outline = outlineOf(resume, language);
   const headings = headingsIn(language);
@@ -56,7 +56,8 @@ export function sheetOf(resume: ResumeContent, language: string): { json: string
   }));
 
   const text = [plainTextOf(outline), comma, ...sections.map(({ capitals }) => capitals)].join(' ');
-  const { families, undrawable } = chooseFonts(text, resume.template, language);
+  const characters = [...new Set(text)].join(' ');
+  const { families, undrawable } = chooseFonts(characters, resume.template, language);
   if (undrawable.length > 0) return { undrawable };
 
   const sheet = {
@@ -75,8 +76,8 @@ export function sheetOf(resume: ResumeContent, language: string): { json: string
     comma,
     rightToLeft,
     hasCapitals,
-    hasLongWords: /\S{28}/.test(text) || /\S{16}/.test(outline.name),
-    extraLeading: extraLeadingOf(text, headings.skills),
+    hasLongWords: /(?<!\S)\S{28}/.test(text) || /\S{16}/.test(outline.name),
+    extraLeading: extraLeadingOf(characters, headings.skills),
   };
   return { json: JSON.stringify(sheet) };
 }

@@ -16,7 +16,9 @@ export function typeset(resume: ResumeContent, language: string): Typeset {
   if ('undrawable' in sheet) return sheet;
   try {
     const mainFilePath = join(TYPST_FOLDER, `${resume.template}.typ`);
-    const compiled = compiler.compile({ mainFilePath, inputs: { sheet: sheet.json } });
+    // The file exists only in memory. It is quicker than `sys.inputs`, which makes Typst set itself up anew.
+    compiler.mapShadow(join(TYPST_FOLDER, 'sheet.json'), Buffer.from(sheet.json));
+    const compiled = compiler.compile({ mainFilePath });
     const document = compiled.result;
     if (!document) throw new Error(`Typst failed: ${JSON.stringify(compiled.takeError()?.shortDiagnostics)}`);
     const pageCount = document.numOfPages;

@@ -1,7 +1,7 @@
 // A book face in black, a centred name, and ruled headings.
 #import "shared.typ": *
 
-#let sheet = json(bytes(sys.inputs.sheet))
+#let sheet = json("sheet.json")
 #let soft = luma(70)
 
 #show: page-of.with(sheet, size: 10.5pt, leading: 0.6em, ink: luma(15), margin: (x: 22mm, y: 20mm))
@@ -26,13 +26,10 @@
   for paragraph in section.paragraphs { par(paragraph) }
   for (position, entry) in section.entries.enumerate() {
     let above = if position == 0 { 0pt } else { 18pt }
-    block(above: above, below: 0.85em, sticky: entry.points.len() > 0, breakable: false, with-dates(
-      {
-        text(size: 11pt, weight: "bold", entry.title)
-        if entry.place != "" { linebreak() + text(style: "italic", entry.place) }
-      },
-      text(size: 10pt, fill: soft, baseline: 0.7pt, entry.dates),
-    ))
+    block(above: above, below: 0.85em, sticky: entry.points.len() > 0, breakable: false, width: 100%, {
+      with-dates(text(size: 11pt, weight: "bold", entry.title), text(size: 10pt, fill: soft, entry.dates))
+      if entry.place != "" { linebreak() + text(style: "italic", entry.place) }
+    })
     points(entry, "•", 0.78em)
   }
   if section.skills.len() > 0 { par(section.skills.join(sheet.comma)) }

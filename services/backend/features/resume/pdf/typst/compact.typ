@@ -1,7 +1,7 @@
 // The most on a page: a narrow face, small margins, shaded headings, and one line to head each entry.
 #import "shared.typ": *
 
-#let sheet = json(bytes(sys.inputs.sheet))
+#let sheet = json("sheet.json")
 #let accent = rgb("#7a1f2b")
 #let soft = luma(75)
 
@@ -30,7 +30,7 @@
   for paragraph in section.paragraphs { par(paragraph) }
   for (position, entry) in section.entries.enumerate() {
     let above = if position == 0 { 0pt } else { 11.5pt }
-    block(above: above, below: 0.62em, sticky: entry.points.len() > 0, breakable: false, with-dates(
+    block(above: above, below: 0.62em, sticky: entry.points.len() > 0, breakable: false, width: 100%, with-dates(
       {
         text(weight: "bold", entry.title)
         if entry.place != "" { text(fill: luma(150), spacing: 200%, " | ") + entry.place }

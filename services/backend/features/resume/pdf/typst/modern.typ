@@ -1,7 +1,7 @@
 // A band of colour with the name, a timeline down the entries, and skills as tags. It is still one column.
 #import "shared.typ": *
 
-#let sheet = json(bytes(sys.inputs.sheet))
+#let sheet = json("sheet.json")
 #let deep = rgb("#12343f")
 #let accent = rgb("#0b6e7a")
 #let soft = rgb("#56626a")
@@ -37,13 +37,8 @@
 #let entry-of(entry) = {
   block(above: 18pt, below: 1em, sticky: entry.points.len() > 0, breakable: false, width: 100%, {
     dot
-    with-dates(
-      {
-        text(size: 10.6pt, weight: "bold", entry.title)
-        if entry.place != "" { linebreak() + text(fill: accent, entry.place) }
-      },
-      text(size: 9pt, fill: soft, baseline: 1.1pt, entry.dates),
-    )
+    with-dates(text(size: 10.6pt, weight: "bold", entry.title), text(size: 9pt, fill: soft, entry.dates))
+    if entry.place != "" { linebreak() + text(fill: accent, entry.place) }
   })
   points(entry, text(fill: accent, "•"), 0.9em)
 }

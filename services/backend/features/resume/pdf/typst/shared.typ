@@ -5,7 +5,8 @@
   sheet.contacts.map(it => box(if it.link == none { it.text } else { link(it.link, it.text) })).join([ #h(gap, weak: true) ])
 }
 
-#let with-dates(head, dates) = grid(columns: (1fr, auto), column-gutter: 1.2em, head, dates)
+// The dates end the first line of an entry. A grid would be slower, and would put them later in the reading order.
+#let with-dates(head, dates) = [#head #h(1fr) #box(dates)]
 
 // Hanging paragraphs look like Typst's own list, which takes three times as long to set.
 #let points(entry, marker, gap) = {

@@ -1,0 +1,124 @@
+import { expect, test } from 'vitest';
+import { uuid } from '../../../../../tests/support/client';
+import { docxOf, pdfOf } from '../../../../../tests/support/documents';
+import { RESUME } from '../../../../../tests/support/resumes';
+import { startWorld } from '../../../../../tests/support/world';
+
+const world = await startWorld();
+
+const TEXT = 'Maya Okafor, a transport planner at Aire Valley Foods since 2017';
+const NOTHING = {
+  name: '',
+  headline: '',
+  email: '',
+  phone: '',
+  location: '',
+  website: '',
+  summary: '',
+  experience: [],
+  education: [],
+  skills: [],
+};
+const ENTRY = {
+  title: 'Planner',
+  organisation: 'Aire',
+  location: '',
+  start: null,
+  end: null,
+  ongoing: false,
+  points: [],
+};
+
+const upload = async (user, bytes) => (await user.upload(bytes)).body.id;
+
+async function importing(user, source) {
+  const body = { id: uuid(), ...source };
+  const next = world.model.next();
+  const started = await user.call('POST', '/resume-imports', body);
+  expect(started).toMatchObject({ status: 202, body: { state: 'pending' } });
+  async function ended() {
+    await expect.poll(async () => (await user.get(`/actions/${body.id}`)).state).not.toBe('pending');
+    return user.get(`/actions/${body.id}`);
+  }
+  return { body, call: await next, ended };
+}
+
+test('pasted text becomes a resume for one credit, with no date that it did not give', async () => {
+  const user = await world.signIn();
+  const { body, call, ended } = await importing(user, { text: TEXT, paper: 'letter' });
+  expect([call.prompt, call.systemPrompt.includes('Maya')]).toEqual([TEXT, false]);
+  const experience = [
+    { ...ENTRY, start: { year: 2017, month: 6 }, ongoing: true, points: ['• Planned routes', 'Trained staff'] },
+    { ...ENTRY, start: { year: 2015, month: 13 } },
+    { ...ENTRY, start: { year: 15, month: 1 }, title: 'x'.repeat(300) },
+  ];
+  call.json({ ...NOTHING, name: 'Maya\nOkafor', experience, skills: ['SQL', 'SQL', ''] });
+
+  expect(await ended()).toMatchObject({ state: 'done', balance: 29 });
+  const resume = await user.get(`/resumes/${body.id}`);
+  expect(resume).toMatchObject({ paper: 'letter', contact: { name: 'Maya Okafor' }, skills: ['SQL'] });
+  expect(resume.experience).toMatchObject([
+    { title: 'Planner', employer: 'Aire', start: '2017-06', end: '', details: 'Planned routes\nTrained staff' },
+    { start: '2015', end: '2015' },
+    { start: '', end: '', title: 'x'.repeat(200) },
+  ]);
+});
+
+test('a PDF is read and removed, and a repeat is not charged', async () => {
+  const user = await world.signIn();
+  const id = uuid();
+  await user.call('PUT', `/resumes/${id}`, RESUME);
+  const uploadId = await upload(user, await (await user.fetch('GET', `/resumes/${id}/pdf`)).bytes());
+  const { body, call, ended } = await importing(user, { uploadId });
+  expect(call.prompt).toMatch(/^Maya Okafor\n.*Northgate Freight.*Aire Valley Foods/s);
+  call.json({ ...NOTHING, summary: 'Manager' });
+  await ended();
+  expect(await world.sql(`select id from uploads where id = '${uploadId}'`)).toEqual([]);
+  expect((await user.call('POST', '/resume-imports', body)).body).toMatchObject({ state: 'done', balance: 29 });
+});
+
+test('a DOCX is read with its page header and its line breaks', async () => {
+  const user = await world.signIn();
+  const uploadId = await upload(user, await docxOf(['Leeds\nUK', TEXT], ['maya@example.com']));
+  expect((await importing(user, { uploadId })).call.prompt).toBe(`maya@example.com\nLeeds\nUK\n${TEXT}`);
+});
+
+test.each([
+  ['a scan', 'document_has_no_text', () => pdfOf(['', ''])],
+  ["a scan with its app's stamp", 'document_has_no_text', () => pdfOf(Array(3).fill('Scanned with a phone'))],
+  ['a locked PDF', 'document_locked', () => pdfOf([TEXT], { locked: true })],
+  ['a cut PDF', 'document_damaged', () => pdfOf([TEXT]).subarray(0, 40)],
+  ['a cut DOCX', 'document_damaged', async () => (await docxOf([TEXT])).subarray(0, -60)],
+  ['21 pages', 'too_large', () => pdfOf(Array(21).fill(TEXT))],
+  ['too much text', 'too_large', () => docxOf(Array(1000).fill(TEXT))],
+])('%s is refused as %s, at no charge', async (_, code, make) => {
+  const user = await world.signIn();
+  const answer = await user.call('POST', '/resume-imports', { id: uuid(), uploadId: await upload(user, await make()) });
+  expect(answer.body.error.code).toBe(code);
+  expect(await user.all('/ledger')).toHaveLength(1);
+});
+
+test.each([
+  ['finds no resume', (call) => call.json({ ...NOTHING, name: 'Pancakes' }), 'stopped'],
+  ['is cut', (call) => call.message({ content: '{"name":"Maya"' }, 'length'), 'failed'],
+  ['is too large to save', (call) => call.json({ ...NOTHING, summary: 'a'.repeat(70_000) }), 'failed'],
+])('an answer that %s is refunded, and makes no resume', async (_, answer, state) => {
+  const user = await world.signIn();
+  const { call, ended } = await importing(user, { text: TEXT });
+  answer(call);
+  expect(await ended()).toMatchObject({ state, balance: 30 });
+  expect(await user.all('/resumes')).toEqual([]);
+});
+
+test("an import can't use another user's upload, or the id of a resume", async () => {
+  const [owner, other, id] = [await world.signIn(), await world.signIn(), uuid()];
+  const uploadId = await upload(owner, pdfOf([TEXT]));
+  await owner.call('PUT', `/resumes/${id}`, RESUME);
+  const statusOf = async (body) => (await other.call('POST', '/resume-imports', body)).status;
+  expect([
+    await statusOf({ id: uuid(), uploadId }),
+    await statusOf({ id, text: TEXT }),
+    await statusOf({ id }),
+  ]).toEqual([404, 409, 400]);
+  expect(await other.balance()).toBe(30);
+});
