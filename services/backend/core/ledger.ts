@@ -3,20 +3,28 @@ import type { LedgerEntry } from '../../contract/credits';
 import type { Page } from '../../contract/fields';
 import { type Db, only } from './db/database';
 import { readPage } from './db/paging';
+import { prepared } from './db/prepared';
 import { ledger, users } from './db/tables';
 
 type Entry = Omit<typeof ledger.$inferInsert, 'id' | 'position' | 'createdAt'> & { userId: string };
 
+const addAndMove = prepared(
+  'post to the ledger',
+  ['userId', 'delta', 'reason', 'actionId', 'actionKind', 'outcome', 'failureReason', 'note'],
+  (tx, entry) =>
+    tx
+      .with(tx.$with('entry').as(tx.insert(ledger).values(entry).returning({ id: ledger.id })))
+      .update(users)
+      .set({ balance: sql`${users.balance} + ${entry.delta}` })
+      .where(eq(users.id, entry.userId))
+      .returning({ balance: users.balance }),
+);
+
+const BLANK = { actionId: null, actionKind: null, outcome: null, failureReason: null, note: null };
+
 /** The only writer of balances: one statement adds the row and moves the balance by as much. */
 export async function post(tx: Db, entry: Entry): Promise<number> {
-  const row = tx.$with('entry').as(tx.insert(ledger).values(entry).returning({ id: ledger.id }));
-  const moved = await tx
-    .with(row)
-    .update(users)
-    .set({ balance: sql`${users.balance} + ${entry.delta}` })
-    .where(eq(users.id, entry.userId))
-    .returning({ balance: users.balance });
-  return only(moved).balance;
+  return only(await addAndMove(tx, { ...BLANK, ...entry })).balance;
 }
 
 export function listLedger(db: Db, userId: string, cursor: number | undefined): Promise<Page<LedgerEntry>> {

@@ -17,11 +17,13 @@ const usesOf = (quota: Quota, user: LockedUser): SQL | undefined =>
   and(eq(quotaUses.identityHash, user.identityHash), eq(quotaUses.quota, quota.name));
 
 /** The seconds until the quota has room again, or null while it has. */
-export function waitFor(quota: Quota, { identityHash }: LockedUser): SQL<number | null> {
-  if (quota.limit === 0) return sql`${quota.seconds}::int`;
+export function waitFor(
+  quota: { name: string | SQL; limit: number | SQL },
+  identityHash: string | SQL,
+): SQL<number | null> {
   return sql`(select ceil(extract(epoch from expires_at - now()))::int from ${quotaUses}
     where identity_hash = ${identityHash} and quota = ${quota.name} and expires_at > now()
-    order by expires_at desc offset ${quota.limit - 1} limit 1)`;
+    order by expires_at desc offset ${quota.limit}::int - 1 limit 1)`;
 }
 
 export function quotaRefusal({ refusal }: Quota, retryAfter: number): Refusal {
@@ -34,7 +36,8 @@ export async function countUse(tx: Db, quota: Quota, { identityHash }: LockedUse
 
 /** Under the user's lock: counts one use, or refuses with the wait. */
 export async function takeQuota(tx: Db, quota: Quota, user: LockedUser): Promise<void> {
-  const { wait } = only(await tx.select({ wait: waitFor(quota, user) }).from(sql`(select) as one_row`));
+  if (quota.limit === 0) throw quotaRefusal(quota, quota.seconds);
+  const { wait } = only(await tx.select({ wait: waitFor(quota, user.identityHash) }).from(sql`(select) as one_row`));
   if (wait !== null) throw quotaRefusal(quota, wait);
   await countUse(tx, quota, user);
 }

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { and, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import type { Account } from '../../contract/account';
 import { type Db, inSeconds } from './db/database';
+import { prepared } from './db/prepared';
 import { endedSessions, sessions, users } from './db/tables';
 import { sha256 } from './hash';
 import { type Refusal, signedOut } from './http/errors';
@@ -44,16 +45,8 @@ export async function createSession(tx: Db, userId: string): Promise<string> {
   return token;
 }
 
-async function rejectionOf(db: Db, tokenHash: string): Promise<Refusal> {
-  const ofDeletedAccount = await db.$count(endedSessions, eq(endedSessions.tokenHash, tokenHash));
-  return signedOut(ofDeletedAccount ? { accountDeleted: true } : {});
-}
-
-export async function authenticate(db: Db, settings: Settings, authorization: string | undefined): Promise<Caller> {
-  const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-  if (!token) throw signedOut();
-  const tokenHash = sha256(token);
-  const [session] = await db
+const findSession = prepared('find a session', ['tokenHash'], (db, { tokenHash }) =>
+  db
     .select({
       account: ACCOUNT_COLUMNS,
       provider: users.provider,
@@ -63,7 +56,19 @@ export async function authenticate(db: Db, settings: Settings, authorization: st
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, sql`now()`)));
+    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, sql`now()`))),
+);
+
+async function rejectionOf(db: Db, tokenHash: string): Promise<Refusal> {
+  const ofDeletedAccount = await db.$count(endedSessions, eq(endedSessions.tokenHash, tokenHash));
+  return signedOut(ofDeletedAccount ? { accountDeleted: true } : {});
+}
+
+export async function authenticate(db: Db, settings: Settings, authorization: string | undefined): Promise<Caller> {
+  const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  if (!token) throw signedOut();
+  const tokenHash = sha256(token);
+  const [session] = await findSession(db, { tokenHash });
   if (!session?.subject) throw await rejectionOf(db, tokenHash);
 
   const { account, provider, subject } = session;

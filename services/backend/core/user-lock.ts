@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import pRetry from 'p-retry';
 import type { Db } from './db/database';
 import { isLockTimeout } from './db/faults';
+import { prepared } from './db/prepared';
 import { users } from './db/tables';
 import { Refusal, signedOut } from './http/errors';
 
@@ -45,8 +46,8 @@ export async function inTurn<Result>(
   });
 }
 
-async function lockRow(tx: Db, id: string): Promise<LockedUser | undefined> {
-  const [user] = await tx
+const selectForUpdate = prepared('lock a user', ['id'], (tx, { id }) =>
+  tx
     .select({
       id: users.id,
       balance: users.balance,
@@ -55,10 +56,13 @@ async function lockRow(tx: Db, id: string): Promise<LockedUser | undefined> {
     })
     .from(users)
     .where(eq(users.id, id))
-    .for('no key update')
-    .catch((error: unknown) => {
-      throw isLockTimeout(error) ? new UserIsBusy() : error;
-    });
+    .for('no key update'),
+);
+
+async function lockRow(tx: Db, id: string): Promise<LockedUser | undefined> {
+  const [user] = await selectForUpdate(tx, { id }).catch((error: unknown) => {
+    throw isLockTimeout(error) ? new UserIsBusy() : error;
+  });
   return user;
 }
 

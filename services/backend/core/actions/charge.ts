@@ -1,6 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { PAID_ACTIONS_PER_MINUTE } from '../../../contract/limits';
 import { type Db, inSeconds } from '../db/database';
+import { prepared } from '../db/prepared';
 import { actions } from '../db/tables';
 import { sha256 } from '../hash';
 import { notFound, Refusal } from '../http/errors';
@@ -8,7 +9,7 @@ import { post } from '../ledger';
 import { type Quota, quotaRefusal, waitFor } from '../quotas';
 import type { LockedUser } from '../user-lock';
 import type { Intent } from './job';
-import { runningOf } from './running';
+import { IS_RUNNING } from './running';
 
 export interface Terms {
   cost: number;
@@ -16,6 +17,24 @@ export interface Terms {
   leaseSeconds: number;
   allowance: Quota;
 }
+
+// The limits are read by the insert itself, which saves round trips while the lock is held.
+const insertAction = prepared(
+  'open an action',
+  ['id', 'userId', 'kind', 'cost', 'inputHash', 'leaseSeconds', 'quota', 'limit', 'identityHash'],
+  (tx, { leaseSeconds, quota, limit, identityHash, ...action }) => {
+    const isOwn = eq(actions.userId, action.userId);
+    return tx
+      .insert(actions)
+      .values({ ...action, leaseUntil: inSeconds(leaseSeconds) })
+      .onConflictDoNothing()
+      .returning({
+        recent: tx.$count(actions, and(isOwn, gt(actions.createdAt, sql`now() - interval '1 minute'`))),
+        active: tx.$count(actions, and(isOwn, IS_RUNNING, eq(actions.kind, action.kind))),
+        allowanceWait: waitFor({ name: quota, limit }, identityHash),
+      });
+  },
+);
 
 async function requireSameRequest(tx: Db, { id, userId }: Intent, inputHash: string): Promise<void> {
   const [earlier] = await tx.select().from(actions).where(eq(actions.id, id));
@@ -28,17 +47,13 @@ export async function charge(tx: Db, user: LockedUser, intent: Intent, terms: Te
   const { id, userId, kind, input } = intent;
   const { cost, maxActive, allowance } = terms;
   const inputHash = sha256(JSON.stringify([kind, input]));
-  const inLastMinute = and(eq(actions.userId, userId), gt(actions.createdAt, sql`now() - interval '1 minute'`));
-  // The limits are read by the insert itself, which saves round trips while the lock is held.
-  const [before] = await tx
-    .insert(actions)
-    .values({ id, userId, kind, cost, inputHash, leaseUntil: inSeconds(terms.leaseSeconds) })
-    .onConflictDoNothing()
-    .returning({
-      recent: tx.$count(actions, inLastMinute),
-      active: tx.$count(actions, runningOf(userId, eq(actions.kind, kind))),
-      allowanceWait: waitFor(allowance, user),
-    });
+  const limits = {
+    leaseSeconds: terms.leaseSeconds,
+    quota: allowance.name,
+    limit: allowance.limit,
+    identityHash: user.identityHash,
+  };
+  const [before] = await insertAction(tx, { id, userId, kind, cost, inputHash, ...limits });
   if (!before) return void (await requireSameRequest(tx, intent, inputHash));
 
   if (before.active >= maxActive) {

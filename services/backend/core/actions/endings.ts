@@ -1,7 +1,8 @@
-import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import type { ActionKind } from '../../../contract/choices';
 import type { Chores } from '../chores';
 import { type Db, PURGE_BATCH } from '../db/database';
+import { prepared } from '../db/prepared';
 import { actions } from '../db/tables';
 import { post } from '../ledger';
 import type { Logger } from '../log';
@@ -13,6 +14,21 @@ import { IS_RUNNING, runningOf, type Scope } from './running';
 
 /** The sweeper moves on from a user whose lock is held, and comes back on its next pass. */
 const SWEEPER_PATIENCE_MS = 1000;
+
+const IS_EXPIRED = lt(actions.leaseUntil, sql`now()`);
+
+const markEnded = prepared(
+  'end an action',
+  ['id', 'userId', 'state', 'reason', 'delivered', 'charged', 'onlyIfExpired'],
+  (tx, { id, userId, charged, onlyIfExpired, ...ending }) =>
+    tx
+      .update(actions)
+      .set({ ...ending, refunded: sql`case when ${charged} then 0 else ${actions.cost} end` })
+      .where(
+        and(eq(actions.id, id), eq(actions.userId, userId), IS_RUNNING, sql`(not ${onlyIfExpired} or ${IS_EXPIRED})`),
+      )
+      .returning({ kind: actions.kind, refunded: actions.refunded }),
+);
 
 export interface Ending extends Outcome {
   /** The user has some of the result. */
@@ -48,11 +64,10 @@ export class Endings {
 
   /** Fails the work of instances that died, and work that has waited outside for too long. True if there may be more. */
   async failExpired(chores: Chores): Promise<boolean> {
-    const expired = lt(actions.leaseUntil, sql`now()`);
     const abandoned = await this.db
       .select({ id: actions.id, userId: actions.userId, delivered: actions.delivered, waiting: actions.waiting })
       .from(actions)
-      .where(and(IS_RUNNING, expired))
+      .where(and(IS_RUNNING, IS_EXPIRED))
       .orderBy(sql`random()`)
       .limit(PURGE_BATCH);
     const stuck = new Set<string>();
@@ -63,7 +78,7 @@ export class Endings {
       await withUserLock(
         this.db,
         userId,
-        async (tx, user) => user && this.end(tx, user, id, ending, expired),
+        async (tx, user) => user && this.end(tx, user, id, ending, true),
         SWEEPER_PATIENCE_MS,
       );
       stuck.delete(userId);
@@ -76,16 +91,12 @@ export class Endings {
     user: LockedUser,
     id: string,
     ending: Ending,
-    condition?: SQL,
+    onlyIfExpired = false,
   ): Promise<EndedAction | undefined> {
     const { state, reason, delivered, keep } = ending;
     const userId = user.id;
     const charged = state === 'done' || (state === 'stopped' && delivered);
-    const [row] = await tx
-      .update(actions)
-      .set({ state, reason, delivered, refunded: charged ? 0 : actions.cost })
-      .where(and(eq(actions.id, id), eq(actions.userId, userId), IS_RUNNING, condition))
-      .returning({ kind: actions.kind, refunded: actions.refunded });
+    const [row] = await markEnded(tx, { id, userId, state, reason, delivered, charged, onlyIfExpired });
     if (!row) return undefined;
 
     const { kind, refunded } = row;

@@ -2,6 +2,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { IS_RUNNING, lockStillRunning } from '../actions/running';
 import type { Db } from '../db/database';
+import { prepared } from '../db/prepared';
 import { actions, textPieces } from '../db/tables';
 import type { LiveText } from './live-text';
 
@@ -33,9 +34,16 @@ export async function savePieces(db: Db, texts: ReadonlyMap<string, LiveText>): 
   for (const { id, live, start, text } of grown) if (saved.has(id)) live.savedLength = start + text.length;
 }
 
+const deletePieces = prepared('delete pieces', ['actionId'], (tx, { actionId }) =>
+  tx
+    .delete(textPieces)
+    .where(eq(textPieces.actionId, actionId))
+    .returning({ start: textPieces.start, text: textPieces.text }),
+);
+
 /** Removes an action's pieces, and gives their text. */
 export async function takePieces(tx: Db, actionId: string): Promise<string> {
-  const pieces = await tx.delete(textPieces).where(eq(textPieces.actionId, actionId)).returning();
+  const pieces = await deletePieces(tx, { actionId });
   return pieces
     .sort((a, b) => a.start - b.start)
     .map(({ text }) => text)
