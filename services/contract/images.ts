@@ -10,8 +10,16 @@ export const ImageRequest = z.object({
   prompt: typedText(IMAGE_PROMPT),
   style: z.enum(IMAGE_STYLES),
   size: z.enum(IMAGE_SIZES),
+  transparent: z.boolean().optional().describe('Asks for a picture with no background, as a logo needs.'),
 });
 export type ImageRequest = z.infer<typeof ImageRequest>;
+
+export const ImageEditRequest = z.object({
+  id: Id.describe('Of the new image.'),
+  prompt: typedText(IMAGE_PROMPT),
+  transparent: z.boolean().optional().describe('As the original, unless given.'),
+});
+export type ImageEditRequest = z.infer<typeof ImageEditRequest>;
 
 const FilePath = z
   .string()
@@ -49,6 +57,15 @@ export const IMAGE_ROUTES = {
     path: '/images',
     summary: 'Start an image (paid)',
     body: ImageRequest,
+    answer: AcceptedImage,
+    status: 202,
+  },
+  editImage: {
+    method: 'post',
+    path: '/images/:id/edits',
+    summary: 'Start a changed copy of a finished image, which stays as it is (paid)',
+    params: byId,
+    body: ImageEditRequest,
     answer: AcceptedImage,
     status: 202,
   },

@@ -37,8 +37,11 @@ function newTurn({ person }, step) {
 }
 
 async function orderImage({ request }, image) {
-  if ((await request('POST', '/images', { id: image.id, prompt: image.prompt, style: 'none', size: '1024x1024' })).ok)
-    image.accepted = true;
+  const { id, prompt, originalId } = image;
+  const response = await (originalId
+    ? request('POST', `/images/${originalId}/edits`, { id, prompt })
+    : request('POST', '/images', { id, prompt, style: 'none', size: '1024x1024' }));
+  if (response.ok) image.accepted = true;
 }
 
 function newImage({ person }, { fate }) {
@@ -92,6 +95,14 @@ export const OPERATIONS = {
   ],
   image: [10, (user, step) => orderImage(user, newImage(user, step))],
   imageRush: [3, (user, step) => several(8, () => orderImage(user, newImage(user, step)))],
+  // The original may be unfinished, failed, deleted, or deleted while it is being changed.
+  imageEdit: [
+    8,
+    (user, step) => {
+      const originalId = pickFrom(user.person.images.slice(-5), step)?.id;
+      return originalId && orderImage(user, Object.assign(newImage(user, step), { originalId }));
+    },
+  ],
   imageReplay: [
     5,
     (user, step) => user.person.images.length > 0 && orderImage(user, pickFrom(user.person.images, step)),

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { startModelClient, workContext } from '../../../tests/support/model-client';
@@ -39,13 +40,14 @@ test('an image is asked for as a JPEG, and its usage is reported', async () => {
 });
 
 test('an edit sends the picture with its name and type, and a transparent one asks for a PNG', async () => {
-  const picture = { bytes: Buffer.from('original'), type: 'image/png' };
+  const bytes = Buffer.from('original');
+  const picture = { body: Readable.from([bytes]), type: 'image/png' };
   const { call, outcome, kept } = await startImage({ picture, transparent: true }, { OPENAI_GATEWAY: 'true' });
   expect(call.kind).toBe('edit');
   expect(call.request).toEqual({
     ...{ ...FOX, model: 'gpt-image-2.6-flare', quality: 'medium', output_format: 'png', background: 'transparent' },
     safety_identifier: expect.stringMatching(/^[\da-f]{64}$/),
-    image: { ...picture, name: 'image.png' },
+    image: { bytes, type: 'image/png', name: 'image.png' },
   });
   call.picture(PICTURE);
   expect([await outcome, kept]).toEqual(['done', [PICTURE]]);

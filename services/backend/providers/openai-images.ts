@@ -1,4 +1,4 @@
-import { type APIPromise, type OpenAI, toFile } from 'openai';
+import { type APIPromise, type OpenAI, toStreamingFile } from 'openai';
 import type { ImageSize } from '../../contract/choices';
 import { sha256 } from '../core/hash';
 import { WorkError } from '../core/log';
@@ -7,7 +7,6 @@ import type { WorkContext } from '../core/work';
 import { usageOf } from './openai-answers';
 import type { ModelServer } from './openai-client';
 import { ModelError, orBlocked } from './openai-errors';
-import type { ModelFile } from './openai-messages';
 import { spool } from './openai-spool';
 
 export const MAX_IMAGE_BYTES = 20 * 1024 * 1024;
@@ -21,7 +20,8 @@ export interface ImageCall {
 }
 
 export interface EditCall extends ImageCall {
-  picture: ModelFile;
+  /** Streamed, so that it is not in memory for as long as the model draws. */
+  picture: { body: AsyncIterable<Uint8Array>; type: string };
 }
 
 /** Checks and stores the picture. Only a few run at once, which bounds memory, so it must not keep the bytes. */
@@ -101,11 +101,15 @@ export function openAiImages({ client, isOpenAi }: ModelServer, settings: Settin
       }),
 
     editImage: (work, call, keep) =>
-      orBlocked(work.signal, async () => {
-        const { bytes, type } = call.picture;
-        const image = await toFile(bytes, type.replace('/', '.'), { type });
-        const request = { ...requestOf(work.userId, call), image };
-        return receive(work, client.images.edit(request, { signal: work.signal }), keep);
+      orBlocked(work.signal, () => {
+        const { body, type } = call.picture;
+        const request = {
+          ...requestOf(work.userId, call),
+          image: toStreamingFile(body, type.replace('/', '.'), { type }),
+        };
+        // Otherwise `fetch` keeps a copy of all that it sends, in case of a redirect.
+        const fetchOptions = { redirect: 'error', window: null } as const;
+        return receive(work, client.images.edit(request, { signal: work.signal, fetchOptions }), keep);
       }),
   };
 }

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { startWorld } from '../../../tests/support/world';
-import { REPLY_MAX } from '../core/text/clean-text';
+import { TEXT_MAX } from '../core/text/clean-text';
 
 const data = (value) => `data: ${JSON.stringify(value)}\n\n`;
 const delta = (delta, finish_reason = null) => data({ choices: [{ delta, finish_reason }] });
@@ -20,7 +20,7 @@ const OPENING =
 const done = { state: 'done', text: TEXT, truncated: false, refunded: 0 };
 const blocked = { state: 'blocked', text: '', refunded: 1 };
 const failed = { state: 'failed', refunded: 1 };
-const capped = { ...done, text: TEXT.padEnd(REPLY_MAX, 'x'), truncated: true };
+const capped = { ...done, text: TEXT.padEnd(TEXT_MAX, 'x'), truncated: true };
 
 /** What follows the opening, and what the reply must be. Some only count as an ending when the body then ends. */
 const ENDINGS = {
@@ -31,7 +31,7 @@ const ENDINGS = {
   '[DONE] with no blank line': { wire: DONE.trimEnd(), reply: done, needsEnd: true },
   'junk after the finish': { wire: delta({}, 'stop') + delta({ content: 'late' }) + 'data: {\n\n', reply: done },
   length: { wire: delta({}, 'length') + DONE, reply: { ...done, truncated: true } },
-  'our cap': { wire: delta({ content: 'x'.repeat(REPLY_MAX) }) + delta({}, 'stop') + DONE, reply: capped },
+  'our cap': { wire: delta({ content: 'x'.repeat(TEXT_MAX) }) + delta({}, 'stop') + DONE, reply: capped },
   refusal: { wire: delta({ refusal: 'No.' }) + delta({}, 'stop') + DONE, reply: blocked },
   'a refusal part': { wire: delta({ content: [{ type: 'refusal', refusal: 'No.' }] }) + DONE, reply: blocked },
   SAFETY: { wire: delta({}, 'SAFETY') + DONE, reply: blocked },

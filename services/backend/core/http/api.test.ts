@@ -49,7 +49,7 @@ test.each(
     variant: 'file',
   };
   const path = pattern.replace(/:(\w+)/g, (_, key) => values[key]);
-  const body = method === 'POST' ? { id: uuid(), text: 'Hello' } : undefined;
+  const body = method === 'POST' ? { id: uuid(), text: 'Hello', prompt: 'Make it blue' } : undefined;
 
   expect(await other.call(method, path, body)).toMatchObject({ status: 404, body: { error: { code: 'not_found' } } });
   expect([await other.balance(), (await owner.messages(turn)).length, (await owner.all('/images')).length]).toEqual([

@@ -137,11 +137,16 @@ export class Media {
     return taken.length === PURGE_BATCH;
   }
 
-  /** A whole file, for those that are small enough to hold. A missing one is a 404. */
-  async bytes(fileId: string, variant?: Variant, range?: ByteRange): Promise<Buffer> {
+  /** The caller reads it to its end or destroys it. A missing file is a 404. */
+  async stream(fileId: string, variant?: Variant, range?: ByteRange): Promise<Readable> {
     const body = await this.parts.store.read(keyOf(fileId, variant), range);
     if (!body) throw notFound('file');
-    return buffer(body);
+    return body;
+  }
+
+  /** A whole file, for those that are small enough to hold. A missing one is a 404. */
+  async bytes(fileId: string, variant?: Variant, range?: ByteRange): Promise<Buffer> {
+    return buffer(await this.stream(fileId, variant, range));
   }
 
   async size(fileId: string): Promise<number> {

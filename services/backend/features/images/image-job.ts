@@ -1,45 +1,52 @@
 import { eq } from 'drizzle-orm';
-import type { ImageFormat, ImageStyle } from '../../../contract/choices';
-import type { ImageRequest } from '../../../contract/images';
-import type { Core } from '../../core';
+import type { ImageFormat } from '../../../contract/choices';
 import type { Job } from '../../core/actions/job';
 import type { Outcome } from '../../core/actions/kinds';
 import type { Db } from '../../core/db/database';
-import { images } from './tables';
-import type { WorkContext } from '../../core/work';
-import type { Model } from '../../providers/openai-model';
+import { WorkError } from '../../core/log';
+import type { Media } from '../../core/media/media';
 import { checkPicture } from '../../core/media/picture';
+import type { WorkContext } from '../../core/work';
+import type { KeepPicture } from '../../providers/openai-images';
+import { images } from './tables';
 
-// The image models have no style parameter.
-const STYLE_NOTES: Record<ImageStyle, string> = {
-  none: '',
-  logo: 'Style: a clean, flat vector logo, centred on a plain background.',
-  portrait: 'Style: a photographic portrait with soft light and a shallow depth of field.',
-  anime: 'Style: an anime illustration with crisp line art and cel shading.',
-  wallpaper: 'Style: an edge-to-edge wallpaper with calm space and no text.',
-  art: 'Style: an expressive fine-art painting with visible brushwork.',
-};
+export interface ImagePlan {
+  row: Pick<typeof images.$inferSelect, 'prompt' | 'style' | 'size' | 'transparent' | 'originalId'>;
+  draw(context: WorkContext, keep: KeepPicture): Promise<'done' | 'blocked'>;
+}
+
+/** What differs between a new image and a change of one. */
+export interface ImageOrder {
+  id: string;
+  /** What makes two requests with this id the same request. */
+  input: unknown[];
+  /** Runs in the transaction that takes the credits, and so not for a repeat. */
+  plan(tx: Db): Promise<ImagePlan> | ImagePlan;
+}
 
 export class ImageJob implements Job {
+  private plan: ImagePlan | undefined;
   private stored: { fileId: string; format: ImageFormat } | undefined;
 
   constructor(
-    private readonly core: Core,
-    private readonly model: Model,
+    private readonly media: Media,
     private readonly userId: string,
-    private readonly request: ImageRequest,
+    private readonly order: ImageOrder,
   ) {}
 
   async prepare(tx: Db): Promise<void> {
-    await tx.insert(images).values({ ...this.request, userId: this.userId });
+    this.plan = await this.order.plan(tx);
+    await tx.insert(images).values({ ...this.plan.row, id: this.order.id, userId: this.userId });
   }
 
   async work(context: WorkContext): Promise<'done' | 'blocked'> {
-    const { prompt, style, size } = this.request;
-    const styled = `${prompt}\n\n${STYLE_NOTES[style]}`.trimEnd();
-    const outcome = await this.model.generateImage(context, { prompt: styled, size }, async (bytes) => {
+    const { plan } = this;
+    if (!plan) throw new WorkError('an image was started before it was prepared');
+    const outcome = await plan.draw(context, async (bytes) => {
       const picture = await checkPicture(bytes);
-      this.stored = { fileId: await this.core.media.write(picture, context.signal), format: picture.format };
+      // A compatible server may ignore the option, and the user would pay for what they did not get.
+      if (plan.row.transparent && !picture.hasAlpha) throw new WorkError('the image has no transparency');
+      this.stored = { fileId: await this.media.write(picture, context.signal), format: picture.format };
     });
     context.signal.throwIfAborted();
     return outcome;
@@ -47,11 +54,11 @@ export class ImageJob implements Job {
 
   async keep(tx: Db, { state }: Outcome): Promise<void> {
     if (state !== 'done' || !this.stored) return;
-    await this.core.media.claim(tx, this.stored.fileId);
-    await tx.update(images).set(this.stored).where(eq(images.id, this.request.id));
+    await this.media.claim(tx, this.stored.fileId);
+    await tx.update(images).set(this.stored).where(eq(images.id, this.order.id));
   }
 
   async release(): Promise<void> {
-    if (this.stored) await this.core.media.discard(this.stored.fileId);
+    if (this.stored) await this.media.discard(this.stored.fileId);
   }
 }

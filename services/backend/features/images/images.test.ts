@@ -5,13 +5,14 @@ import { startWorld } from '../../../../tests/support/world';
 import { IMAGE_SIZES } from '../../../contract/choices';
 import { GeneratedImage } from '../../../contract/images';
 import { drawPicture } from '../../stand-ins/picture';
+import { listen } from '../../core/http/listen';
 import { keyOf } from '../../core/media/files';
 
 const world = await startWorld();
 const download = async (user, url) =>
   Buffer.from(await (await user.fetch('GET', url.replace('/api', ''))).arrayBuffer());
 
-test.each(IMAGE_SIZES)('a %s image is stored byte for byte, and is still served eight days later', async (size) => {
+test.each(IMAGE_SIZES)('a %s image is stored byte for byte, with a thumbnail', async (size) => {
   const user = await world.signIn();
   const { id, call } = await world.order(user, { style: 'wallpaper', size });
   expect(call.request).toMatchObject({
@@ -23,7 +24,6 @@ test.each(IMAGE_SIZES)('a %s image is stored byte for byte, and is still served 
   const bytes = await drawPicture(call.prompt, size);
   call.picture(bytes);
   await user.endedImage(id);
-  await world.sql(`update images set created_at = now() - interval '8 days'`);
 
   const image = GeneratedImage.strict().parse((await user.all('/images'))[0]);
   expect((await download(user, image.url)).equals(bytes)).toBe(true);
@@ -32,6 +32,32 @@ test.each(IMAGE_SIZES)('a %s image is stored byte for byte, and is still served 
   const thumbnail = await sharp(await download(user, image.thumbnailUrl)).metadata();
   expect([thumbnail.format, Math.min(thumbnail.width, thumbnail.height)]).toEqual(['webp', 384]);
   expect((await fetch(world.url + image.url)).status).toBe(401);
+});
+
+/** Moves every moment in the database into the past, and lets each chore do what has then become due. */
+async function letDaysPass(days) {
+  const columns = await world.sql(`select table_name, column_name from information_schema.columns
+    where table_schema = 'public' and data_type like 'timestamp%'`);
+  for (const { table_name: table, column_name: column } of columns) {
+    await world.sql(`update "${table}" set "${column}" = "${column}" - interval '${days} days'`);
+  }
+  for (const { pass } of world.core.features.flatMap(({ chores = [] }) => chores)) while (await pass());
+}
+
+test("an image is still served eight days later, when the provider's address for it is long gone", async () => {
+  const user = await world.signIn();
+  const bytes = await smallPicture();
+  const host = await listen((_, response) => response.end(bytes));
+  const { id, call } = await world.order(user);
+  call.send(200, { data: [{ url: `${host.url}/fox.jpeg` }] });
+  const { url } = await user.endedImage(id);
+  await host.close();
+  const unclaimed = await world.core.media.write({ file: bytes });
+
+  await letDaysPass(8);
+  // A file that nothing owns has gone, which shows that the days did pass.
+  await expect.poll(() => world.files()).not.toContain(`${unclaimed}.file`);
+  expect(await download(user, url)).toEqual(bytes);
 });
 
 test('deleting a finished image removes its files and refunds nothing', async () => {

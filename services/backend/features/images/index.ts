@@ -1,6 +1,6 @@
 import { eq, type SQL } from 'drizzle-orm';
 import { THUMBNAIL_FORMAT } from '../../../contract/choices';
-import { IMAGE_ROUTES } from '../../../contract/images';
+import { type AcceptedImage, IMAGE_ROUTES } from '../../../contract/images';
 import { PAID_ACTIONS_PER_MINUTE } from '../../../contract/limits';
 import type { Core } from '../../core';
 import type { Db } from '../../core/db/database';
@@ -9,7 +9,8 @@ import type { Feature } from '../../core/feature';
 import { notFound } from '../../core/http/errors';
 import type { Model } from '../../providers/openai-model';
 import { describeImage, listImages, requireImage } from './gallery';
-import { ImageJob } from './image-job';
+import { ImageJob, type ImageOrder } from './image-job';
+import { changedImage, newImage } from './orders';
 import { images } from './tables';
 
 export function imagesFeature(core: Core, { model }: { model: Model }): Feature {
@@ -24,20 +25,23 @@ export function imagesFeature(core: Core, { model }: { model: Model }): Feature 
     return removed;
   }
 
+  async function start(userId: string, order: ImageOrder): Promise<AcceptedImage> {
+    const { id, input } = order;
+    const balance = await runner.start({ id, userId, kind: 'image', input }, new ImageJob(media, userId, order));
+    return { ...describeImage(await requireImage(db, userId, id)), balance };
+  }
+
   return {
     kinds: [
       { name: 'image', defaultCost: 4, deadlineSeconds: settings.DEADLINE_SECONDS, maxActive: PAID_ACTIONS_PER_MINUTE },
     ],
 
     routes(api) {
-      api.on(IMAGE_ROUTES.generateImage, async ({ user, body }) => {
-        const input = [body.prompt, body.style, body.size];
-        const balance = await runner.start(
-          { id: body.id, userId: user.id, kind: 'image', input },
-          new ImageJob(core, model, user.id, body),
-        );
-        return { ...describeImage(await requireImage(db, user.id, body.id)), balance };
-      });
+      api.on(IMAGE_ROUTES.generateImage, ({ user, body }) => start(user.id, newImage(model, body)));
+
+      api.on(IMAGE_ROUTES.editImage, ({ user, params, body }) =>
+        start(user.id, changedImage(model, media, { userId: user.id, originalId: params.id }, body)),
+      );
 
       api.on(IMAGE_ROUTES.images, ({ user, query }) => listImages(db, user.id, query.cursor));
 
@@ -57,7 +61,12 @@ export function imagesFeature(core: Core, { model }: { model: Model }): Feature 
       });
     },
 
-    reportable: { image: async (tx, userId, id) => ({ content: (await requireImage(tx, userId, id)).prompt }) },
+    reportable: {
+      async image(tx, userId, id) {
+        const { prompt, fileId, format } = await requireImage(tx, userId, id);
+        return { content: prompt, file: fileId ? { fileId, type: `image/${format}` } : undefined };
+      },
+    },
     purge: [{ table: images, step: (tx, userId) => removeImages(tx, ownedBatch(tx, images, userId, images.position)) }],
   };
 }
