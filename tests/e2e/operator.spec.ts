@@ -57,7 +57,7 @@ test('a banned user is signed out, told whom to contact, and can delete the acco
     expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
   }
 
-  await app.press('Delete account');
+  await app.press('Delete account and all data');
   await app.press(/^Delete (?!account$)/);
   await signInAgain();
   await demo.run('unban', (await app.api()).id);

@@ -17,6 +17,7 @@ test(`${steps} random steps with seed ${seed} break no rule`, PATIENCE, async ()
       tally['database crashes'],
       tally['refund rows'],
       tally['purchase rows'],
+      tally['store_refund rows'],
       tally['answers 402'],
     ),
   ).toBeGreaterThan(0);

@@ -8,10 +8,12 @@ import { BUILT_SERVER, startProcess, temporaryFolder } from '../support/server-p
 import { checkPerson, PACK_CREDITS } from './checker';
 import { OPERATIONS, Person } from './operations';
 import { MODEL_FATES, startShakyModel } from './shaky-model';
+import { checkStoreRefunds, refundSomePurchase } from './store-refunds';
 
 const WORKERS = 24;
 const SEATS = 30;
 const STEPS_PER_CRASH = 300;
+const STEPS_PER_STORE_REFUND = 25;
 const CALM_DOWN_MS = 45_000;
 
 function plan(seed, count) {
@@ -35,6 +37,7 @@ export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER
   const env = {
     ...{ DATABASE_URL: cluster.url, DATA_DIR: folder.path, OPENAI_BASE_URL: model.url, DEMO_PLAY_URL: play.url },
     ...{ PACKS: `pack:${PACK_CREDITS}`, LEASE_SECONDS: '3', CHAT_IDLE_SECONDS: '1', DEADLINE_SECONDS: '2' },
+    GOOGLE_PLAY_POLL_SECONDS: '1',
     // The machine may be busy, and slowness is not what this run is about.
     DATABASE_TIMEOUT_SECONDS: '30',
   };
@@ -83,9 +86,11 @@ export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER
 
   async function auditOnceCalm() {
     const deadline = Date.now() + CALM_DOWN_MS;
-    const stillBusy = (found) => found.some((fault) => /still running|not purged|not removed|not consumed/.test(fault));
-    while (stillBusy(await auditAtRest(sql, folder.path)) && Date.now() < deadline) await sleep(250);
-    return auditAtRest(sql, folder.path);
+    const stillBusy = (found) =>
+      found.some((fault) => /still running|not purged|not removed|not consumed|not applied/.test(fault));
+    const audit = async () => [...(await checkStoreRefunds(play, sql)), ...(await auditAtRest(sql, folder.path))];
+    while (stillBusy(await audit()) && Date.now() < deadline) await sleep(250);
+    return audit();
   }
 
   try {
@@ -94,7 +99,8 @@ export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER
       for (const [index, step] of queue) {
         if (crashes && index % STEPS_PER_CRASH === STEPS_PER_CRASH / 2)
           crashing = crashing.then(() => crash(Math.floor(index / STEPS_PER_CRASH)));
-        play.faults.lookUp = play.faults.consume = index % 100 >= 90 ? 503 : undefined;
+        play.faults.lookUp = play.faults.consume = play.faults.voided = index % 100 >= 90 ? 503 : undefined;
+        if (index % STEPS_PER_STORE_REFUND === 0) refundSomePurchase(play, people, step);
         const startedAt = Date.now();
         await act(step).catch((error) => {
           count('steps cut short');
@@ -104,7 +110,7 @@ export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER
     };
     await Promise.all(Array.from({ length: WORKERS }, work));
     await crashing;
-    play.faults.lookUp = play.faults.consume = undefined;
+    play.faults.lookUp = play.faults.consume = play.faults.voided = undefined;
 
     faults.push(...(await auditOnceCalm()));
     for (const person of people)

@@ -5,6 +5,8 @@ import sharp from 'sharp';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { startServer } from '../../services/backend/server';
 import { readSettings } from '../../services/backend/core/settings';
+import { startPlayStandIn } from '../../services/backend/stand-ins/play';
+import { auditAtRest, filesIn } from '../support/audit';
 import { Client } from '../support/client';
 import { createDatabase, query } from '../support/postgres';
 import { temporaryFolder } from '../support/server-process';
@@ -62,4 +64,23 @@ test.each(Object.keys(RESTORE))('what 0.1.0 stored opens whole on %s', { timeout
   expect((await user.verify('token-of-0.1.0')).body).toMatchObject({ state: 'granted', credits: 100, balance: 125 });
   expect(await (await Client.signIn(server.url, 'Deleted')).balance()).toBe(0);
   expect((await user.chat('[demo:echo] Still works', { chat })).end).toMatchObject({ state: 'done', balance: 124 });
+});
+
+test('a purchase of 0.1.0 can be refunded, and an image that was reported then outlives its deletion', async () => {
+  const [folder, play, { DATABASE_URL }] = [temporaryFolder(), await startPlayStandIn(), await RESTORE.PostgreSQL()];
+  cpSync(join(FIXTURE, 'media'), join(folder.path, 'media'), { recursive: true });
+  const sql = (text) => query(DATABASE_URL, text);
+  await sql(`insert into reports select user_id, id, 'image', 'other', prompt from images`);
+  play.orders.set('token-of-0.1.0', { productId: 'credits_100', state: 'PURCHASED' });
+  play.refund('token-of-0.1.0');
+  const server = await startServer(
+    readSettings({ PORT: '0', DATA_DIR: folder.path, DATABASE_URL, DEMO_PLAY_URL: play.url }),
+  );
+  onTestFinished(() => server.close().then(folder.remove).then(play.close));
+
+  const user = await Client.signIn(server.url, 'Kept');
+  await expect.poll(() => user.balance()).toBe(25);
+  const [image] = await user.all('/images');
+  await user.call('DELETE', `/images/${image.id}`);
+  expect([await auditAtRest(sql, folder.path), filesIn(folder.path).length]).toEqual([[], 2]);
 });

@@ -33,6 +33,14 @@ const MONEY_RULES = {
     where case when state = 'done' then jsonb_array_length(steps) not between 5 and 8 else steps <> '[]' end`,
   'purchases and their ledger rows disagree': `select 1 as id where (select coalesce(sum(credits), 0) from purchases)
     <> (select coalesce(sum(delta), 0) from ledger where reason = 'purchase')`,
+  'a store refund takes more than its purchase gave': `select key_hash as id from purchases
+    where refunded not between 0 and credits or taken_back not between 0 and credits
+    or (taken_back > refunded and user_id in (select id from users where subject is not null))`,
+  'store refunds and their ledger rows disagree': `select 1 as id where (select coalesce(sum(taken_back), 0) from purchases)
+    <> (select coalesce(sum(-delta), 0) from ledger where reason in ('store_refund', 'store_refund_reversed'))`,
+  "a store refund moved another user's credits": `select id from users u where subject is not null
+    and (select coalesce(sum(taken_back), 0) from purchases where user_id = u.id) <> (select coalesce(sum(-delta), 0)
+    from ledger where user_id = u.id and reason in ('store_refund', 'store_refund_reversed'))`,
 };
 
 const REST_RULES = {
@@ -40,6 +48,7 @@ const REST_RULES = {
   'a deleted account is not purged': `select id from users where subject is null`,
   'a deleted chat is not purged': `select id from conversations where user_id is null`,
   'a loose file is not removed': `select file_id as id from loose_files`,
+  'a store refund is not applied': `select key_hash as id from refund_notices join purchases using (key_hash) where not applied`,
   'a Play purchase is not consumed': `select id from play_consumptions`,
 };
 
