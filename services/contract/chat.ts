@@ -1,12 +1,19 @@
 import { z } from 'zod';
 import { Reason, Refunded, Truncated } from './actions';
+import { CHAT_TITLE, PHOTOS_PER_QUESTION, SEARCH_TEXT } from './chat.values';
 import { ACTION_STATES, CHAT_MODES, ROLES } from './choices';
 import { Id, Moment, pageOf, typedText } from './fields';
-import { CHAT_TEXT } from './limits';
+import { CHAT_TEXT, measureText } from './limits';
 import { byId, fromOffset, paged, type Routes } from './route';
 
-export const Conversation = z.object({ id: z.uuid(), title: z.string(), updatedAt: Moment });
+export const Conversation = z.object({ id: z.uuid(), title: z.string(), pinned: z.boolean(), updatedAt: Moment });
 export type Conversation = z.infer<typeof Conversation>;
+
+export const ConversationChanges = z.object({
+  title: typedText(CHAT_TITLE).optional(),
+  pinned: z.boolean().optional(),
+});
+export type ConversationChanges = z.infer<typeof ConversationChanges>;
 
 export const Message = z.object({
   id: z.uuid(),
@@ -19,26 +26,86 @@ export const Message = z.object({
   refunded: Refunded,
   reason: Reason,
   createdAt: Moment,
+  photoIds: z.array(z.uuid()).optional().describe("A question's photos, if it has any."),
+  versions: z
+    .array(z.uuid())
+    .optional()
+    .describe('If the turn has other versions: the `turnId` of each, its own too, oldest first.'),
 });
 export type Message = z.infer<typeof Message>;
 
-export const SendRequest = z.object({
-  id: Id,
-  text: typedText(CHAT_TEXT),
-  mode: z.enum(CHAT_MODES).nullish(),
-  retryOf: Id.optional().describe('A refunded turn of this chat, which the new turn replaces.'),
+export const MessagePage = z.object({
+  items: z.array(Message),
+  nextCursor: z.string().nullable().describe('Send it as `cursor` for older messages.'),
+  newerCursor: z
+    .string()
+    .optional()
+    .describe('With `around` or `after`, if newer messages follow: send it as `after`.'),
 });
+export type MessagePage = z.infer<typeof MessagePage>;
+
+const MessageQuery = paged
+  .extend({ after: paged.shape.cursor, around: Id.optional().describe('The id of a message, or of a turn.') })
+  .refine((query) => Object.keys(query).length <= 1, 'send only one of cursor, after and around');
+export type MessageQuery = z.infer<typeof MessageQuery>;
+
+const TEXT_RULE = `${CHAT_TEXT.min} to ${CHAT_TEXT.max} characters`;
+
+export const SendRequest = z
+  .object({
+    id: Id,
+    text: z
+      .string()
+      .describe(`${TEXT_RULE}, counted as code points after trimming. With photos it may be empty.`)
+      .transform((typed) => measureText(typed, CHAT_TEXT).text),
+    mode: z.enum(CHAT_MODES).nullish(),
+    photoIds: z
+      .array(Id)
+      .max(PHOTOS_PER_QUESTION, `must be at most ${PHOTOS_PER_QUESTION} photos`)
+      .refine((ids) => new Set(ids).size === ids.length, 'must name each photo once')
+      .optional()
+      .describe('Uploads, or photos of the turn that `retryOf` or `versionOf` names. By default, all of the latter.'),
+    retryOf: Id.optional().describe('A refunded turn of this chat, which the new turn replaces.'),
+    versionOf: Id.optional().describe('A turn of this chat, which is put aside with all that follows it.'),
+  })
+  .superRefine(({ text, photoIds }, context) => {
+    const { fit, length } = measureText(text, CHAT_TEXT);
+    if (fit === 'long' || (fit === 'short' && !photoIds?.length))
+      context.addIssue({ code: 'custom', path: ['text'], message: `must be ${TEXT_RULE}, but has ${length}` });
+  })
+  .refine(({ retryOf, versionOf }) => !(retryOf && versionOf), 'send only one of retryOf and versionOf');
 export type SendRequest = z.infer<typeof SendRequest>;
 
+export const SearchHit = z.object({
+  conversationId: z.uuid(),
+  messageId: z.uuid().nullable().describe('Null when the hit is a title that the user gave.'),
+  snippet: z.string(),
+  title: z.string(),
+  role: z.enum(ROLES).nullable(),
+  hidden: z.boolean().describe('The message is in a version that is put aside. Show it before opening it.'),
+  createdAt: Moment,
+});
+export type SearchHit = z.infer<typeof SearchHit>;
+
 const byTurn = z.object({ id: Id, turnId: Id });
+const byMessage = z.object({ id: Id, messageId: Id });
 
 export const CHAT_ROUTES = {
   conversations: {
     method: 'get',
     path: '/conversations',
     summary: 'Chats, by latest activity',
-    query: paged,
+    query: paged.extend({ pinned: z.literal('true').optional().describe('Lists only the pinned chats.') }),
     answer: pageOf(Conversation),
+  },
+  conversation: { method: 'get', path: '/conversations/:id', summary: 'One chat', params: byId, answer: Conversation },
+  changeConversation: {
+    method: 'patch',
+    path: '/conversations/:id',
+    summary: 'Rename or pin a chat',
+    params: byId,
+    body: ConversationChanges,
+    answer: Conversation,
   },
   deleteConversation: { method: 'delete', path: '/conversations/:id', summary: 'Delete a chat', params: byId },
   messages: {
@@ -46,8 +113,8 @@ export const CHAT_ROUTES = {
     path: '/conversations/:id/messages',
     summary: 'Messages of a chat',
     params: byId,
-    query: paged,
-    answer: pageOf(Message),
+    query: MessageQuery,
+    answer: MessagePage,
   },
   send: {
     method: 'post',
@@ -61,7 +128,29 @@ export const CHAT_ROUTES = {
     method: 'delete',
     path: '/conversations/:id/messages/:messageId',
     summary: 'Delete a message',
-    params: z.object({ id: Id, messageId: Id }),
+    params: byMessage,
+  },
+  showMessage: {
+    method: 'post',
+    path: '/conversations/:id/messages/:messageId/show',
+    summary: 'Step to the version that holds a message, or a turn',
+    params: byMessage,
+  },
+  chatPhoto: {
+    method: 'get',
+    path: '/conversations/:id/messages/:messageId/photos/:photoId/:variant',
+    summary: "The bytes of a question's photo",
+    params: byMessage.extend({ photoId: Id, variant: z.enum(['file', 'thumbnail']) }),
+    answer: 'file',
+    perMinute: 3000,
+  },
+  search: {
+    method: 'get',
+    path: '/search',
+    summary: 'Search the titles and messages of all chats',
+    query: paged.extend({ q: typedText(SEARCH_TEXT) }),
+    answer: pageOf(SearchHit),
+    perMinute: 300,
   },
   watchReply: {
     method: 'get',

@@ -7,6 +7,7 @@ import { startServer } from '../../services/backend/server';
 import { readSettings } from '../../services/backend/core/settings';
 import { startPlayStandIn } from '../../services/backend/stand-ins/play';
 import { auditAtRest, filesIn } from '../support/audit';
+import { searchEntries } from '../../services/backend/features/chat/tables';
 import { Client } from '../support/client';
 import { createDatabase, query } from '../support/postgres';
 import { temporaryFolder } from '../support/server-process';
@@ -49,6 +50,11 @@ test.each(Object.keys(RESTORE))('what 0.1.0 stored opens whole on %s', { timeout
     { state: 'blocked', refunded: 1 },
     { text: 'Running' },
     { text: 'Half a', state: 'failed', refunded: 1 },
+  ]);
+
+  await expect.poll(() => server.core.db.$count(searchEntries), { timeout: 20_000 }).toBe(6);
+  expect((await user.get(`/search?q=${encodeURIComponent('ПРИВЕТ')}`)).items).toMatchObject([
+    { conversationId: chat, snippet: 'Привет 世界 🦊' },
   ]);
 
   const [image] = await user.all('/images');

@@ -35,7 +35,7 @@ test.each(routes.filter((route) => !route.open).map(nameOf))('%s needs a token',
 // The other features try their own routes with a second user.
 test.each(
   Object.values({ ...ACTION_ROUTES, ...CHAT_ROUTES, ...IMAGE_ROUTES })
-    .filter((route) => route.params)
+    .filter((route) => route.params && route !== CHAT_ROUTES.chatPhoto)
     .map(nameOf),
 )("%s answers 404 for someone else's id", async (name) => {
   const [owner, other] = [await world.signIn(), await world.signIn()];
@@ -49,7 +49,7 @@ test.each(
     variant: 'file',
   };
   const path = pattern.replace(/:(\w+)/g, (_, key) => values[key]);
-  const body = method === 'POST' ? { id: uuid(), text: 'Hello', prompt: 'Make it blue' } : undefined;
+  const body = ['POST', 'PATCH'].includes(method) ? { id: uuid(), text: 'Hello', prompt: 'Make it blue' } : undefined;
 
   expect(await other.call(method, path, body)).toMatchObject({ status: 404, body: { error: { code: 'not_found' } } });
   expect([await other.balance(), (await owner.messages(turn)).length, (await owner.all('/images')).length]).toEqual([

@@ -1,19 +1,29 @@
-import { and, eq, sql } from 'drizzle-orm';
-import type { Conversation } from '../../../contract/chat';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import type { Conversation, ConversationChanges } from '../../../contract/chat';
+import { fold } from '../../../contract/chat-search.values';
 import type { Page } from '../../../contract/fields';
 import type { Db } from '../../core/db/database';
 import { readPage } from '../../core/db/paging';
-import { conversations, messages } from './tables';
+import { prepared } from '../../core/db/prepared';
 import { found } from '../../core/http/errors';
-import { titleOf } from './title';
+import { asUser } from '../../core/user-lock';
+import { shownIn } from './messages';
+import { conversations, messages } from './tables';
+import { onOneLine, titleOf } from './title';
 
 const TITLE_CANDIDATES = 10;
 
-/** Creates the chat with its first question, or moves it to the top of the list. */
-export async function touchConversation(tx: Db, userId: string, id: string, question: string): Promise<void> {
-  const touched = await tx
+export const ownChat = (userId: string, id: string): SQL | undefined =>
+  and(eq(conversations.id, id), eq(conversations.userId, userId));
+
+function toConversation({ id, title, pinned, updatedAt }: typeof conversations.$inferSelect): Conversation {
+  return { id, title, pinned, updatedAt: updatedAt.toISOString() };
+}
+
+const createOrMoveUp = prepared('touch a chat', ['id', 'userId', 'title'], (tx, chat) =>
+  tx
     .insert(conversations)
-    .values({ id, userId, title: titleOf(question) })
+    .values(chat)
     .onConflictDoUpdate({
       target: conversations.id,
       set: {
@@ -21,37 +31,62 @@ export async function touchConversation(tx: Db, userId: string, id: string, ques
         updatedAt: sql`now()`,
         title: sql`coalesce(nullif(${conversations.title}, ''), excluded.title)`,
       },
-      setWhere: eq(conversations.userId, userId),
+      setWhere: eq(conversations.userId, chat.userId),
     })
-    .returning({ id: conversations.id });
-  found(touched, 'chat');
+    .returning({ id: conversations.id }),
+);
+
+/** Creates the chat with its first question, or moves it to the top of the list. */
+export async function touchConversation(tx: Db, userId: string, id: string, question: string): Promise<void> {
+  found(await createOrMoveUp(tx, { id, userId, title: titleOf(question) }), 'chat');
 }
 
-export async function requireConversation(db: Db, userId: string, id: string): Promise<void> {
-  const owned = and(eq(conversations.id, id), eq(conversations.userId, userId));
-  found(await db.select({ id: conversations.id }).from(conversations).where(owned), 'chat');
+export async function requireConversation(db: Db, userId: string, id: string): Promise<Conversation> {
+  return toConversation(found(await db.select().from(conversations).where(ownChat(userId, id)), 'chat'));
 }
 
-export function listConversations(db: Db, userId: string, cursor: number | undefined): Promise<Page<Conversation>> {
+export function listConversations(
+  db: Db,
+  userId: string,
+  { cursor, pinned }: { cursor?: number; pinned?: 'true' },
+): Promise<Page<Conversation>> {
+  const owned = eq(conversations.userId, userId);
   return readPage(db.select().from(conversations), {
-    filter: eq(conversations.userId, userId),
+    filter: pinned ? sql`${owned} and ${conversations.pinned}` : owned,
     position: conversations.position,
     cursor,
-    toItem: ({ id, title, updatedAt }) => ({ id, title, updatedAt: updatedAt.toISOString() }),
+    toItem: toConversation,
   });
 }
 
-/** The title quotes the first question, so it must not outlive it. A chat with no message left has none. */
+export function changeConversation(
+  db: Db,
+  userId: string,
+  id: string,
+  { title, pinned }: ConversationChanges,
+): Promise<Conversation> {
+  const renamed = title && { title: onOneLine(title), foldedTitle: fold(title) };
+  return asUser(db, userId, async (tx) => {
+    const changed = await tx
+      .update(conversations)
+      .set({ ...renamed, pinned: pinned ?? conversations.pinned })
+      .where(ownChat(userId, id))
+      .returning();
+    return toConversation(found(changed, 'chat'));
+  });
+}
+
+/** Unless the user gave it, the title quotes the first question, and so must not outlive it. */
 export async function retitle(tx: Db, id: string): Promise<void> {
   const earliest = await tx
     .select({ role: messages.role, text: messages.text })
     .from(messages)
-    .where(eq(messages.conversationId, id))
+    .where(shownIn(id))
     .orderBy(messages.position)
     .limit(TITLE_CANDIDATES);
-  const text = (earliest.find(({ role }) => role === 'user') ?? earliest[0])?.text;
+  const quoted = earliest.find(({ role, text }) => role === 'user' && text) ?? earliest[0];
   await tx
     .update(conversations)
-    .set({ title: text ? titleOf(text) : '' })
-    .where(eq(conversations.id, id));
+    .set({ title: titleOf(quoted?.text ?? '') })
+    .where(and(eq(conversations.id, id), isNull(conversations.foldedTitle)));
 }

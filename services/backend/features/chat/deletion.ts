@@ -3,68 +3,71 @@ import type { Core } from '../../core';
 import { type Db, PURGE_BATCH } from '../../core/db/database';
 import type { Purge } from '../../core/db/purge';
 import { found } from '../../core/http/errors';
-import { requireConversation, retitle } from './conversations';
+import type { Media } from '../../core/media/media';
+import { ownChat, requireConversation, retitle } from './conversations';
 import { turnsOf } from './messages';
+import { deleteWithPhotos } from './photos';
 import { conversations, messages } from './tables';
+import { removeFromTurn } from './versions';
 
 const CHATS_PER_PASS = 20;
 
 /** One step: a batch of the chats' messages, and the chats themselves once they have none. Gives the rows removed. */
-async function removeChats(tx: Db, chats: { id: string }[]): Promise<unknown[]> {
+async function removeChats(tx: Db, media: Media, chats: { id: string }[]): Promise<unknown[]> {
   const ids = chats.map(({ id }) => id);
   if (ids.length === 0) return [];
-  const batch = tx
+  const batch = await tx
     .select({ id: messages.id })
     .from(messages)
     .where(inArray(messages.conversationId, ids))
-    .orderBy(messages.conversationId, messages.position)
+    .orderBy(messages.conversationId, messages.hiddenWith, messages.position)
     .limit(PURGE_BATCH);
-  const removed = await tx.delete(messages).where(inArray(messages.id, batch)).returning({ role: messages.role });
-  if (removed.length === PURGE_BATCH) return removed;
+  await deleteWithPhotos(tx, media, batch);
+  if (batch.length === PURGE_BATCH) return batch;
   return tx.delete(conversations).where(inArray(conversations.id, ids)).returning({ id: conversations.id });
 }
 
-function purgeDeletedChat(db: Db, id: string): Promise<unknown> {
+function purgeDeletedChat({ db, media }: Core, id: string): Promise<unknown> {
   const disowned = and(eq(conversations.id, id), isNull(conversations.userId));
   return db.transaction(async (tx) =>
-    removeChats(tx, await tx.select({ id: conversations.id }).from(conversations).where(disowned).for('update')),
+    removeChats(tx, media, await tx.select({ id: conversations.id }).from(conversations).where(disowned).for('update')),
   );
 }
 
 /** Nobody can reach the chat once it has no owner. The sweeper finishes the purge of a large one. */
-export async function deleteChat({ db, runner, chores }: Core, userId: string, id: string): Promise<void> {
+export async function deleteChat(core: Core, userId: string, id: string): Promise<void> {
+  const { db, runner, chores, media } = core;
   await requireConversation(db, userId, id);
   await runner.stopAndDelete(userId, turnsOf(id), (tx) =>
-    tx
-      .update(conversations)
-      .set({ userId: null, title: '' })
-      .where(and(eq(conversations.id, id), eq(conversations.userId, userId))),
+    tx.update(conversations).set({ userId: null, title: '', foldedTitle: null }).where(ownChat(userId, id)),
   );
-  await chores.run('purge a chat', () => purgeDeletedChat(db, id));
+  await chores.run('purge a chat', () => purgeDeletedChat(core, id).then(() => media.sweep()));
 }
 
-export async function deleteMessage({ db, runner }: Core, userId: string, chatId: string, id: string): Promise<void> {
+export async function deleteMessage(core: Core, userId: string, chatId: string, id: string): Promise<void> {
+  const { db, runner, chores, media } = core;
   await requireConversation(db, userId, chatId);
   const isIt = and(eq(messages.id, id), eq(messages.conversationId, chatId));
   const { turnId } = found(await db.select({ turnId: messages.turnId }).from(messages).where(isIt), 'message');
   await runner.stopAndDelete(userId, turnId, async (tx) => {
-    await tx.delete(messages).where(isIt);
+    await removeFromTurn(tx, media, isIt);
     await retitle(tx, chatId);
   });
+  await chores.run('remove files', () => media.sweep());
 }
 
 /** In random order, so that chats whose purge fails cannot keep the others waiting. */
-export async function purgeDeletedChats({ db, chores }: Core): Promise<boolean> {
-  const deleted = await db
+export async function purgeDeletedChats(core: Core): Promise<boolean> {
+  const deleted = await core.db
     .select({ id: conversations.id })
     .from(conversations)
     .where(isNull(conversations.userId))
     .orderBy(sql`random()`)
     .limit(CHATS_PER_PASS);
-  return chores.runEach('purge a chat', deleted, ({ id }) => purgeDeletedChat(db, id));
+  return core.chores.runEach('purge a chat', deleted, ({ id }) => purgeDeletedChat(core, id));
 }
 
-export const purgeChatsOfUser: Purge = {
+export const purgeChatsOfUser = (media: Media): Purge => ({
   table: conversations,
   async step(tx, userId) {
     const chats = await tx
@@ -73,6 +76,6 @@ export const purgeChatsOfUser: Purge = {
       .where(eq(conversations.userId, userId))
       .orderBy(conversations.position)
       .limit(PURGE_BATCH);
-    return removeChats(tx, chats);
+    return removeChats(tx, media, chats);
   },
-};
+});

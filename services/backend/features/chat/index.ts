@@ -5,48 +5,70 @@ import type { Core } from '../../core';
 import type { Feature } from '../../core/feature';
 import type { TextKey } from '../../core/text/streamed-texts';
 import type { Model } from '../../providers/openai-model';
-import { listConversations, requireConversation } from './conversations';
+import { changeConversation, listConversations, requireConversation } from './conversations';
 import { deleteChat, deleteMessage, purgeChatsOfUser, purgeDeletedChats } from './deletion';
-import { listMessages, REPLIES, requireReply } from './messages';
+import { REPLIES, requireReply } from './messages';
+import { listMessages } from './pages';
+import { requirePhoto } from './photos';
 import { replyWriter } from './reply-writer';
+import { search } from './search';
+import { indexMessages } from './search-index';
 import { messages } from './tables';
+import { restoreAfterRefund, stepTo } from './versions';
 
 export function chatFeature(core: Core, { model }: { model: Model }): Feature {
-  const { db, settings, runner, texts } = core;
+  const { db, settings, runner, texts, media } = core;
 
   async function requireTurn(userId: string, chatId: string, turnId: string): Promise<TextKey> {
     await requireReply(db, userId, and(eq(messages.conversationId, chatId), eq(messages.turnId, turnId)));
     return { id: turnId, userId, kind: 'chat' };
   }
 
+  const reply = texts.kind(
+    { name: 'chat', defaultCost: 1, deadlineSeconds: settings.DEADLINE_SECONDS, maxActive: PAID_ACTIONS_PER_MINUTE },
+    REPLIES,
+  );
+
   return {
     kinds: [
-      texts.kind(
-        {
-          name: 'chat',
-          defaultCost: 1,
-          deadlineSeconds: settings.DEADLINE_SECONDS,
-          maxActive: PAID_ACTIONS_PER_MINUTE,
+      {
+        ...reply,
+        async onEnded(tx, ended) {
+          await reply.onEnded?.(tx, ended);
+          if (ended.refunded > 0) await restoreAfterRefund(tx, ended.id);
         },
-        REPLIES,
-      ),
+      },
     ],
 
     routes(api) {
-      api.on(CHAT_ROUTES.conversations, ({ user, query }) => listConversations(db, user.id, query.cursor));
+      api.on(CHAT_ROUTES.conversations, ({ user, query }) => listConversations(db, user.id, query));
+
+      api.on(CHAT_ROUTES.conversation, ({ user, params }) => requireConversation(db, user.id, params.id));
+
+      api.on(CHAT_ROUTES.changeConversation, ({ user, params, body }) =>
+        changeConversation(db, user.id, params.id, body),
+      );
+
+      api.on(CHAT_ROUTES.search, ({ user, query }) => search(db, user.id, query.q, query.cursor));
 
       api.on(CHAT_ROUTES.messages, async ({ user, params, query }) => {
         await requireConversation(db, user.id, params.id);
-        return listMessages(db, params.id, query.cursor);
+        return listMessages(db, params.id, query);
       });
+
+      api.on(CHAT_ROUTES.showMessage, ({ user, params }) => stepTo(db, user.id, params.id, params.messageId));
+
+      api.on(CHAT_ROUTES.chatPhoto, async ({ user, params, request }) =>
+        media.respond(await requirePhoto(db, user.id, params), request),
+      );
 
       api.on(CHAT_ROUTES.send, async ({ user, params, body }) => {
         const turn: TextKey = { id: body.id, userId: user.id, kind: 'chat' };
         const writer = replyWriter(core, model, { ...body, user, conversationId: params.id });
-        await runner.start(
-          { ...turn, input: [params.id, body.text, body.mode, body.retryOf] },
-          texts.job(turn, writer),
-        );
+        const { text, mode, retryOf, photoIds, versionOf } = body;
+        // A request without these two must hash as it did in 0.1.0, or its repeat would be a conflict.
+        const extras = photoIds || versionOf ? [photoIds, versionOf] : [];
+        await runner.start({ ...turn, input: [params.id, text, mode, retryOf, ...extras] }, texts.job(turn, writer));
         // A repeat of a request may find its reply deleted.
         if (!texts.live.has(body.id)) await requireTurn(user.id, params.id, body.id);
         return texts.watch(turn);
@@ -68,8 +90,11 @@ export function chatFeature(core: Core, { model }: { model: Model }): Feature {
       api.on(CHAT_ROUTES.deleteConversation, ({ user, params }) => deleteChat(core, user.id, params.id));
     },
 
-    chores: [{ name: 'purge chats', pass: () => purgeDeletedChats(core) }],
+    chores: [
+      { name: 'purge chats', pass: () => purgeDeletedChats(core) },
+      { name: 'index messages', pass: () => indexMessages(db) },
+    ],
     reportable: { reply: (tx, userId, id) => requireReply(tx, userId, eq(messages.id, id)) },
-    purge: [purgeChatsOfUser],
+    purge: [purgeChatsOfUser(media)],
   };
 }

@@ -18,16 +18,22 @@ const MODES: Record<ChatMode, string> = {
   summarize: 'Summarize the text or topic in the last message in a few short points.',
 };
 
+const AFTER_A_CUT =
+  'Your last reply was cut off by a length limit. If the last message asks you to continue, go on from where that ' +
+  'reply stops, in its language, with no introduction and without repeating it. Open a cut code block or table again.';
+
 interface Request {
-  text: string;
+  question: PromptMessage;
   mode: ChatMode | null;
   replyLanguage: string;
   history: PromptMessage[];
+  lastReplyWasCut: boolean;
 }
 
-export function promptFor({ text, mode, replyLanguage, history }: Request): PromptMessage[] {
+export function promptFor({ question, mode, replyLanguage, history, lastReplyWasCut }: Request): PromptMessage[] {
   const language = replyLanguageName(replyLanguage) ?? 'the language of the last message';
-  const languageRule = `Reply in ${language}, unless the user explicitly asks for another language.`;
-  const rules = [...BASE, languageRule, ...(mode ? [MODES[mode]] : [])];
-  return [{ role: 'system', content: rules.join('\n') }, ...history, { role: 'user', content: text }];
+  const rules = [...BASE, `Reply in ${language}, unless the user explicitly asks for another language.`];
+  if (mode) rules.push(MODES[mode]);
+  if (lastReplyWasCut) rules.push(AFTER_A_CUT);
+  return [{ role: 'system', content: rules.join('\n') }, ...history, question];
 }

@@ -1,0 +1,106 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { auditAtRest } from '../../../../tests/support/audit';
+import { drain, uuid } from '../../../../tests/support/client';
+import { wav } from '../../../../tests/support/sample-files';
+import { startWorld } from '../../../../tests/support/world';
+
+const world = await startWorld();
+
+/** Photos are told apart by their width. */
+async function upload(user, width) {
+  const picture = sharp({ create: { width, height: 20, channels: 3, background: 'teal' } });
+  return (await user.upload(await picture.png().toBuffer())).body.id;
+}
+const widthOf = async (bytes) => (await sharp(bytes).metadata()).width;
+
+/** Each message of the last prompt, as its text and the widths of its photos. */
+function lastPrompt() {
+  const read = (part) => part.text ?? widthOf(Buffer.from(part.image_url.url.split('base64,')[1], 'base64'));
+  const [, ...messages] = world.model.calls.at(-1).request.messages;
+  return Promise.all(
+    messages.map(({ content }) => (Array.isArray(content) ? Promise.all(content.map(read)) : content)),
+  );
+}
+
+async function expectFiles(count) {
+  await expect.poll(async () => auditAtRest(world.sql, await world.files()), { timeout: 20_000 }).toEqual([]);
+  expect((await world.files()).length).toBe(count);
+}
+
+test('photos reach the model as bytes and in order, on follow-ups too, and only their owner sees them', async () => {
+  const user = await world.signIn();
+  const photoIds = [await upload(user, 30), await upload(user, 10), await upload(user, 20)];
+  const { chat, id } = await user.chat('', { photoIds });
+  expect(await lastPrompt()).toEqual([[30, 10, 20]]);
+  await user.chat('And the second?', { chat });
+  expect((await lastPrompt())[0]).toEqual([30, 10, 20]);
+  expect((await user.messages({ chat })).at(-1).photoIds).toEqual(photoIds);
+
+  const path = `/conversations/${chat}/messages/${id}/photos/${photoIds[1]}`;
+  expect(await widthOf(Buffer.from(await (await user.fetch('GET', `${path}/file`)).arrayBuffer()))).toBe(10);
+  expect((await user.fetch('GET', `${path}/thumbnail`)).headers.get('Content-Type')).toBe('image/webp');
+  expect((await (await world.signIn()).call('GET', `${path}/file`)).status).toBe(404);
+});
+
+test('question 2 of 4 is edited: the model gets turn 1 and that question with its photo', async () => {
+  const user = await world.signIn();
+  const { chat } = await user.chat('One');
+  const second = await user.chat('Two', { chat, photoIds: [await upload(user, 10)] });
+  for (const text of ['Three', 'Four']) await user.chat(text, { chat });
+  await user.chat('Two, better', { chat, versionOf: second.id });
+  expect(await lastPrompt()).toEqual(['One', 'Reply to One', ['Two, better', 10]]);
+  await user.chat('Two, without', { chat, versionOf: second.id, photoIds: [] });
+  expect((await lastPrompt())[2]).toBe('Two, without');
+});
+
+test('Retry keeps the photos of the refunded question', async () => {
+  const user = await world.signIn();
+  const failed = await world.ask(user, 'Look', { photoIds: [await upload(user, 10)] });
+  failed.call.error(500);
+  await drain(failed.events);
+  await user.chat('Look', { chat: failed.chat, retryOf: failed.id });
+  expect(await lastPrompt()).toEqual([['Look', 10]]);
+});
+
+test('photos count toward the window of history', async () => {
+  const user = await world.signIn();
+  const chat = uuid();
+  for (const text of ['First', 'Second'])
+    await user.chat(text, { chat, photoIds: await Promise.all([10, 20, 30, 40].map((width) => upload(user, width))) });
+  await user.chat('Third', { chat });
+  expect(await lastPrompt()).toEqual([['Second', 10, 20, 30, 40], 'Reply to Second', 'Third']);
+});
+
+test('a question with photos that cannot be used is refused, and costs neither a credit nor an upload', async () => {
+  const [user, other] = [await world.signIn(), await world.signIn()];
+  const good = await upload(user, 10);
+  for (const [photoIds, refusal] of [
+    [[good, uuid(), uuid(), uuid(), uuid()], /^400.*at most 4 photos/],
+    [[good, good], /^400.*each photo once/],
+    [[good, await upload(other, 10)], /^404/],
+    [[good, (await user.upload(wav(1))).body.id], /^415/],
+    [[], /^400.*text: must be 1 to 4000/],
+  ])
+    await expect(user.ask('', { photoIds })).rejects.toThrow(refusal);
+  expect([await user.balance(), await user.all('/conversations')]).toEqual([30, []]);
+  expect((await user.chat('Look', { photoIds: [good] })).end.state).toBe('done');
+});
+
+test('photos go with their last message, their chat and their account', async () => {
+  const before = (await world.files()).length;
+  const user = await world.signIn();
+  const ask = async (options?) => user.chat('Look', { ...options, photoIds: [await upload(user, 10)] });
+  const [first, second] = [await ask(), await ask(), await ask()];
+  const again = await user.chat('Look', { chat: first.chat, versionOf: first.id });
+  await user.chat('Look', { chat: second.chat, versionOf: second.id });
+
+  await user.call('DELETE', `/conversations/${first.chat}/messages/${again.id}`);
+  await expectFiles(before + 6);
+  await user.call('DELETE', `/conversations/${first.chat}/messages/${first.id}`);
+  await expectFiles(before + 4);
+  await user.call('DELETE', `/conversations/${second.chat}`);
+  await expectFiles(before + 2);
+  await user.call('DELETE', '/me');
+  await expectFiles(before);
+}, 60_000);

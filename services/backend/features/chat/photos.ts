@@ -1,0 +1,83 @@
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import type { Core } from '../../core';
+import type { Db } from '../../core/db/database';
+import { found } from '../../core/http/errors';
+import type { FileRef, Variant } from '../../core/media/files';
+import type { Media } from '../../core/media/media';
+import type { ModelFile } from '../../providers/openai-messages';
+import { ownChat } from './conversations';
+import { OF_ITS_CHAT } from './messages';
+import { conversations, messages, questionPhotos } from './tables';
+
+/** What `core/uploads` turns every photo into. */
+const TYPES: Record<Variant, string> = { file: 'image/jpeg', thumbnail: 'image/webp' };
+
+interface NewQuestion {
+  id: string;
+  userId: string;
+  conversationId: string;
+  photoIds: string[] | undefined;
+  /** The turn that it retries or is a version of, whose photos it may use again. */
+  earlierTurn: string | undefined;
+}
+
+/** In a query of `messages`: a column of each of the message's photos, in order. */
+export function photosOfMessage(column: 'id' | 'fileId'): SQL<string[]> {
+  return sql`array(select ${questionPhotos[column]}::text from ${questionPhotos}
+    where ${eq(questionPhotos.messageId, messages.id)} order by ${questionPhotos.place})`;
+}
+
+async function filesOfQuestion(tx: Db, conversationId: string, id: string): Promise<Map<string, string>> {
+  const photos = await tx
+    .select({ id: questionPhotos.id, fileId: questionPhotos.fileId })
+    .from(questionPhotos)
+    .innerJoin(messages, eq(messages.id, questionPhotos.messageId))
+    .where(and(eq(messages.id, id), eq(messages.conversationId, conversationId)))
+    .orderBy(questionPhotos.place);
+  return new Map(photos.map((photo) => [photo.id, photo.fileId]));
+}
+
+/** Gives the ids of the files. A plain question without photos runs no statement here. */
+export async function attachPhotos(tx: Db, { media, uploads }: Core, question: NewQuestion): Promise<string[]> {
+  const { userId, conversationId, photoIds, earlierTurn } = question;
+  const earlier = earlierTurn ? await filesOfQuestion(tx, conversationId, earlierTurn) : new Map<string, string>();
+  const photos = [];
+  for (const [place, id] of (photoIds ?? [...earlier.keys()]).entries()) {
+    const reused = earlier.get(id);
+    if (reused) await media.share(tx, reused);
+    const fileId = reused ?? (await uploads.claim(tx, { userId, id, kind: 'photo' })).fileId;
+    photos.push({ messageId: question.id, id, place, fileId });
+  }
+  if (photos.length > 0) await tx.insert(questionPhotos).values(photos);
+  return photos.map(({ fileId }) => fileId);
+}
+
+export function readPhotos(media: Media, fileIds: string[]): Promise<ModelFile[]> {
+  return Promise.all(fileIds.map(async (fileId) => ({ bytes: await media.bytes(fileId), type: TYPES.file })));
+}
+
+export async function requirePhoto(
+  db: Db,
+  userId: string,
+  { id, messageId, photoId, variant }: { id: string; messageId: string; photoId: string; variant: Variant },
+): Promise<FileRef> {
+  const photos = await db
+    .select({ fileId: questionPhotos.fileId })
+    .from(questionPhotos)
+    .innerJoin(messages, eq(messages.id, questionPhotos.messageId))
+    .innerJoin(conversations, OF_ITS_CHAT)
+    .where(and(eq(messages.id, messageId), eq(questionPhotos.id, photoId), ownChat(userId, id)));
+  return { ...found(photos, 'photo'), variant, type: TYPES[variant] };
+}
+
+/** The one way to delete messages, since a cascade alone would leave their files behind. */
+export async function deleteWithPhotos(tx: Db, media: Media, doomed: { id: string }[]): Promise<void> {
+  const ids = doomed.map(({ id }) => id);
+  if (ids.length === 0) return;
+  const photos = await tx.delete(questionPhotos).where(inArray(questionPhotos.messageId, ids)).returning();
+  await media.release(
+    tx,
+    photos.map(({ fileId }) => fileId),
+  );
+  await tx.delete(messages).where(inArray(messages.id, ids));
+}
