@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useActionTracking } from './actions/tracking';
 import { keepDeletions } from './chat/deletion';
+import { keepResumesSaved } from './resume/saving';
 import { useScope } from './session/scope';
 import { perUser } from './session/user-scope';
 import { upgradeSavedValues } from './upgrade';
@@ -8,6 +9,7 @@ import { upgradeSavedValues } from './upgrade';
 const startOnce = perUser((scope) => {
   upgradeSavedValues(scope);
   keepDeletions(scope);
+  keepResumesSaved(scope);
 });
 
 /** What goes on for as long as a user is signed in, whichever screen is open. It draws nothing. */

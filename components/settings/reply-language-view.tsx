@@ -19,21 +19,24 @@ const fold = (text: string): string =>
     .toLowerCase();
 
 interface Props {
+  /** With `autoHint`, for choosing the language of something other than replies. */
+  title?: string;
+  autoHint?: string;
   chosen: string | undefined;
   onChoose(code: string): void;
   onBack(): void;
 }
 
-export function ReplyLanguageView({ chosen, onChoose, onBack }: Props): ReactElement {
+export function ReplyLanguageView({ title, autoHint, chosen, onChoose, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const auto = { code: AUTO_LANGUAGE, own: t('settings.auto'), english: t('settings.autoHint') };
+  const auto = { code: AUTO_LANGUAGE, own: t('settings.auto'), english: autoHint ?? t('settings.autoHint') };
   const wanted = fold(search);
   const items = [auto, ...REPLY_LANGUAGES].filter(
     ({ own, english }) => fold(own).includes(wanted) || fold(english).includes(wanted),
   );
   return (
-    <Screen title={t('settings.replyLanguage')} onBack={onBack}>
+    <Screen title={title ?? t('settings.replyLanguage')} onBack={onBack}>
       <View className={`${COLUMN} px-4 pb-2`}>
         <View className="flex-row items-center gap-2 rounded-group border border-fill bg-fill px-3 web:focus-within:border-tint">
           <Icon name="search" size={18} colour="muted" />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { measureText, type TextLimit } from '@/services/contract/limits';
@@ -14,7 +14,7 @@ export function Field({
   value,
   className = '',
   ...input
-}: Omit<TextInputProps, 'maxLength'> & { label: string; value: string }): ReactElement {
+}: Omit<TextInputProps, 'maxLength'> & { label: string; value: string; ref?: Ref<TextInput> }): ReactElement {
   const appDirection = useDirection();
   const direction = value ? directionOf(value) : appDirection;
   return (

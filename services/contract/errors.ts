@@ -41,6 +41,8 @@ export interface ErrorDetail {
   final?: true;
   /** With `undrawable_text`: the characters that no font has. */
   characters?: string[];
+  /** With `unsupported_format`: what an upload was found to be, as a file extension. */
+  format?: string;
 }
 
 export interface ErrorBody {

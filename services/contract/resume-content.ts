@@ -1,19 +1,12 @@
 import { z } from 'zod';
 import { typedText } from './fields';
 import { AUTO_LANGUAGE, REPLY_LANGUAGES } from './languages';
-import {
-  entryKey,
-  PAPER_SIZES,
-  RESUME_DATE,
-  RESUME_LINE_MAX,
-  RESUME_MAX_BYTES,
-  RESUME_TEMPLATES,
-} from './resume.values';
+import { entryKey, PAPER_SIZES, RESUME_DATE, RESUME_LINE_MAX, PROSE, RESUME_TEMPLATES } from './resume.values';
 
 const LANGUAGE_CODES = REPLY_LANGUAGES.map(({ code }) => code);
 
 const Line = typedText({ min: 0, max: RESUME_LINE_MAX });
-const Prose = typedText({ min: 0, max: RESUME_MAX_BYTES });
+const Prose = typedText(PROSE);
 const YearAndMonth = z.string().trim().regex(RESUME_DATE, 'must be YYYY-MM, YYYY or empty');
 
 const entryFields = {

@@ -10,10 +10,19 @@ export type PaperSize = (typeof PAPER_SIZES)[number];
 export const REWRITABLE_SECTIONS = ['summary', 'experience', 'education', 'skills'] as const;
 export type RewritableSection = (typeof REWRITABLE_SECTIONS)[number];
 
+export type EntrySection = 'experience' | 'education';
+export type ListSection = EntrySection | 'skills';
+
+export const BLANK_ENTRIES = {
+  experience: { title: '', employer: '', start: '', end: '', details: '' },
+  education: { degree: '', school: '', start: '', end: '' },
+};
+
 export const RESUME_MAX_BYTES = 64 * 1024;
 export const RESUMES_MAX = 50;
 /** In code points, for a field of one line such as a name or a job title. */
 export const RESUME_LINE_MAX = 200;
+export const PROSE: TextLimit = { min: 0, max: RESUME_MAX_BYTES };
 export const RESUME_PAGES_MAX = 60;
 export const DOCUMENT_PAGES_MAX = 20;
 export const REWRITE_TEXT: TextLimit = { min: 1, max: 8000 };
@@ -30,12 +39,66 @@ export function entryKey(entry: { id?: string }, position: number): string {
   return entry.id ?? String(position);
 }
 
+/** What a list calls a resume. */
+export function titleOf({ label, contact }: { label: string; contact: { name: string } }): string {
+  return label.trim() || contact.name.trim();
+}
+
+/** The title or degree, and the employer or school. */
+export function namesOf(
+  entry: { title: string; employer: string } | { degree: string; school: string },
+): [string, string] {
+  return 'title' in entry ? [entry.title, entry.employer] : [entry.degree, entry.school];
+}
+
 /** The lines of a text, without the bullets that people type or paste before them. */
 export function pointsOf(text: string): string[] {
   return text
     .split(/[\n\r\v\f\u0085\u2028\u2029]/)
     .map((line) => line.replace(/^\s*(?:[•◦▪▫■●○‣⁃・\uE000-\uF8FF]|[-–—*·](?=\s|$))/, '').trim())
     .filter((line) => line !== '');
+}
+
+interface Sections {
+  summary: string;
+  experience: { id?: string; title: string; employer: string; details: string }[];
+  education: { id?: string; degree: string; school: string; details?: string }[];
+  skills: string[];
+}
+
+export interface OriginalPassage {
+  entry: string | null;
+  title: string;
+  before: string;
+}
+
+/** The only texts that a rewrite can change, so it cannot touch an employer or a date, nor lose an entry. */
+export function passagesOf(resume: Sections, section: RewritableSection): OriginalPassage[] {
+  if (section === 'summary') return [{ entry: null, title: '', before: resume.summary }];
+  if (section === 'skills') return [{ entry: null, title: '', before: resume.skills.join('\n') }];
+  return resume[section].map((entry, position) => ({
+    entry: entryKey(entry, position),
+    title: namesOf(entry).filter(Boolean).join(', '),
+    before: entry.details ?? '',
+  }));
+}
+
+/** Those that have something to improve, in the whole section or in one entry. */
+export function writtenPassages(resume: Sections, section: RewritableSection, only?: string): OriginalPassage[] {
+  return passagesOf(resume, section).filter(
+    ({ entry, before }) => (only === undefined || entry === only) && pointsOf(before).length > 0,
+  );
+}
+
+/** Skills that differ only in case or width are the same skill. */
+export function skillKey(skill: string): string {
+  return skill.normalize('NFKC').toLowerCase();
+}
+
+/** A character that no font draws may not show on a screen either, so its code is given too. */
+export function nameCharacters(characters: string[]): string {
+  const codeOf = (character: string): string => (character.codePointAt(0) ?? 0).toString(16).toUpperCase();
+  return characters.map((character) => `${character} (U+${codeOf(character).padStart(4, '0')})`).join(', ');
 }
 
 /** Such as `Ada Lovelace - Resume.pdf`, with nothing that a file system or a header could misread. */

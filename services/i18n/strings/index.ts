@@ -7,3 +7,4 @@ export * as home from './home';
 export * as images from './images';
 export * as operator from './operator';
 export * as paid from './paid';
+export * as resume from './resume';

@@ -36,10 +36,10 @@ const LIKELY: Record<string, string | undefined> = {
   zip: 'a ZIP archive, or a damaged DOCX',
 };
 
-function unsupported(what: string): Refusal {
+function unsupported(what: string, format?: string): Refusal {
   const accepted =
     'A photo must be JPEG or PNG, a recording M4A, WebM, Ogg, WAV, MP3 or FLAC, and a document PDF or DOCX.';
-  return new Refusal('unsupported_format', `${what} ${accepted}`);
+  return new Refusal('unsupported_format', `${what} ${accepted}`, { format });
 }
 
 export function tooLarge(what: string, maxBytes: number): Refusal {
@@ -51,7 +51,7 @@ export async function judgeUpload(file: Buffer): Promise<Judged> {
   const found = await fileTypeFromBuffer(file).catch(() => undefined);
   if (!found) throw unsupported(file.length === 0 ? 'This file is empty.' : 'This file is of no known format.');
   const kind = KINDS[found.ext];
-  if (!kind) throw unsupported(`This file is ${LIKELY[found.ext] ?? found.ext.toUpperCase()}.`);
+  if (!kind) throw unsupported(`This file is ${LIKELY[found.ext] ?? found.ext.toUpperCase()}.`, found.ext);
   if (file.length > UPLOAD_MAX_BYTES[kind]) throw tooLarge(`A ${kind}`, UPLOAD_MAX_BYTES[kind]);
 
   if (kind === 'photo') return { kind, type: 'image/jpeg', extension: 'jpg', content: await normalisePhoto(file) };

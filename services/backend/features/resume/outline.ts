@@ -1,5 +1,5 @@
 import type { Contact, Job, ResumeContent, Study } from '../../../contract/resume-content';
-import { pointsOf } from '../../../contract/resume.values';
+import { namesOf, pointsOf } from '../../../contract/resume.values';
 import { headingsIn } from './headings';
 
 export interface OutlineEntry {
@@ -58,9 +58,8 @@ function wordDates({ start, end }: Job | Study, language: string): string {
 }
 
 function entryOf(entry: Job | Study, language: string): OutlineEntry {
-  const names = 'title' in entry ? [entry.title, entry.employer] : [entry.degree, entry.school];
   // Whichever of them is filled in first leads the entry.
-  const [title = '', ...place] = tidyAll([...names, entry.location ?? '']);
+  const [title = '', ...place] = tidyAll([...namesOf(entry), entry.location ?? '']);
   const points = tidyAll(pointsOf(entry.details ?? ''));
   return { title, place, dates: wordDates(entry, language), points };
 }

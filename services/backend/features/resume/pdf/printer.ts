@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { ResumeContent } from '../../../../contract/resume-content';
-import { RESUME_PAGES_MAX } from '../../../../contract/resume.values';
+import { nameCharacters, RESUME_PAGES_MAX } from '../../../../contract/resume.values';
 import { notFound, Refusal } from '../../../core/http/errors';
 import type { Drawn } from '../pdf-worker';
 import { workerPool } from '../worker-pool';
@@ -18,8 +18,7 @@ function refusalOf(obstacle: Unprintable): Refusal {
     return new Refusal('too_large', message);
   }
   const characters = obstacle.undrawable.slice(0, NAMED_CHARACTERS_MAX);
-  const named = characters.map((it) => `${it} (U+${it.codePointAt(0)?.toString(16).toUpperCase().padStart(4, '0')})`);
-  const message = `Our fonts cannot draw ${named.join(', ')}. Remove or replace them.`;
+  const message = `Our fonts cannot draw ${nameCharacters(characters)}. Remove or replace them.`;
   return new Refusal('undrawable_text', message, { characters });
 }
 

@@ -9,7 +9,7 @@ import type { WorkContext } from '../../../core/work';
 import type { Model } from '../../../providers/openai-model';
 import { requireResume } from '../resumes';
 import { resumeRewrites } from '../tables';
-import { passagesOf, rewritten } from './passages';
+import { passagesToRewrite, rewritten } from './passages';
 import { RewriteAnswer, rewritePrompt } from './prompt';
 
 export class RewriteJob implements Job {
@@ -24,7 +24,7 @@ export class RewriteJob implements Job {
 
   async prepare(tx: Db): Promise<void> {
     const { user, resumeId, request } = this;
-    const passages = passagesOf((await requireResume(tx, user.id, resumeId)).content, request);
+    const passages = passagesToRewrite((await requireResume(tx, user.id, resumeId)).content, request);
     await tx
       .insert(resumeRewrites)
       .values({ id: request.id, userId: user.id, resumeId, section: request.section, passages });

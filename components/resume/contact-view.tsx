@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Contact } from '@/services/contract/resume-content';
+import { Footnote } from '../ui/group';
+import type { ResumeProps } from './editor';
+import { FormFooter } from './form-footer';
+import { type Line, LineFields } from './line-fields';
+import { ResumeScreen } from './resume-screen';
+
+const KEYPADS: [keyof Contact, Partial<Line>][] = [
+  ['name', { autoComplete: 'name', autoCapitalize: 'words' }],
+  ['headline', {}],
+  ['email', { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none' }],
+  ['phone', { inputMode: 'tel', autoComplete: 'tel' }],
+  ['location', { autoCapitalize: 'words' }],
+  ['website', { inputMode: 'url', autoCapitalize: 'none' }],
+];
+
+export function ContactView(props: ResumeProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ResumeScreen
+      {...props}
+      title={t('resume.section.contact')}
+      footer={() => <FormFooter onDone={props.places.back} />}
+    >
+      {({ content, set, setContact }) => (
+        <>
+          <LineFields
+            lines={KEYPADS.map(([name, keypad]) => ({
+              ...keypad,
+              label: t(`resume.field.${name}`),
+              value: content.contact[name],
+              onChangeText: (typed) => setContact({ [name]: typed }),
+            }))}
+          />
+          <View className="mt-4">
+            <LineFields
+              lines={[
+                { label: t('resume.field.label'), value: content.label, onChangeText: (label) => set({ label }) },
+              ]}
+            />
+            <Footnote>{t('resume.hint.label')}</Footnote>
+          </View>
+        </>
+      )}
+    </ResumeScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import dayjs from 'dayjs';
+import type { TFunction } from 'i18next';
+import '@/services/i18n/dates';
+
+export const MONTHS = ['01', '02', '03', '04', '05', '06', '07', '08', '09', '10', '11', '12'];
+
+export function monthName(month: string, language: string): string {
+  return dayjs(`2000-${month}-15`).locale(language).format('MMM');
+}
+
+/** The year is the stored text itself, so no time zone can move it. */
+export function wordDate(date: string, language: string): string {
+  const [year = '', month] = date.split('-');
+  return month ? `${monthName(month, language)} ${year}` : year;
+}
+
+export function wordDates({ start, end }: { start: string; end: string }, t: TFunction, language: string): string {
+  if (start === '' || start === end) return wordDate(end, language);
+  return `${wordDate(start, language)} – ${end === '' ? t('resume.date.present') : wordDate(end, language)}`;
+}

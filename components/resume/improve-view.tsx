@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { measureText } from '@/services/contract/limits';
+import { JOB_ADVERT, REWRITE_TEXT, type RewritableSection, writtenPassages } from '@/services/contract/resume.values';
+import { PaidButton, type Paying } from '../paid/paid-button';
+import { RefusalNotice } from '../paid/refusal-notice';
+import { Footnote, Group, SectionTitle } from '../ui/group';
+import { Notice } from '../ui/notice';
+import { TextCard } from '../ui/text-card';
+import type { ResumeProps } from './editor';
+import { PassageText } from './passage-text';
+import { ResumeScreen } from './resume-screen';
+
+interface Props extends ResumeProps {
+  section: RewritableSection;
+  entryId: string | undefined;
+  advert: string;
+  onAdvert(advert: string): void;
+  rewriting: Paying;
+  onImprove(): void;
+}
+
+export function ImproveView({
+  section,
+  entryId,
+  advert,
+  onAdvert,
+  rewriting,
+  onImprove,
+  ...props
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const passages = props.resume.value ? writtenPassages(props.resume.value.content, section, entryId) : [];
+  const { fit } = measureText(passages.map(({ before }) => before).join(''), REWRITE_TEXT);
+  const canStart = fit === 'ok' && measureText(advert, JOB_ADVERT).fit === 'ok';
+  return (
+    <ResumeScreen
+      {...props}
+      title={t('resume.improve')}
+      footer={({ saveState }) => (
+        <>
+          {fit !== 'ok' && <Notice title={t(`resume.rewrite.${fit}`, { max: REWRITE_TEXT.max })} />}
+          <RefusalNotice action={rewriting} />
+          {/* The server rewrites its own copy, which has to be the one that the user sees. */}
+          <PaidButton
+            action={rewriting}
+            icon="sparkles"
+            label={t('resume.rewrite.start')}
+            disabled={!canStart || saveState !== 'saved'}
+            onPress={onImprove}
+          />
+        </>
+      )}
+    >
+      {() => (
+        <>
+          <TextCard
+            label={t('resume.rewrite.advert')}
+            placeholder={t('resume.rewrite.advertExample')}
+            value={advert}
+            onChange={onAdvert}
+            limit={JOB_ADVERT}
+          />
+          <Footnote>{t('resume.rewrite.promise')}</Footnote>
+          <SectionTitle title={t(`resume.section.${section}`)} />
+          <View className="gap-3">
+            {passages.map(({ entry, title, before }) => (
+              <Group key={entry}>
+                <PassageText quiet label={title} text={before} />
+              </Group>
+            ))}
+          </View>
+        </>
+      )}
+    </ResumeScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import fileText from 'lucide-react-native/icons/file-text';
+import fileUp from 'lucide-react-native/icons/file-up';
+import plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ResumeContent } from '@/services/contract/resume-content';
+import { RESUMES_MAX } from '@/services/contract/resume.values';
+import { shortMoment } from '@/services/i18n/dates';
+import { Button } from '../ui/button';
+import { GroupSlice } from '../ui/group';
+import { List } from '../ui/list';
+import type { Listing } from '../ui/loading';
+import { Notice } from '../ui/notice';
+import { Placeholder } from '../ui/placeholder';
+import { COLUMN, Screen } from '../ui/screen';
+import { GlanceRow } from './outline-rows';
+import { TemplateArt } from './template-art';
+
+interface Listed {
+  id: string;
+  title: string;
+  content: ResumeContent;
+  unsaved: boolean;
+  updatedAt: string | undefined;
+}
+
+interface Props {
+  resumes: Listing<Listed>;
+  isImporting: boolean;
+  onOpen(id: string): void;
+  onNew(): void;
+  onImport(): void;
+  onBack(): void;
+}
+
+export function ResumeListView({ resumes, isImporting, onOpen, onNew, onImport, onBack }: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  const isFull = resumes.items.length >= RESUMES_MAX;
+  const statusOf = ({ unsaved, updatedAt }: Listed): string =>
+    unsaved
+      ? t('resume.save.unsaved')
+      : updatedAt
+        ? t('resume.edited', { moment: shortMoment(updatedAt, i18n.language) })
+        : t('resume.save.saving');
+  return (
+    <Screen title={t('resume.title')} onBack={onBack}>
+      <List
+        listing={resumes}
+        keyOf={({ id }) => id}
+        estimatedItemSize={90}
+        empty={<Placeholder icon={fileText} title={t('resume.empty')} hint={t('resume.emptyHint')} />}
+        draw={(resume, index) => (
+          <GroupSlice index={index} count={resumes.items.length}>
+            <GlanceRow
+              leading={<TemplateArt template={resume.content.template} />}
+              title={resume.title || t('resume.untitled')}
+              lines={[resume.content.contact.headline || (resume.content.experience[0]?.title ?? ''), statusOf(resume)]}
+              onPress={() => onOpen(resume.id)}
+            />
+          </GroupSlice>
+        )}
+      />
+      <View className={`${COLUMN} gap-2 px-4 py-2`}>
+        {isImporting && <Notice calm icon="sparkles" title={t('resume.import.working')} />}
+        {isFull && <Notice calm title={t('failure.too_many_resumes')} />}
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            look="tinted"
+            icon={fileUp}
+            label={t('resume.import.start')}
+            disabled={isFull}
+            onPress={onImport}
+            className="grow"
+          />
+          <Button guarded icon={plus} label={t('resume.new')} disabled={isFull} onPress={onNew} className="grow" />
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touch } from '../ui/button';
+import { Row } from '../ui/group';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+
+interface Props {
+  /** For screen readers, before the text. */
+  label?: string;
+  title?: string;
+  lines: string[];
+  /** Of each line. */
+  rows?: number;
+  leading?: ReactNode;
+  /** Beside the part that is pressed. Without it, an arrow shows. */
+  menu?: ReactNode;
+  onPress(): void;
+}
+
+/** A glance at something that a user wrote, which opens it. */
+export function GlanceRow({ label, title, lines, rows = 1, leading, menu, onPress }: Props): ReactElement {
+  const shown = lines.filter((line) => line.trim() !== '');
+  return (
+    <View className="flex-row items-center">
+      <Touch
+        label={[label, title, ...shown].filter(Boolean).join(', ')}
+        onPress={onPress}
+        className={`flex-1 flex-row items-center gap-3 py-3 ${menu ? 'ps-4' : 'px-4'}`}
+      >
+        {leading}
+        <View className="flex-1">
+          {Boolean(title) && (
+            <Text strong typed numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+          {shown.map((line, index) => (
+            <Text key={index} size="detail" tone={title ? 'muted' : 'ink'} typed numberOfLines={rows}>
+              {line}
+            </Text>
+          ))}
+        </View>
+        {!menu && <Icon name="forward" size={18} colour="muted" />}
+      </Touch>
+      {menu && <View className="px-1">{menu}</View>}
+    </View>
+  );
+}
+
+export function AddRow({ title, onPress }: { title: string; onPress(): void }): ReactElement {
+  return <Row title={title} tone="tint" leading={<Icon name={plus} size={20} />} onPress={onPress} />;
+}

@@ -1,0 +1,172 @@
+import eye from 'lucide-react-native/icons/eye';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ReportReason } from '@/services/contract/choices';
+import type { Rewrite } from '@/services/contract/resume';
+import type { ResumeContent } from '@/services/contract/resume-content';
+import {
+  type EntrySection,
+  namesOf,
+  type RewritableSection,
+  titleOf,
+  writtenPassages,
+} from '@/services/contract/resume.values';
+import { reportSheet } from '../paid/report-sheet';
+import { Button, IconButton } from '../ui/button';
+import { Group, SectionTitle } from '../ui/group';
+import { Notice } from '../ui/notice';
+import { type SheetOption, useSheet } from '../ui/sheet';
+import { wordDates } from './dates';
+import type { Editor, Places, ResumeProps } from './editor';
+import { itemSheet } from './item-sheet';
+import { AddRow, GlanceRow } from './outline-rows';
+import { ResumeScreen } from './resume-screen';
+
+interface PartProps {
+  editor: Editor;
+  places: Places;
+}
+
+function Heading({ section, editor, places }: PartProps & { section: RewritableSection }): ReactElement {
+  const { t } = useTranslation();
+  const title = t(`resume.section.${section}`);
+  const improve = writtenPassages(editor.content, section).length > 0 && (
+    <IconButton
+      icon="sparkles"
+      label={t('resume.improveSection', { section: title })}
+      onPress={() => places.improve(section)}
+    />
+  );
+  return <SectionTitle title={title} action={improve} />;
+}
+
+function Entries({ section, editor, places }: PartProps & { section: EntrySection }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  return (
+    <>
+      <Heading section={section} editor={editor} places={places} />
+      <Group>
+        {editor.content[section].map((entry, position) => {
+          const [title = t('resume.untitledEntry'), ...rest] = namesOf(entry).filter((name) => name.trim() !== '');
+          const openMenu = (): void => openSheet(itemSheet(t, editor, { section, position, title }));
+          return (
+            <GlanceRow
+              key={entry.id}
+              title={title}
+              lines={[...rest, wordDates(entry, t, i18n.language)]}
+              menu={<IconButton icon="more" label={t('resume.optionsOf', { name: title })} onPress={openMenu} />}
+              onPress={() => places.entry(section, entry.id)}
+            />
+          );
+        })}
+        <AddRow title={t(`resume.add.${section}`)} onPress={() => places.entry(section)} />
+      </Group>
+      {sheet}
+    </>
+  );
+}
+
+function Prose({ section, editor, places }: PartProps & { section: 'summary' | 'skills' }): ReactElement {
+  const { t } = useTranslation();
+  const text = section === 'summary' ? editor.content.summary : editor.content.skills.join(' · ');
+  const open = (): void => places.part(section);
+  return (
+    <>
+      <Heading section={section} editor={editor} places={places} />
+      <Group>
+        {text.trim() === '' ? (
+          <AddRow title={t(`resume.add.${section}`)} onPress={open} />
+        ) : (
+          <GlanceRow label={t(`resume.section.${section}`)} lines={[text]} rows={4} onPress={open} />
+        )}
+      </Group>
+    </>
+  );
+}
+
+function ContactCard({ editor, places }: PartProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, headline = '', email, phone, location } = editor.content.contact;
+  const ways = [email, phone, location].filter((way) => way.trim() !== '');
+  return (
+    <Group>
+      <GlanceRow
+        label={t('resume.section.contact')}
+        title={name.trim() || t('resume.add.name')}
+        lines={[headline, ...(ways.length > 0 ? ways : [t('resume.add.contact')])]}
+        onPress={() => places.part('contact')}
+      />
+    </Group>
+  );
+}
+
+interface Props extends ResumeProps {
+  rewrites: Rewrite[];
+  onDuplicate(content: ResumeContent): void;
+  onDelete(): void;
+  onReport(reason: ReportReason): void;
+}
+
+/** The whole resume at a glance. Each part opens its own form. */
+export function OutlineView({ rewrites, onDuplicate, onDelete, onReport, ...props }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const { resume, places } = props;
+  const title = (resume.value && titleOf(resume.value.content)) || t('resume.untitled');
+  const waiting = rewrites.filter(({ state, reviewed }) => state === 'pending' || (state === 'done' && !reviewed));
+
+  function openMenu({ content, stored }: Editor): void {
+    const confirm = { label: t('resume.delete'), icon: 'remove', destructive: true, run: onDelete } as const;
+    const options: (SheetOption | false)[] = [
+      { label: t('resume.rename'), icon: 'edit', run: () => places.part('contact') },
+      { label: t('resume.duplicate'), icon: 'copy', run: () => onDuplicate(content) },
+      rewrites.length > 0 && { label: t('resume.rewrite.history'), icon: 'sparkles', run: places.rewrites },
+      stored !== undefined && {
+        label: t('report.action'),
+        icon: 'report',
+        run: () => openSheet(reportSheet(t, onReport)),
+      },
+      {
+        ...confirm,
+        label: t('common.delete'),
+        run: () => openSheet({ title, hint: t('resume.deleteHint'), options: [confirm] }),
+      },
+    ];
+    openSheet({ title, options: options.filter((option) => option !== false) });
+  }
+
+  return (
+    <ResumeScreen
+      {...props}
+      title={title}
+      action={
+        <IconButton icon="more" label={t('resume.options')} onPress={() => resume.value && openMenu(resume.value)} />
+      }
+      footer={() => <Button icon={eye} label={t('resume.preview.open')} onPress={places.preview} />}
+    >
+      {(editor) => (
+        <>
+          {waiting.map(({ id, state, section }) => (
+            <View key={id} className="mb-3">
+              <Notice
+                calm
+                icon="sparkles"
+                title={t(state === 'done' ? 'resume.rewrite.ready' : 'resume.rewrite.working')}
+                detail={t(`resume.section.${section}`)}
+                action={<Button small label={t('resume.rewrite.review')} onPress={() => places.rewrite(id)} />}
+              />
+            </View>
+          ))}
+          <ContactCard editor={editor} places={places} />
+          <Prose section="summary" editor={editor} places={places} />
+          <Entries section="experience" editor={editor} places={places} />
+          <Entries section="education" editor={editor} places={places} />
+          <Prose section="skills" editor={editor} places={places} />
+          {sheet}
+        </>
+      )}
+    </ResumeScreen>
+  );
+}

@@ -1,0 +1,131 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AUTO_LANGUAGE, REPLY_LANGUAGES } from '@/services/contract/languages';
+import type { ResumePages } from '@/services/contract/resume';
+import {
+  nameCharacters,
+  PAPER_SIZES,
+  type PaperSize,
+  RESUME_PAGES_MAX,
+  RESUME_TEMPLATES,
+} from '@/services/contract/resume.values';
+import { Button } from '../ui/button';
+import { Chips } from '../ui/chips';
+import { Group, Row } from '../ui/group';
+import type { Loaded } from '../ui/loading';
+import { Notice } from '../ui/notice';
+import { NotLoaded, Placeholder } from '../ui/placeholder';
+import { useSheet } from '../ui/sheet';
+import { Spinner } from '../ui/spinner';
+import type { Editor, Places, ResumeProps } from './editor';
+import { ResumeScreen } from './resume-screen';
+
+interface Preview extends Loaded<ResumePages> {
+  outdated: boolean;
+  obstacle: { characters: string[] } | 'too_long' | undefined;
+}
+
+interface Props extends ResumeProps {
+  preview: Preview;
+  drawPage(pages: ResumePages, index: number, paper: PaperSize): ReactElement;
+  pdfExport: { online: boolean; busy: boolean; start(): void };
+}
+
+function Pages({ editor, preview, drawPage, places, pdfExport: { online } }: Props & { editor: Editor }): ReactElement {
+  const { t } = useTranslation();
+  const { value: pages, obstacle, outdated, state } = preview;
+  if (obstacle) {
+    const isLong = obstacle === 'too_long';
+    const hint = isLong
+      ? t('resume.preview.tooLong', { max: RESUME_PAGES_MAX })
+      : t('resume.preview.undrawable', { characters: nameCharacters(obstacle.characters) });
+    return (
+      <Placeholder icon="alert" title={t('resume.preview.unprintable')} hint={hint}>
+        <Button small look="tinted" icon="edit" label={t('resume.preview.edit')} onPress={places.editor} />
+      </Placeholder>
+    );
+  }
+  const isUnsaved = editor.saveState === 'unsaved';
+  if (!pages && isUnsaved) return <Placeholder icon="offline" title={t('resume.preview.notYet')} />;
+  if (!pages || state !== 'ready') return <NotLoaded {...preview} />;
+  const isBehind = outdated || editor.saveState !== 'saved';
+  const isStuck = isBehind && (isUnsaved || !online);
+  return (
+    <View aria-busy={isBehind && !isStuck} className="gap-3">
+      {isStuck && <Notice title={t('resume.preview.behind')} />}
+      {pages.urls.map((_, index) => drawPage(pages, index, editor.stored?.paper ?? editor.content.paper))}
+      {isBehind && !isStuck && (
+        <View pointerEvents="none" className="absolute top-40 self-center rounded-full bg-fill p-3">
+          <Spinner />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function PageOptions({ editor: { content, stored, set }, places }: { editor: Editor; places: Places }): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const isAuto = content.language === AUTO_LANGUAGE;
+  const printedIn = isAuto ? (stored?.printedIn ?? content.likelyLanguage) : content.language;
+  const language = REPLY_LANGUAGES.find(({ code }) => code === printedIn)?.own ?? printedIn;
+  const papers = PAPER_SIZES.map((paper) => ({
+    label: t(`resume.paper.${paper}`),
+    chosen: paper === content.paper,
+    run: () => set({ paper }),
+  }));
+  return (
+    <>
+      <Group>
+        <Row
+          title={t('resume.preview.paper')}
+          value={t(`resume.paper.${content.paper}`)}
+          onPress={() => openSheet({ title: t('resume.preview.paper'), options: papers })}
+        />
+        <Row
+          title={t('resume.preview.language')}
+          value={isAuto ? t('resume.preview.auto', { language }) : language}
+          onPress={places.language}
+        />
+      </Group>
+      {sheet}
+    </>
+  );
+}
+
+export function PreviewView(props: Props): ReactElement {
+  const { preview, pdfExport } = props;
+  const { t } = useTranslation();
+  return (
+    <ResumeScreen
+      {...props}
+      title={t('resume.preview.title')}
+      footer={({ content, set, conflict }) => (
+        <>
+          <Chips
+            label={t('resume.preview.template')}
+            values={RESUME_TEMPLATES}
+            chosen={content.template}
+            nameOf={(template) => t(`resume.template.${template}`)}
+            onChoose={(template) => set({ template })}
+          />
+          <Button
+            icon="share"
+            label={t('resume.preview.export')}
+            busy={pdfExport.busy}
+            disabled={!pdfExport.online || preview.obstacle !== undefined || conflict !== undefined}
+            onPress={pdfExport.start}
+          />
+        </>
+      )}
+    >
+      {(editor) => (
+        <View className="grow gap-3">
+          <Pages {...props} editor={editor} />
+          <PageOptions editor={editor} places={props.places} />
+        </View>
+      )}
+    </ResumeScreen>
+  );
+}

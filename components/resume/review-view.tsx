@@ -1,0 +1,137 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ReportReason } from '@/services/contract/choices';
+import type { Passage, Rewrite } from '@/services/contract/resume';
+import type { ResumeContent } from '@/services/contract/resume-content';
+import { passagesOf } from '@/services/contract/resume.values';
+import { OutcomePlaceholder } from '../paid/outcome';
+import { UnreachableNotice } from '../paid/refusal-notice';
+import { reportSheet } from '../paid/report-sheet';
+import { Button, IconButton } from '../ui/button';
+import { Group } from '../ui/group';
+import type { Loaded } from '../ui/loading';
+import { Notice } from '../ui/notice';
+import { NotLoaded, Placeholder } from '../ui/placeholder';
+import { useSheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+import type { ResumeProps } from './editor';
+import { PassageText } from './passage-text';
+import { ResumeScreen } from './resume-screen';
+
+/** What the resume says now, where the rewrite would go. Missing if that entry has been removed. */
+function textNow(content: ResumeContent, { section }: Rewrite, { entry }: Passage): string | undefined {
+  return passagesOf(content, section)
+    .find((passage) => passage.entry === entry)
+    ?.before.trim();
+}
+
+function Comparison({ passage, now }: { passage: Passage; now: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { title, before, after, added } = passage;
+  const news = now === undefined ? 'removed' : now === after ? 'applied' : now !== before && 'edited';
+  return (
+    <View className="gap-2">
+      {title !== '' && (
+        <Text level={2} strong typed className="px-1">
+          {title}
+        </Text>
+      )}
+      {news && <Notice calm={news === 'applied'} title={t(`resume.rewrite.${news}`)} />}
+      {added.length > 0 && (
+        <Notice
+          title={t('resume.rewrite.added')}
+          detail={added.map(({ start, end }) => after.slice(start, end)).join(' · ')}
+        />
+      )}
+      <Group>
+        <PassageText label={t('resume.rewrite.after')} text={after} marks={added} />
+        <PassageText quiet label={t('resume.rewrite.before')} text={news === 'edited' ? (now ?? '') : before} />
+      </Group>
+    </View>
+  );
+}
+
+interface Props extends ResumeProps {
+  review: Loaded<Rewrite> & { unreachable: boolean };
+  onDecide(decision: 'accept' | 'discard'): void;
+  onRetry(rewrite: Rewrite): void;
+  onCopy(text: string): void;
+  onReport(reason: ReportReason): void;
+}
+
+export function ReviewView({ review, onDecide, onRetry, onCopy, onReport, ...props }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const rewrite = review.value;
+  const done = rewrite?.state === 'done' ? rewrite : undefined;
+
+  function openMenu({ passages }: Rewrite): void {
+    const copy = (): void => onCopy(passages.map(({ after }) => after).join('\n\n'));
+    openSheet({
+      title: t('resume.rewrite.title'),
+      options: [
+        { label: t('common.copy'), icon: 'copy', run: copy },
+        { label: t('report.action'), icon: 'report', run: () => openSheet(reportSheet(t, onReport)) },
+      ],
+    });
+  }
+
+  function body(content: ResumeContent): ReactElement {
+    if (!rewrite) return <NotLoaded {...review} />;
+    if (rewrite.state === 'pending')
+      return review.unreachable ? (
+        <UnreachableNotice />
+      ) : (
+        <Placeholder title={t('resume.rewrite.working')} hint={t('resume.mayLeave')} />
+      );
+    if (rewrite.state !== 'done')
+      return (
+        <OutcomePlaceholder
+          outcome={rewrite}
+          action={
+            <Button small look="tinted" icon="retry" label={t('common.retry')} onPress={() => onRetry(rewrite)} />
+          }
+        />
+      );
+    return (
+      <View className="gap-6">
+        {rewrite.passages.map((passage) => (
+          <Comparison key={passage.entry} passage={passage} now={textNow(content, rewrite, passage)} />
+        ))}
+        {sheet}
+      </View>
+    );
+  }
+
+  return (
+    <ResumeScreen
+      {...props}
+      title={t('resume.rewrite.title')}
+      action={done && <IconButton icon="more" label={t('resume.rewrite.options')} onPress={() => openMenu(done)} />}
+      footer={
+        done &&
+        (({ content }) => (
+          <View className="flex-row gap-2">
+            <Button
+              guarded
+              look="tinted"
+              label={t('resume.rewrite.discard')}
+              onPress={() => onDecide('discard')}
+              className="flex-1"
+            />
+            <Button
+              guarded
+              label={t('resume.rewrite.accept')}
+              disabled={done.passages.every((passage) => textNow(content, done, passage) === undefined)}
+              onPress={() => onDecide('accept')}
+              className="flex-1"
+            />
+          </View>
+        ))
+      }
+    >
+      {({ content }) => body(content)}
+    </ResumeScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Rewrite } from '@/services/contract/resume';
+import { fullMoment } from '@/services/i18n/dates';
+import { GroupSlice } from '../ui/group';
+import { List } from '../ui/list';
+import type { Listing } from '../ui/loading';
+import { Placeholder } from '../ui/placeholder';
+import { Screen } from '../ui/screen';
+import type { Places } from './editor';
+import { GlanceRow } from './outline-rows';
+
+export function RewritesView({ rewrites, places }: { rewrites: Listing<Rewrite>; places: Places }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const gistOf = ({ state, passages, refunded }: Rewrite): string =>
+    state === 'pending'
+      ? t('resume.rewrite.working')
+      : refunded > 0
+        ? t('outcome.refunded', { count: refunded })
+        : (passages[0]?.after ?? '');
+  return (
+    <Screen title={t('resume.rewrite.history')} onBack={places.back}>
+      <List
+        listing={rewrites}
+        keyOf={({ id }) => id}
+        estimatedItemSize={90}
+        empty={<Placeholder icon="sparkles" title={t('resume.rewrite.none')} />}
+        draw={(rewrite, index) => (
+          <GroupSlice index={index} count={rewrites.items.length}>
+            <GlanceRow
+              title={t(`resume.section.${rewrite.section}`)}
+              lines={[gistOf(rewrite), fullMoment(rewrite.createdAt, i18n.language)]}
+              onPress={() => places.rewrite(rewrite.id)}
+            />
+          </GroupSlice>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PROSE } from '@/services/contract/resume.values';
+import { Footnote } from '../ui/group';
+import { TextCard } from '../ui/text-card';
+import type { ResumeProps } from './editor';
+import { FormFooter } from './form-footer';
+import { ResumeScreen } from './resume-screen';
+
+export function SummaryView(props: ResumeProps): ReactElement {
+  const { t } = useTranslation();
+  const { back, improve } = props.places;
+  return (
+    <ResumeScreen
+      {...props}
+      title={t('resume.section.summary')}
+      footer={({ content }) => <FormFooter text={content.summary} onImprove={() => improve('summary')} onDone={back} />}
+    >
+      {({ content, set }) => (
+        <>
+          <TextCard
+            size="tall"
+            label={t('resume.field.summary')}
+            value={content.summary}
+            onChange={(summary) => set({ summary })}
+            limit={PROSE}
+          />
+          <Footnote>{t('resume.hint.summary')}</Footnote>
+        </>
+      )}
+    </ResumeScreen>
+  );
+}

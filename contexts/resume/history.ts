@@ -1,0 +1,61 @@
+import { randomUUID } from 'expo-crypto';
+import { onlineManager } from '@tanstack/react-query';
+import type { Resume } from '@/services/contract/resume';
+import type { ResumeContent } from '@/services/contract/resume-content';
+import { findItem } from '../cache/lists';
+import { perUser, type UserScope } from '../session/user-scope';
+import { contentOf, currentDraft, RESUME_DRAFTS, type ResumeDraft, RESUMES_KEY } from './drafts';
+import { saveLater } from './saving';
+
+const STEPS_KEPT = 100;
+/** Typing in one field is one step to undo, until it pauses for this long. */
+const PAUSE_MS = 3000;
+
+export type Edit = (content: ResumeContent) => ResumeContent;
+
+interface Step {
+  before: ResumeContent;
+  field: string | undefined;
+  at: number;
+}
+
+/** By a draft's `savedBy`, so that no step outlives its draft and undoes another device's work. */
+const stepsOf = perUser(() => new Map<string, Step[]>());
+
+function draftToEdit(scope: UserScope, id: string): ResumeDraft | undefined {
+  const stored = findItem<Resume>(scope.queries, RESUMES_KEY, id);
+  const draft = currentDraft(RESUME_DRAFTS.get(scope, id), stored);
+  return (
+    draft ??
+    (stored && { content: contentOf(stored), revision: stored.revision, savedBy: randomUUID(), unsaved: false })
+  );
+}
+
+function keep(scope: UserScope, id: string, draft: ResumeDraft, content: ResumeContent): void {
+  const failure = draft.failure ?? (onlineManager.isOnline() ? undefined : 'network');
+  RESUME_DRAFTS.set(scope, id, { ...draft, content, unsaved: true, failure });
+  saveLater(scope, id);
+}
+
+/** `field` names what is being typed in. */
+export function editResume(scope: UserScope, id: string, edit: Edit, field?: string): void {
+  const draft = draftToEdit(scope, id);
+  if (!draft) return;
+  const content = edit(draft.content);
+  if (content === draft.content) return;
+  const steps = stepsOf(scope).get(draft.savedBy) ?? [];
+  const [last, at] = [steps.at(-1), Date.now()];
+  if (field !== undefined && last?.field === field && at - last.at < PAUSE_MS) last.at = at;
+  else stepsOf(scope).set(draft.savedBy, [...steps, { before: draft.content, field, at }].slice(-STEPS_KEPT));
+  keep(scope, id, draft, content);
+}
+
+export function canUndo(scope: UserScope, draft: ResumeDraft | undefined): boolean {
+  return draft !== undefined && (stepsOf(scope).get(draft.savedBy)?.length ?? 0) > 0;
+}
+
+export function undoEdit(scope: UserScope, id: string): void {
+  const draft = draftToEdit(scope, id);
+  const step = draft && stepsOf(scope).get(draft.savedBy)?.pop();
+  if (draft && step) keep(scope, id, draft, step.before);
+}

@@ -1,0 +1,83 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { ApiError, failureOf } from '@/services/api/http';
+import type { Resume, ResumePages } from '@/services/contract/resume';
+import type { LocalFile } from '@/services/device/adapters';
+import { type Loaded, loadedOf } from '../cache/queries';
+import { useOnline } from '../connectivity';
+import { shareBytes } from '../files/export';
+import { useStoredFile } from '../files/stored-file';
+import { useScope } from '../session/scope';
+import { showFailure } from '../toasts';
+import { changeDraft, RESUME_DRAFTS, RESUMES_KEY } from './drafts';
+import { saveNow } from './saving';
+
+/** For a screen that works from the server's copy. It saves a resume that nobody has typed in, too. */
+export function useSaveOnOpening(id: string): void {
+  const scope = useScope();
+  useEffect(() => {
+    if (RESUME_DRAFTS.get(scope, id)?.revision === 0) changeDraft(scope, id, { unsaved: true });
+    void saveNow(scope, id);
+  }, [scope, id]);
+}
+
+export interface Preview extends Loaded<ResumePages> {
+  /** The pages are of an earlier revision. */
+  outdated: boolean;
+  /** Why the resume can't be printed as it is. */
+  obstacle: { characters: string[] } | 'too_long' | undefined;
+}
+
+export function usePreview(id: string, stored: Resume | undefined): Preview {
+  const { api, queries } = useScope();
+  const revision = stored?.revision;
+  const query = useQuery({
+    queryKey: ['resume-pages', id],
+    queryFn: () => api.call('GET /resumes/:id/pages', { params: { id } }),
+    meta: { keep: true },
+    enabled: revision !== undefined,
+  });
+  const { refetch, error, data } = query;
+  useEffect(() => void (revision !== undefined && refetch()), [revision, refetch]);
+  const isAhead = (data?.revision ?? 0) > (revision ?? Infinity);
+  useEffect(() => void (isAhead && queries.invalidateQueries({ queryKey: RESUMES_KEY })), [isAhead, queries]);
+
+  const characters = error instanceof ApiError ? error.detail.characters : undefined;
+  const obstacle = characters ? { characters } : error && failureOf(error) === 'too_large' ? 'too_long' : undefined;
+  const outdated = data !== undefined && data.revision !== revision;
+  const loaded = loadedOf(query);
+  // Pages that could not be brought up to date must not pass for the resume.
+  const state = outdated && error && !query.isFetching ? 'failed' : loaded.state;
+  return { ...loaded, state, outdated, obstacle };
+}
+
+export function usePagePicture(id: string, { revision, urls }: ResumePages, index: number): Loaded<LocalFile> {
+  const path = urls[index];
+  return useStoredFile(path ? { path, name: `${id}.${revision}.${index}.webp`, mediaType: 'image/webp' } : undefined);
+}
+
+export interface PdfExport {
+  online: boolean;
+  busy: boolean;
+  start(): void;
+}
+
+export function usePdfExport(id: string): PdfExport {
+  const scope = useScope();
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      await saveNow(scope, id);
+      const failure = RESUME_DRAFTS.get(scope, id)?.failure;
+      if (failure) throw new ApiError(failure);
+      const [{ fileName }, { bytes, mediaType }] = await Promise.all([
+        scope.api.call('GET /resumes/:id', { params: { id } }),
+        scope.api.download('GET /resumes/:id/pdf', { params: { id } }),
+      ]);
+      // A network's login page answers 200 too.
+      if (mediaType !== 'application/pdf') throw new ApiError('network');
+      await shareBytes({ title: fileName.replace(/\.pdf$/, ''), extension: 'pdf', mediaType, bytes });
+    },
+    onError: showFailure,
+  });
+  return { online: useOnline(), busy: isPending, start: () => mutate() };
+}

@@ -1,0 +1,104 @@
+import { useIsFetching } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { useEffect } from 'react';
+import { unlessGone } from '@/services/api/http';
+import type { Resume } from '@/services/contract/resume';
+import type { ResumeContent } from '@/services/contract/resume-content';
+import { titleOf } from '@/services/contract/resume.values';
+import { i18n } from '@/services/i18n';
+import { removeFiles } from '../cache/file-cache';
+import { type Listing, replaceItem, useList } from '../cache/lists';
+import { useAllSaved } from '../cache/saved-values';
+import { creditsMoved, useAccount } from '../credits/balance';
+import { useScope } from '../session/scope';
+import type { UserScope } from '../session/user-scope';
+import { currentDraft, RESUME_DRAFTS, RESUMES_KEY } from './drafts';
+import { betweenSaves, saveNow } from './saving';
+
+/** The regions that use Letter paper, by Unicode CLDR. */
+const LETTER_REGIONS = ['BZ', 'CA', 'CL', 'CO', 'CR', 'GT', 'MX', 'NI', 'PA', 'PH', 'PR', 'SV', 'US', 'VE'];
+
+export function localHabits(): Pick<ResumeContent, 'paper' | 'likelyLanguage'> {
+  const paper = LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'letter' : 'a4';
+  return { paper, likelyLanguage: i18n.language };
+}
+
+/** All of them, since they are few, and each must open offline. `complete` says that one which is absent is gone. */
+export function useStoredResumes(): Listing<Resume> & { complete: boolean } {
+  const { api } = useScope();
+  const listing = useList(RESUMES_KEY, (cursor) => api.call('GET /resumes', { query: { cursor } }));
+  const isFetching = useIsFetching({ queryKey: RESUMES_KEY }) > 0;
+  useEffect(() => void (listing.nextState === 'loading' && !isFetching && listing.loadMore()));
+  return { ...listing, complete: listing.state === 'ready' && listing.nextState === 'ready' && !isFetching };
+}
+
+export interface ListedResume {
+  id: string;
+  /** Empty for a resume with no name yet. */
+  title: string;
+  content: ResumeContent;
+  unsaved: boolean;
+  updatedAt: string | undefined;
+}
+
+/** What the server has, with this device's unsaved work over it. */
+export function useResumes(): Listing<ListedResume> {
+  const stored = useStoredResumes();
+  const drafts = useAllSaved(RESUME_DRAFTS);
+  const storedById = new Map(stored.items.map((resume) => [resume.id, resume]));
+  const ids = new Set([
+    ...Object.keys(drafts).filter((id) => drafts[id]?.unsaved && !storedById.has(id)),
+    ...storedById.keys(),
+  ]);
+  const items = [...ids].flatMap((id) => {
+    const resume = storedById.get(id);
+    const draft = currentDraft(drafts[id], resume);
+    const content = draft?.content ?? resume;
+    const unsaved = draft?.failure !== undefined;
+    return content ? [{ id, title: titleOf(content), content, unsaved, updatedAt: resume?.updatedAt }] : [];
+  });
+  return { ...stored, items, state: items.length > 0 ? 'ready' : stored.state };
+}
+
+function addDraft(scope: UserScope, content: ResumeContent, unsaved: boolean): string {
+  const id = randomUUID();
+  RESUME_DRAFTS.set(scope, id, { content, revision: 0, savedBy: randomUUID(), unsaved });
+  void saveNow(scope, id);
+  return id;
+}
+
+/** Gives the id of the copy. */
+export function copyResume(scope: UserScope, content: ResumeContent): string {
+  const name = Array.from(titleOf(content) || i18n.t('resume.untitled'))
+    .slice(0, 150)
+    .join('');
+  return addDraft(scope, { ...content, label: i18n.t('resume.copyOf', { name }) }, true);
+}
+
+/** The function gives the new resume's id. It is saved from its first edit on, so a look inside leaves nothing. */
+export function useNewResume(): () => string {
+  const scope = useScope();
+  const account = useAccount().value;
+  return () => {
+    for (const [id, { revision, unsaved }] of Object.entries(RESUME_DRAFTS.all(scope)))
+      if (revision === 0 && !unsaved) RESUME_DRAFTS.set(scope, id, undefined);
+    const contact = { name: account?.displayName ?? '', email: account?.email ?? '', phone: '', location: '' };
+    const sections = { contact, summary: '', experience: [], education: [], skills: [] };
+    return addDraft(scope, { label: '', template: 'classic', language: 'auto', ...localHabits(), ...sections }, false);
+  };
+}
+
+export async function forgetResume(scope: UserScope, id: string): Promise<void> {
+  RESUME_DRAFTS.set(scope, id, undefined);
+  replaceItem(scope.queries, RESUMES_KEY, id, null);
+  await removeFiles(id);
+}
+
+export function deleteResume(scope: UserScope, id: string): Promise<void> {
+  return betweenSaves(scope, id, async () => {
+    await scope.api.call('DELETE /resumes/:id', { params: { id } }).catch(unlessGone);
+    creditsMoved(scope.queries);
+    await forgetResume(scope, id);
+  });
+}

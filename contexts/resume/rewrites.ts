@@ -1,0 +1,79 @@
+import { type QueryKey, useIsFetching } from '@tanstack/react-query';
+import type { Rewrite, RewriteRequest } from '@/services/contract/resume';
+import { i18n } from '@/services/i18n';
+import { type PaidAction, usePaidAction, usePendingActions } from '../actions/paid-action';
+import { definePaidTool } from '../actions/tool';
+import { addItem, type Listing, replaceItem, useList } from '../cache/lists';
+import type { Loaded } from '../cache/queries';
+import { type Drafting, SavedValues, useSavedDraft } from '../cache/saved-values';
+import { useScope } from '../session/scope';
+import { showToast } from '../toasts';
+import { acceptRewrite } from './edits';
+import { editResume } from './history';
+
+type RewriteInput = Omit<RewriteRequest, 'id'> & { resumeId: string };
+
+const ALL_REWRITES = ['resume-rewrites'];
+const rewritesKey = (resumeId: string): QueryKey => [...ALL_REWRITES, resumeId];
+
+const REWRITE = definePaidTool<RewriteInput, Rewrite>({
+  kind: 'resume_rewrite',
+  pollMs: 600,
+  send: ({ api }, { resumeId, ...body }) => api.call('POST /resumes/:id/rewrites', { params: { id: resumeId }, body }),
+  shownIn: () => [ALL_REWRITES],
+  onAccepted: ({ queries }, { resumeId }, rewrite) => rewrite && addItem(queries, rewritesKey(resumeId), rewrite),
+});
+
+/** By resume id. */
+export const JOB_ADVERTS = new SavedValues<{ advert: string }>('resume-advert');
+const NO_ADVERT = { advert: '' };
+
+export function useJobAdvert(resumeId: string): Drafting<{ advert: string }> {
+  return useSavedDraft(JOB_ADVERTS, resumeId, NO_ADVERT);
+}
+
+export function useRewriting(place: string): PaidAction<RewriteInput> {
+  return usePaidAction(REWRITE, place);
+}
+
+/** `isStored` is false for a resume that the server does not have yet. */
+export function useRewrites(resumeId: string, isStored = true): Listing<Rewrite> {
+  const { api } = useScope();
+  const listing = useList(
+    rewritesKey(resumeId),
+    (cursor) => api.call('GET /resumes/:id/rewrites', { params: { id: resumeId }, query: { cursor } }),
+    isStored,
+  );
+  usePendingActions(
+    REWRITE,
+    listing.items.filter(({ state }) => state === 'pending').map(({ id }) => id),
+  );
+  return listing;
+}
+
+export interface RewriteReview extends Loaded<Rewrite> {
+  unreachable: boolean;
+  decide(decision: 'accept' | 'discard'): void;
+}
+
+export function useRewriteReview(resumeId: string, id: string): RewriteReview {
+  const scope = useScope();
+  const listing = useRewrites(resumeId);
+  const isFetching = useIsFetching({ queryKey: rewritesKey(resumeId) }) > 0;
+  const rewrite = listing.items.find((one) => one.id === id);
+  const { unreachable } = usePendingActions(REWRITE, rewrite?.state === 'pending' ? [id] : [], { showsRefunds: true });
+
+  function decide(decision: 'accept' | 'discard'): void {
+    if (!rewrite) return;
+    if (decision === 'accept') editResume(scope, resumeId, acceptRewrite(rewrite));
+    const markReviewed = (): void =>
+      replaceItem(scope.queries, rewritesKey(resumeId), id, { ...rewrite, reviewed: true });
+    markReviewed();
+    // If the server isn't told, the rewrite is only offered once more.
+    void scope.api.call('POST /resume-rewrites/:id/review', { params: { id } }).then(markReviewed, () => {});
+    showToast({ text: i18n.t(`resume.rewrite.${decision}ed`) });
+  }
+
+  const absent = listing.state !== 'ready' ? listing.state : isFetching ? 'loading' : 'missing';
+  return { value: rewrite, state: rewrite ? 'ready' : absent, retry: listing.retry, unreachable, decide };
+}

@@ -1,0 +1,98 @@
+import { onlineManager } from '@tanstack/react-query';
+import type { Api } from '@/services/api/client';
+import { failureOf, isUncertain } from '@/services/api/http';
+import type { Resume } from '@/services/contract/resume';
+import { addItem, findItem, replaceItem } from '../cache/lists';
+import { onBackground, onResume } from '../connectivity';
+import { perUser, type UserScope } from '../session/user-scope';
+import { changeDraft, conflictOf, RESUME_DRAFTS, type ResumeDraft, RESUMES_KEY } from './drafts';
+
+const SAVE_EVERY_MS = 800;
+const RETRY_MS = 5000;
+
+/** By resume id. One save runs at a time, since each builds on the revision of the one before. */
+const workOf = perUser(() => ({
+  running: new Map<string, Promise<void>>(),
+  timers: new Map<string, ReturnType<typeof setTimeout>>(),
+}));
+
+function put(api: Api, id: string, { content, revision, savedBy }: ResumeDraft): Promise<Resume> {
+  return api.call('PUT /resumes/:id', { params: { id }, body: { ...content, revision, savedBy } });
+}
+
+function showStored({ queries }: UserScope, resume: Resume): void {
+  if (findItem(queries, RESUMES_KEY, resume.id)) replaceItem(queries, RESUMES_KEY, resume.id, resume);
+  else if (queries.getQueryData(RESUMES_KEY)) addItem(queries, RESUMES_KEY, resume);
+  else void queries.invalidateQueries({ queryKey: RESUMES_KEY });
+}
+
+async function send(scope: UserScope, id: string, draft: ResumeDraft): Promise<Resume> {
+  try {
+    return await put(scope.api, id, draft);
+  } catch (error) {
+    if (failureOf(error) !== 'resume_changed') throw error;
+    const stored = await scope.api.call('GET /resumes/:id', { params: { id } });
+    // The newer revision may be this draft's own, whose answer was lost.
+    if (stored.savedBy === draft.savedBy) return put(scope.api, id, { ...draft, revision: stored.revision });
+    showStored(scope, stored);
+    throw error;
+  }
+}
+
+async function saveOnce(scope: UserScope, id: string): Promise<void> {
+  const draft = RESUME_DRAFTS.get(scope, id);
+  if (!draft?.unsaved || conflictOf(draft) || scope.signedOut.aborted) return;
+  if (!onlineManager.isOnline()) return changeDraft(scope, id, { failure: 'network' });
+  try {
+    const stored = await send(scope, id, draft);
+    const unsaved = RESUME_DRAFTS.get(scope, id)?.content !== draft.content;
+    // In this order the draft never looks out of date, which would redraw a field from the server's copy.
+    changeDraft(scope, id, { revision: stored.revision, failure: undefined });
+    showStored(scope, stored);
+    changeDraft(scope, id, { unsaved });
+  } catch (error) {
+    changeDraft(scope, id, { failure: failureOf(error) });
+    if (isUncertain(error) || failureOf(error) === 'too_fast') saveLater(scope, id, RETRY_MS);
+  }
+}
+
+/** Runs `work` when the saves that are under way have ended, and before any later one. */
+export function betweenSaves(scope: UserScope, id: string, work: () => Promise<void>): Promise<void> {
+  const { running } = workOf(scope);
+  const done = (running.get(id) ?? Promise.resolve()).then(work);
+  running.set(
+    id,
+    done.catch(() => {}),
+  );
+  return done;
+}
+
+/** Never rejects: the draft tells how it went. */
+export function saveNow(scope: UserScope, id: string): Promise<void> {
+  const { timers } = workOf(scope);
+  clearTimeout(timers.get(id));
+  timers.delete(id);
+  return betweenSaves(scope, id, () => saveOnce(scope, id));
+}
+
+/** More typing does not put the save off, so a long paragraph is saved as it grows. */
+export function saveLater(scope: UserScope, id: string, delayMs = SAVE_EVERY_MS): void {
+  const { timers } = workOf(scope);
+  if (timers.has(id) || scope.signedOut.aborted) return;
+  timers.set(
+    id,
+    setTimeout(() => void saveNow(scope, id), delayMs),
+  );
+}
+
+/** Call it once for each sign-in. Edits are then saved whichever screen is open, those of the last run too. */
+export function keepResumesSaved(scope: UserScope): void {
+  const drafts = (): [string, ResumeDraft][] => Object.entries(RESUME_DRAFTS.all(scope));
+  const unsaved = (): [string, ResumeDraft][] => drafts().filter(([, draft]) => draft.unsaved);
+  const saveAll = (): void => unsaved().forEach(([id]) => void saveNow(scope, id));
+
+  for (const [id, draft] of drafts()) if (!draft.unsaved && draft.revision > 0) RESUME_DRAFTS.set(scope, id, undefined);
+  saveAll();
+  for (const stop of [onResume(saveAll), onBackground(saveAll)]) scope.signedOut.addEventListener('abort', stop);
+  scope.lastRequests.add((api) => Promise.allSettled(unsaved().map(([id, draft]) => put(api, id, draft))));
+}

@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ResumeContent } from '@/services/contract/resume-content';
+import { i18n } from '@/services/i18n';
+import { go } from '../navigation';
+import { useScope } from '../session/scope';
+import { showFailure, showToast } from '../toasts';
+import { openResume } from './places';
+import { copyResume, deleteResume } from './resumes';
+import { JOB_ADVERTS } from './rewrites';
+
+export interface WholeResumeActions {
+  duplicate(content: ResumeContent): void;
+  remove(): void;
+}
+
+export function useWholeResumeActions(id: string): WholeResumeActions {
+  const scope = useScope();
+  const { mutate } = useMutation({
+    mutationFn: () => deleteResume(scope, id),
+    onSuccess() {
+      JOB_ADVERTS.set(scope, id, undefined);
+      for (const family of ['resume-rewrites', 'resume-pages']) scope.queries.removeQueries({ queryKey: [family, id] });
+    },
+    onError: showFailure,
+  });
+  return {
+    duplicate(content) {
+      openResume(copyResume(scope, content), { inPlace: true });
+      showToast({ text: i18n.t('resume.duplicated') });
+    },
+    remove: () => mutate(undefined, { onSuccess: () => go.backTo('/resumes') }),
+  };
+}
