@@ -2,8 +2,8 @@ import { uuid } from './client';
 
 const REPLY = "E'## Point ' || n || E'\\n\\nSome **bold** words, and a list:\\n\\n- one thing\\n- another thing'";
 
-/** Fills an account straight through SQL, keeping the money rules. Its images have rows but no files. */
-export async function seedHistory(sql, userId, { messages = 0, images = 0, chats = 0 }) {
+/** Fills an account straight through SQL, keeping the money rules. Its images have no files. `texts` are its messages' own. */
+export async function seedHistory(sql, userId, { messages = 0, images = 0, chats = 0, texts = [] }) {
   const chat = uuid();
   const spend = (kind, cost, count) => `
     with made as (select gen_random_uuid() as id, n from generate_series(1, ${count}) n),
@@ -19,10 +19,13 @@ export async function seedHistory(sql, userId, { messages = 0, images = 0, chats
     `insert into conversations (id, user_id, title) select gen_random_uuid(), '${userId}', 'Chat ' || n from generate_series(1, ${chats}) n`,
   );
   await sql(`insert into conversations (id, user_id, title) values ('${chat}', '${userId}', 'The seeded chat')`);
-  await sql(`${spend('chat', 1, messages / 2)} insert into messages (id, conversation_id, turn_id, role, text)
+  await sql(`${spend('chat', 1, messages / 2)}, given as (select * from json_array_elements_text($j$${JSON.stringify(texts)}$j$)
+      with ordinality as given(text, at))
+    insert into messages (id, conversation_id, turn_id, role, text)
     select case role when 'user' then id else gen_random_uuid() end, '${chat}', id, role,
-      case role when 'user' then 'Question ' || n else ${REPLY} end
-    from made, unnest(array['user', 'assistant']) role order by n, role desc`);
+      coalesce(given.text, case role when 'user' then 'Question ' || n else ${REPLY} end)
+    from made cross join unnest(array['user', 'assistant']) role left join given on at = 2 * n - (role = 'user')::int
+    order by n, role desc`);
   await sql(`${spend('image', 4, images)} insert into images (id, user_id, prompt, style, size, file_id, format)
     select id, '${userId}', 'Picture ' || n, 'none', '1024x1024', gen_random_uuid(), 'jpeg' from made order by n`);
   return { chat };
