@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { seedHistory } from '../../../../tests/support/seed';
 import { startWorld } from '../../../../tests/support/world';
 import { SearchHit } from '../../../contract/chat';
-import { indexMessages } from './search-index';
+import { indexMessages, LEFT_WITHOUT_TRIGRAMS } from './search-index';
 
 // The tests' cluster has the C locale, in which PostgreSQL knows no case and no letters outside ASCII.
 const WORLDS = { PostgreSQL: await startWorld(), PGlite: await startWorld({ embedded: true }) };
@@ -30,10 +30,16 @@ describe.each(Object.entries(WORLDS))('on %s', (_, world) => {
     await expect.poll(() => world.sql('select from messages where not indexed')).toEqual([]);
   }
 
-  /** A search answers the same before and after its messages are indexed. */
-  async function bothWays(check) {
+  /** A search answers the same before its messages have entries, with them, and once these have trigrams. */
+  async function atEachStage(user, check) {
     await check();
     await index();
+    await check();
+    const messages = LEFT_WITHOUT_TRIGRAMS + 200;
+    await seedHistory(world.sql, user.id, { messages, texts: Array(messages).fill('Filler') });
+    await index();
+    const lacking = `select from search_entries where user_id = '${user.id}' and trigrams is null and folded <> 'filler'`;
+    await expect.poll(() => world.sql(lacking)).toEqual([]);
     await check();
   }
 
@@ -41,7 +47,7 @@ describe.each(Object.entries(WORLDS))('on %s', (_, world) => {
     const [user, other] = [await world.signIn(), await world.signIn()];
     const turns = [];
     for (const text of Object.keys(TEXTS)) turns.push(await user.chat(text));
-    await bothWays(async () => {
+    await atEachStage(user, async () => {
       for (const [at, [text, queries]] of Object.entries(TEXTS).entries()) {
         const { chat: conversationId, id, end } = turns[at];
         for (const query of queries)
@@ -59,7 +65,7 @@ describe.each(Object.entries(WORLDS))('on %s', (_, world) => {
   test('hits come newest first, page by page', async () => {
     const user = await world.signIn();
     await seedHistory(world.sql, user.id, { messages: 90 });
-    await bothWays(async () => {
+    await atEachStage(user, async () => {
       const pages = [await user.get('/search?q=question')];
       while (pages.at(-1).nextCursor)
         pages.push(await user.get(`/search?q=question&cursor=${pages.at(-1).nextCursor}`));
@@ -73,7 +79,7 @@ describe.each(Object.entries(WORLDS))('on %s', (_, world) => {
     const user = await world.signIn();
     const { chat, id, end } = await user.chat('Teapot');
     const again = await user.chat('Teapot', { chat, versionOf: id });
-    await bothWays(async () =>
+    await atEachStage(user, async () =>
       expect(await find(user, 'teapot')).toMatchObject([
         { messageId: again.end.replyId, hidden: false },
         { messageId: again.id, hidden: false },
@@ -84,7 +90,7 @@ describe.each(Object.entries(WORLDS))('on %s', (_, world) => {
     expect(await find(user, 'teapot')).toHaveLength(2);
     await user.call('DELETE', `/conversations/${chat}`);
     expect(await find(user, 'teapot')).toEqual([]);
-    expect(await world.sql(`select from search_entries where user_id = '${user.id}'`)).toEqual([]);
+    expect(await world.sql(`select from search_entries where conversation_id = '${chat}'`)).toEqual([]);
   });
 
   test('a title that the user gave is found, and outlives the first question', async () => {

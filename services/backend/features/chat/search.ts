@@ -6,7 +6,7 @@ import type { Page } from '../../../contract/fields';
 import { PAGE_SIZE } from '../../../contract/limits';
 import type { Db } from '../../core/db/database';
 import { OF_ITS_CHAT } from './messages';
-import { NOT_INDEXED, trigramsOf } from './search-index';
+import { HAS_NO_TRIGRAMS, NOT_INDEXED, trigramsOf } from './search-index';
 import { conversations, messages, searchEntries, SHOWN } from './tables';
 
 const TEXTS_AT_ONCE = 200;
@@ -64,29 +64,31 @@ async function searchNotIndexed(db: Db, { userId, terms, before }: Search): Prom
   return found;
 }
 
-function searchIndexed(db: Db, { userId, terms, before }: Search): Promise<Match[]> {
-  const { messageId: id, position, userId: owner } = searchEntries;
+function searchEntriesOf(db: Db, { terms, before }: Search, candidates: SQL | undefined): Promise<Match[]> {
+  const { messageId: id, position, folded, conversationId } = searchEntries;
   const deletedChats = db.select({ id: conversations.id }).from(conversations).where(isNull(conversations.userId));
-  const trigrams = trigramsOf(userId, terms);
-  // The planner cannot tell a rare word from a common one, and would walk all of a user's entries in order. The cast
-  // hides that index from it. Words too short for a trigram have no other way.
-  const candidates =
-    trigrams.length > 0
-      ? and(arrayContains(searchEntries.trigrams, trigrams), sql`${owner}::text = ${userId}`)
-      : eq(owner, userId);
   return db
     .select({ id, position })
     .from(searchEntries)
-    .where(
-      and(
-        candidates,
-        sql`${position} < ${before}`,
-        holdsAll(searchEntries.folded, terms),
-        notInArray(searchEntries.conversationId, deletedChats),
-      ),
-    )
+    .where(and(candidates, lt(position, before), holdsAll(folded, terms), notInArray(conversationId, deletedChats)))
     .orderBy(desc(position))
     .limit(PAGE_SIZE + 1);
+}
+
+async function searchIndexed(db: Db, search: Search): Promise<Match[]> {
+  const { userId, terms } = search;
+  const isOwn = eq(searchEntries.userId, userId);
+  const trigrams = trigramsOf(userId, terms);
+  if (trigrams.length === 0) return searchEntriesOf(db, search, isOwn);
+
+  const latest = await searchEntriesOf(db, search, and(isOwn, HAS_NO_TRIGRAMS));
+  // The planner cannot tell a rare word from a common one, and would walk all of a user's entries in order. The cast
+  // hides that index from it.
+  const byTrigrams = and(
+    arrayContains(searchEntries.trigrams, trigrams),
+    sql`${searchEntries.userId}::text = ${userId}`,
+  );
+  return [...latest, ...(await searchEntriesOf(db, search, byTrigrams))];
 }
 
 async function describe(db: Db, { userId, terms }: Search, ids: string[]): Promise<SearchHit[]> {
@@ -107,7 +109,7 @@ export async function search(db: Db, userId: string, query: string, cursor?: num
   const wanted = { userId, terms: termsOf(query), before: cursor ?? Number.MAX_SAFE_INTEGER };
   if (wanted.terms.length === 0) return { items: [], nextCursor: null };
   const titles = cursor === undefined ? await searchTitles(db, wanted) : [];
-  // In this order, a message that is indexed between the two is found twice. In the other it would be missed.
+  // In this order, which is that of indexing, a message that moves on meanwhile is found twice and never missed.
   const found = [...(await searchNotIndexed(db, wanted)), ...(await searchIndexed(db, wanted))];
   const newestFirst = [...new Map(found.map(({ id, position }) => [id, position]))].sort(([, a], [, b]) => b - a);
   const page = newestFirst.slice(0, PAGE_SIZE);

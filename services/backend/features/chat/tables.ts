@@ -105,12 +105,20 @@ export const searchEntries = pgTable(
     userId: uuid().notNull(),
     conversationId: uuid().notNull(),
     position: bigint(NUMBER).notNull(),
+    /** Each word of the message, once. */
     folded: text().notNull(),
-    trigrams: integer().array().notNull(),
+    /** Null for a user's latest entries, which a search reads through. */
+    trigrams: integer().array(),
   },
   (t) => [
     index('search_entries_page').on(t.userId, t.position),
+    index('search_entries_latest')
+      .on(t.userId, t.position)
+      .where(sql`${t.trigrams} is null`),
     // Every search reads the whole list of pending entries, whoever wrote them, so it is kept short (in KB).
-    index('search_entries_trigrams').using('gin', t.trigrams).with({ gin_pending_list_limit: 512 }),
+    index('search_entries_trigrams')
+      .using('gin', t.trigrams)
+      .with({ gin_pending_list_limit: 1024 })
+      .where(sql`${t.trigrams} is not null`),
   ],
 );
