@@ -5,14 +5,13 @@ import { ApiError } from '@/services/api/http';
 export const FILE_BUDGET = 64 * 1024 * 1024;
 const SAVES_PER_TRIM = 20;
 
-const isThumbnail = (name: string): number => Number(name.includes('thumbnail'));
+/** A draft's photo has no other copy. */
+const worthOf = (name: string): number => ['thumbnail', 'draft'].findIndex((kind) => name.includes(kind));
 let saves = 0;
 
-/** Whole files go before thumbnails, and old before new. */
+/** Whole files go before thumbnails, those before drafts, and old before new. */
 async function trim(): Promise<void> {
-  const files = (await fileStore.list()).sort(
-    (a, b) => isThumbnail(b.name) - isThumbnail(a.name) || b.savedAt - a.savedAt,
-  );
+  const files = (await fileStore.list()).sort((a, b) => worthOf(b.name) - worthOf(a.name) || b.savedAt - a.savedAt);
   let room = FILE_BUDGET;
   await fileStore.remove(files.filter(({ size }) => (room -= size) < 0).map(({ name }) => name));
 }

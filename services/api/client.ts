@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import type { ROUTES } from '../contract/routes';
+import type { AcceptedUpload } from '../contract/uploads';
 import { type Call, type Credentials, type Download, exchange, type Listener, requestBytes, requestJson } from './http';
+import { type UploadCall, uploadFile } from './upload';
 
 type Table = typeof ROUTES;
 
@@ -54,6 +56,10 @@ export class Api {
   /** For a route that answers with a file. */
   download<Name extends keyof Routes>(name: Name, ...[request]: Arguments<Routes[Name]>): Promise<Download> {
     return requestBytes(callOf(name, request), this.credentials);
+  }
+
+  upload(call: UploadCall): Promise<AcceptedUpload> {
+    return uploadFile(call, this.credentials);
   }
 
   /** For a path that an answer gave, such as an image's `url`. */

@@ -66,7 +66,7 @@ export interface Download {
 
 type Answer = Awaited<ReturnType<typeof fetch>>;
 
-async function errorOf(response: Answer): Promise<ApiError> {
+export async function errorOf(response: Pick<Answer, 'json'>): Promise<ApiError> {
   // A proxy's error page is not ours, and counts as a network fault.
   const { error } = ((await response.json().catch(() => null)) ?? {}) as Partial<ErrorBody>;
   if (!error) return new ApiError('network');

@@ -8,3 +8,5 @@ export * as images from './images';
 export * as operator from './operator';
 export * as paid from './paid';
 export * as resume from './resume';
+export * as photos from './photos';
+export * as videos from './videos';

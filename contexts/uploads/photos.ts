@@ -1,0 +1,92 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
+import { ApiError } from '@/services/api/http';
+import { fileStore } from '@/services/device/file-store';
+import { pickOriginals } from '@/services/device/photo-picker';
+import { scalePhoto } from '@/services/device/scale-photo';
+import { orElse } from '@/services/device/storage';
+import type { OriginalPhoto, PhotoSource } from '@/services/device/upload-adapters';
+import { i18n } from '@/services/i18n';
+import { removeFiles } from '../cache/file-cache';
+import type { UserScope } from '../session/user-scope';
+import { showToast } from '../toasts';
+import { upload } from './upload';
+
+export type { PhotoSource };
+
+/** A scaled photo that waits on this device. It is plain JSON, so a draft can keep it. `id` is its upload's id too. */
+export interface DraftPhoto {
+  id: string;
+  name: string;
+  width: number;
+  height: number;
+}
+
+const say = (problem: 'format' | 'notKept'): void =>
+  void showToast({ text: i18n.t(`photo.${problem}`), important: true });
+
+/** Gives nothing, and tells the user why, if the photo cannot be used. */
+export async function draftPhotoOf(scope: UserScope, original: OriginalPhoto): Promise<DraftPhoto | undefined> {
+  const scaled = await scalePhoto(original).catch(() => say('format'));
+  if (!scaled || scope.signedOut.aborted) return undefined;
+  const { bytes, format, width, height } = scaled;
+  const id = randomUUID();
+  const name = `${id}.draft.${format}`;
+  const uri = await fileStore.save(name, bytes, `image/${format}`).catch(() => say('notKept'));
+  if (!uri) return undefined;
+  fileStore.release(uri);
+  return { id, name, width, height };
+}
+
+/** Call it straight from a tap. It never rejects: a refusal is shown as a toast. `onChosen` runs before the scaling. */
+export async function pickPhotos(
+  scope: UserScope,
+  source: PhotoSource,
+  { most = 1, onChosen }: { most?: number; onChosen?(): void } = {},
+): Promise<DraftPhoto[]> {
+  const originals = await pickOriginals(source, most).catch(() => say('format'));
+  if (originals === 'denied') {
+    const openSettings = { label: i18n.t('file.openSettings'), run: (): void => void Linking.openSettings() };
+    showToast({ text: i18n.t('photo.cameraDenied'), actions: [openSettings] });
+  }
+  if (!Array.isArray(originals) || originals.length === 0) return [];
+  onChosen?.();
+  // A browser's picker cannot be given a limit.
+  if (originals.length > most) showToast({ text: i18n.t('photo.tooMany', { most }), important: true });
+  const photos: (DraftPhoto | undefined)[] = [];
+  // One at a time, as each is decoded whole.
+  for (const original of originals.slice(0, most)) photos.push(await draftPhotoOf(scope, original));
+  for (const { uri } of originals) fileStore.release(uri);
+  return photos.filter((photo) => photo !== undefined);
+}
+
+const open = (name: string): Promise<string | null> => orElse(null, () => fileStore.open(name));
+
+/** Rejects with `not_found` if the system has cleared the photo away. */
+export async function uploadPhoto(scope: UserScope, { id, name }: DraftPhoto, signal?: AbortSignal): Promise<void> {
+  const uri = await open(name);
+  if (!uri) throw new ApiError('not_found');
+  await upload(scope, { id, uri, signal }).finally(() => fileStore.release(uri));
+}
+
+export function forgetPhoto({ name }: DraftPhoto): void {
+  void removeFiles(name);
+}
+
+/** Undefined while it is opened, and null if the system has cleared the photo away. */
+export function usePhotoUri(photo: DraftPhoto | undefined): string | null | undefined {
+  const name = photo?.name;
+  const [opened, setOpened] = useState<{ name: string; uri: string | null }>();
+  useEffect(() => {
+    if (!name) return;
+    let isWanted = true;
+    const opening = open(name);
+    void opening.then((uri) => isWanted && setOpened({ name, uri }));
+    return () => {
+      isWanted = false;
+      void opening.then((uri) => uri && fileStore.release(uri));
+    };
+  }, [name]);
+  return name && opened?.name === name ? opened.uri : undefined;
+}

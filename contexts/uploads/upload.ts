@@ -1,0 +1,32 @@
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import type { AcceptedUpload } from '@/services/contract/uploads';
+import { sendFile } from '@/services/device/send-file';
+import { useScope } from '../session/scope';
+import { perUser, type UserScope } from '../session/user-scope';
+
+/** From 0 to 1, by the id of each upload that is on its way. */
+const sharesOf = perUser(() => createStore<Record<string, number | undefined>>(() => ({})));
+
+interface Upload {
+  id: string;
+  /** Of a file on this device. In a browser, a `blob:` address. */
+  uri: string;
+  signal?: AbortSignal;
+}
+
+/** Sending the same file again under its id is harmless. */
+export async function upload(scope: UserScope, { id, uri, signal }: Upload): Promise<AcceptedUpload> {
+  const show = (share: number | undefined): void => sharesOf(scope).setState({ [id]: share });
+  show(0);
+  try {
+    return await scope.api.upload({ id, signal, send: (put) => sendFile({ ...put, uri }), onProgress: show });
+  } finally {
+    show(undefined);
+  }
+}
+
+/** From 0 to 1 while that upload is on its way. */
+export function useUploadProgress(id: string | undefined): number | undefined {
+  return useStore(sharesOf(useScope()), (shares) => (id ? shares[id] : undefined));
+}

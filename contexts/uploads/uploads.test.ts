@@ -1,0 +1,130 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { File, Paths } from 'expo-file-system';
+import { SILENCE_MS } from '@/services/api/http';
+import { UPLOAD_SILENCE_MS } from '@/services/api/upload';
+import { signInAs, signOutIfIn, toastTexts, wireWithSignIn } from '@/tests/phone/signed-in';
+import { settle } from '@/tests/phone/wire';
+import { useCurrentScope } from '../session/session';
+import { hideAllToasts } from '../toasts';
+import { forgetPhoto, pickPhotos, uploadPhoto } from './photos';
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+jest.useFakeTimers();
+
+/** Stands in for the phone's picker and decoder. The saved file holds the name of its format. */
+function offer(mimeType, width, height) {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///picked', mimeType }] });
+  let size = { width, height };
+  const saveAsync = async ({ format }) => {
+    const file = new File(Paths.cache, 'scaled');
+    file.write(format);
+    return { uri: file.uri, ...size };
+  };
+  const context = {
+    release() {},
+    renderAsync: async () => ({ ...size, saveAsync, release() {} }),
+    resize(wanted) {
+      const scale = wanted.width ? wanted.width / width : wanted.height / height;
+      size = { width: width * scale, height: height * scale };
+      return context;
+    },
+  };
+  ImageManipulator.manipulate.mockReturnValue(context);
+}
+
+/** Starts an upload, and gives the phone's side of it to the test. */
+async function startUpload() {
+  offer('image/jpeg', 100, 100);
+  const [photo] = await pickPhotos(scope, 'library');
+  let task;
+  jest.spyOn(File.prototype, 'upload').mockImplementation(
+    (url, options) =>
+      new Promise((answer, cut) => {
+        options.signal.addEventListener('abort', () => cut(new Error('aborted')));
+        task = { url, ...options, answer };
+      }),
+  );
+  const outcome = uploadPhoto(scope, photo).then(
+    () => 'sent',
+    (error) => error.failure,
+  );
+  await settle();
+  return { photo, task, outcome };
+}
+
+let scope;
+beforeEach(async () => {
+  await signOutIfIn();
+  hideAllToasts();
+  wireWithSignIn();
+  scope = await signInAs('ada');
+});
+
+test.each([
+  ['image/heic', [3024, 4032], { width: 960, height: 1280, name: expect.stringMatching(/\.jpeg$/) }],
+  ['image/png', [2560, 1000], { width: 1280, height: 500, name: expect.stringMatching(/\.png$/) }],
+  ['image/jpeg', [640, 480], { width: 640, height: 480 }],
+])('a photo in %s of %j is converted and scaled, never enlarged', async (mimeType, [width, height], wanted) => {
+  offer(mimeType, width, height);
+  expect(await pickPhotos(scope, 'library')).toMatchObject([wanted]);
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(expect.objectContaining({ quality: 1 }));
+});
+
+test('a GIF gets the format message, and a cancel gets none', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect([await pickPhotos(scope, 'library'), toastTexts()]).toEqual([[], []]);
+  offer('image/gif', 100, 100);
+  expect([await pickPhotos(scope, 'library'), toastTexts()]).toEqual([[], [expect.stringContaining('JPEG or PNG')]]);
+});
+
+test('a camera that is denied says so', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  expect([await pickPhotos(scope, 'camera'), toastTexts()]).toEqual([[], ['Camera access is off.']]);
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test('a slow upload goes on for as long as bytes move', async () => {
+  const { photo, task, outcome } = await startUpload();
+  expect(task).toMatchObject({ url: `/api/uploads/${photo.id}`, httpMethod: 'PUT' });
+  for (let bytesSent = 1; bytesSent <= 10; bytesSent++) {
+    await settle(2 * SILENCE_MS);
+    task.onProgress({ bytesSent, totalBytes: 10 });
+  }
+  task.answer({ status: 200, body: '{"kind":"photo"}' });
+  expect(await outcome).toBe('sent');
+});
+
+test('an upload that has stalled is cut', async () => {
+  const { outcome } = await startUpload();
+  await settle(UPLOAD_SILENCE_MS);
+  expect(await outcome).toBe('network');
+});
+
+test.each([
+  [415, '{"error":{"code":"unsupported_format"}}', 'unsupported_format'],
+  [502, '<h1>Bad gateway</h1>', 'network'],
+  [200, '<h1>Sign in to this Wi-Fi</h1>', 'network'],
+  [401, '{"error":{"code":"signed_out"}}', 'signed_out'],
+])('the answer %i %s fails as %s', async (status, body, failure) => {
+  const { task, outcome } = await startUpload();
+  task.answer({ status, body });
+  expect(await outcome).toBe(failure);
+  expect(useCurrentScope.getState() === scope).toBe(status !== 401);
+});
+
+test('a photo that is forgotten can no longer be sent', async () => {
+  offer('image/jpeg', 100, 100);
+  const [photo] = await pickPhotos(scope, 'library');
+  forgetPhoto(photo);
+  await settle();
+  await expect(uploadPhoto(scope, photo)).rejects.toMatchObject({ failure: 'not_found' });
+});

@@ -1,0 +1,56 @@
+import type { AcceptedUpload } from '../contract/uploads';
+import { API_URL, ApiError, type Credentials, errorOf } from './http';
+
+/** Progress counts bytes as the system takes them, and its buffers may then need this long on a slow network. */
+export const UPLOAD_SILENCE_MS = 60_000;
+
+interface Put {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress(share: number): void;
+}
+
+export interface UploadCall {
+  id: string;
+  /** Sends the file. `fetch` reports no progress, so this is the device's own way. */
+  send(put: Put): Promise<{ status: number; body: string }>;
+  signal?: AbortSignal;
+  /** From 0 to 1. */
+  onProgress?(share: number): void;
+}
+
+/** `PUT /uploads/:id`. It may take any time, as long as bytes keep moving. */
+export async function uploadFile(
+  { id, send, signal, onProgress }: UploadCall,
+  credentials: Credentials | undefined,
+): Promise<AcceptedUpload> {
+  const connection = new AbortController();
+  const giveUp = (): void => connection.abort();
+  const signals = [signal, credentials?.signal];
+  let silence = setTimeout(giveUp, UPLOAD_SILENCE_MS);
+  for (const one of signals) one?.addEventListener('abort', giveUp);
+  try {
+    if (signals.some((one) => one?.aborted)) throw new ApiError('network');
+    const { status, body } = await send({
+      url: `${API_URL}/api/uploads/${id}`,
+      headers: { 'Content-Type': 'application/octet-stream', Authorization: `Bearer ${credentials?.token}` },
+      signal: connection.signal,
+      onProgress(share) {
+        clearTimeout(silence);
+        silence = setTimeout(giveUp, UPLOAD_SILENCE_MS);
+        onProgress?.(share);
+      },
+    });
+    if (status === 200) return JSON.parse(body) as AcceptedUpload;
+    const error = await errorOf({ json: async (): Promise<unknown> => JSON.parse(body) });
+    if (status === 401) credentials?.onRejected(error.detail);
+    throw error;
+  } catch (error) {
+    if (credentials?.signal.aborted) throw new ApiError('signed_out');
+    throw error instanceof ApiError ? error : new ApiError('network');
+  } finally {
+    clearTimeout(silence);
+    for (const one of signals) one?.removeEventListener('abort', giveUp);
+  }
+}

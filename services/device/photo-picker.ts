@@ -1,0 +1,13 @@
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import type { OriginalPhoto, PhotoSource } from './upload-adapters';
+
+/** Gives no photos when the user cancels. The library needs no permission, and a browser needs a tap. */
+export async function pickOriginals(source: PhotoSource, most: number): Promise<OriginalPhoto[] | 'denied'> {
+  // A browser opens its picker only straight from the tap, and asks for the camera by itself.
+  if (source === 'camera' && Platform.OS !== 'web' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
+  // With a lower quality or with editing, Android would turn a GIF into a still before it could be refused.
+  const options = { quality: 1, allowsMultipleSelection: most > 1, selectionLimit: most };
+  const { assets } = await (source === 'camera' ? launchCameraAsync(options) : launchImageLibraryAsync(options));
+  return (assets ?? []).map(({ uri, mimeType }) => ({ uri, mediaType: mimeType }));
+}
