@@ -25,4 +25,5 @@ export const toolsFor = (newChatId: string): Tool[] => [
     href: `/chat/${newChatId}`,
   },
   { kind: 'image', title: 'tabs.image', hint: 'home.imageHint', icon: 'image', colour: 'violet', href: '/image' },
+  { kind: 'writing', title: 'writing.title', hint: 'writing.hint', icon: 'edit', colour: 'green', href: '/writing' },
 ];

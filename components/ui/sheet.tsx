@@ -63,9 +63,9 @@ function Sheet({
                 </Text>
               )}
             </View>
-            {options.map(({ label, icon, destructive, chosen, guarded, run }) => (
+            {options.map(({ label, icon, destructive, chosen, guarded, run }, index) => (
               <Row
-                key={label}
+                key={index}
                 title={label}
                 tone={destructive ? 'danger' : 'ink'}
                 leading={icon && <Icon name={icon} size={20} colour={destructive ? 'danger' : 'tint'} />}

@@ -10,3 +10,4 @@ export * as paid from './paid';
 export * as resume from './resume';
 export * as photos from './photos';
 export * as videos from './videos';
+export * as writing from './writing';

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { WritingHubView } from '@/components/writing/hub-view';
+import { useWallet } from '@/contexts/credits/balance';
+import { go } from '@/contexts/navigation';
+import { useWritings } from '@/contexts/writing/results';
+
+export default function WritingHub(): ReactElement {
+  return (
+    <WritingHubView
+      history={useWritings()}
+      balance={useWallet().balance}
+      onResumes={() => go.to('/resumes')}
+      onTool={(tool) => go.to(`/writing/tool/${tool}`)}
+      onOpen={(id) => go.to(`/writing/${id}`)}
+      onCredits={go.credits}
+      onBack={go.back}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { WritingToolView } from '@/components/writing/tool-view';
+import { go } from '@/contexts/navigation';
+import { useResumeChoices } from '@/contexts/resume/choices';
+import { requestOf, useWritingDraft } from '@/contexts/writing/drafts';
+import { useWrite } from '@/contexts/writing/results';
+import { WRITING_TOOLS, type WritingTool } from '@/services/contract/writing.values';
+
+function Form({ tool }: { tool: WritingTool }): ReactElement {
+  const { draft, change } = useWritingDraft(tool);
+  const resumes = useResumeChoices();
+  const action = useWrite(tool);
+  return (
+    <WritingToolView
+      tool={tool}
+      draft={draft}
+      onChange={change}
+      resumes={resumes}
+      action={action}
+      onRun={() => action.start(requestOf(tool, draft, resumes), ({ id }) => go.to(`/writing/${id}`))}
+      onResumes={() => go.to('/resumes')}
+      onBack={go.back}
+    />
+  );
+}
+
+export default function Tool(): ReactElement {
+  const { name } = useLocalSearchParams<{ name: string }>();
+  const tool = WRITING_TOOLS.find((known) => known === name);
+  return tool ? <Form tool={tool} /> : <Redirect href="/writing" />;
+}

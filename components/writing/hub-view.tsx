@@ -1,0 +1,98 @@
+import bookmark from 'lucide-react-native/icons/bookmark';
+import fileUser from 'lucide-react-native/icons/file-user';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Writing } from '@/services/contract/writing';
+import { WRITING_TOOLS, type WritingTool } from '@/services/contract/writing.values';
+import { shortMoment } from '@/services/i18n/dates';
+import { BalanceChip } from '../credits/balance-chip';
+import { Footnote, Group, GroupSlice, Row, SectionTitle } from '../ui/group';
+import { Badge, Icon } from '../ui/icon';
+import { List } from '../ui/list';
+import type { Listing } from '../ui/loading';
+import { Screen } from '../ui/screen';
+import { Spinner } from '../ui/spinner';
+import { TOOL_BADGES } from './tool-looks';
+
+const TITLE_SAMPLE = 120;
+
+export function WritingRow({ writing, onOpen }: { writing: Writing; onOpen(id: string): void }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { id, tool, input, options, state, saved, refunded, createdAt } = writing;
+  const title = Array.from(options.targetJob ?? input.replace(/\s+/g, ' '))
+    .slice(0, TITLE_SAMPLE)
+    .join('');
+  const note = refunded > 0 ? t('outcome.refunded', { count: refunded }) : saved && t('writing.saved');
+  return (
+    <Row
+      typed
+      title={title}
+      detail={[t(`writing.${tool}.name`), shortMoment(createdAt, i18n.language), note].filter(Boolean).join(' · ')}
+      leading={<Badge {...TOOL_BADGES[tool]} />}
+      trailing={state === 'pending' ? <Spinner /> : saved && <Icon name={bookmark} size={18} filled />}
+      onPress={() => onOpen(id)}
+    />
+  );
+}
+
+interface Props {
+  history: Listing<Writing>;
+  balance: number | undefined;
+  onResumes(): void;
+  onTool(tool: WritingTool): void;
+  onOpen(id: string): void;
+  onCredits(): void;
+  onBack(): void;
+}
+
+export function WritingHubView({
+  history,
+  balance,
+  onResumes,
+  onTool,
+  onOpen,
+  onCredits,
+  onBack,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const tools = (
+    <View>
+      <Group>
+        <Row
+          value=""
+          title={t('writing.resume.name')}
+          detail={t('writing.resume.hint')}
+          leading={<Badge name={fileUser} colour="solid" />}
+          onPress={onResumes}
+        />
+        {WRITING_TOOLS.map((tool) => (
+          <Row
+            key={tool}
+            value=""
+            title={t(`writing.${tool}.name`)}
+            detail={t(`writing.${tool}.hint`)}
+            leading={<Badge {...TOOL_BADGES[tool]} />}
+            onPress={() => onTool(tool)}
+          />
+        ))}
+      </Group>
+      {history.items.length > 0 && <SectionTitle title={t('writing.history')} />}
+    </View>
+  );
+  return (
+    <Screen title={t('writing.title')} onBack={onBack} action={<BalanceChip balance={balance} onPress={onCredits} />}>
+      <List
+        listing={history}
+        header={tools}
+        empty={<Footnote>{t('writing.noHistory')}</Footnote>}
+        keyOf={({ id }) => id}
+        draw={(writing, index) => (
+          <GroupSlice index={index} count={history.items.length}>
+            <WritingRow writing={writing} onOpen={onOpen} />
+          </GroupSlice>
+        )}
+      />
+    </Screen>
+  );
+}

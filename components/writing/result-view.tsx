@@ -1,0 +1,159 @@
+import bookmark from 'lucide-react-native/icons/bookmark';
+import bookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ReportReason } from '@/services/contract/choices';
+import type { Writing } from '@/services/contract/writing';
+import { plainTextOf } from '../markdown/plain-text';
+import { OutcomeNotice } from '../paid/outcome';
+import { PaidButton, type Paying } from '../paid/paid-button';
+import { RefusalNotice, UnreachableNotice } from '../paid/refusal-notice';
+import { reportSheet } from '../paid/report-sheet';
+import { Button, IconButton } from '../ui/button';
+import { Footnote, SectionTitle } from '../ui/group';
+import type { GrowingText } from '../ui/growing-text';
+import type { Loaded } from '../ui/loading';
+import { NotLoaded } from '../ui/placeholder';
+import { COLUMN, Screen, Scrolling } from '../ui/screen';
+import { type SheetContent, useSheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+import { Output } from './output';
+
+interface Props {
+  result: Loaded<Writing> & {
+    growing: GrowingText | undefined;
+    unreachable: boolean;
+    stop(): void;
+    save(saved: boolean): void;
+  };
+  again: Paying;
+  onAgain(writing: Writing): void;
+  onCopy(text: string): void;
+  onShare(title: string, text: string): void;
+  onReport(reason: ReportReason): void;
+  onDelete(): void;
+  onBack(): void;
+}
+
+type WithWriting = Props & { writing: Writing };
+
+/** They stay in view however long the text is. */
+function Actions({ writing, result, again, onAgain, onCopy, onShare }: WithWriting): ReactElement {
+  const { t } = useTranslation();
+  const { tool, state, output, score, saved, refunded } = writing;
+  if (state === 'pending')
+    return (
+      <Button
+        guarded
+        look="tinted"
+        icon="stop"
+        label={t('chat.stop')}
+        disabled={!again.online}
+        onPress={result.stop}
+        className="grow"
+      />
+    );
+  if (refunded > 0) {
+    return (
+      <PaidButton
+        action={again}
+        icon="retry"
+        label={t('common.retry')}
+        disabled={state === 'blocked'}
+        onPress={() => onAgain(writing)}
+        className="grow"
+      />
+    );
+  }
+  const cleanText = (): string =>
+    score === null
+      ? plainTextOf(output)
+      : [t('writing.likelyAi', { score }), output, t('writing.noProof')].join('\n\n');
+  return (
+    <>
+      <Button small icon="copy" label={t('common.copy')} onPress={() => onCopy(cleanText())} className="grow" />
+      <Button
+        small
+        look="tinted"
+        icon={saved ? bookmarkCheck : bookmark}
+        label={t(saved ? 'writing.saved' : 'writing.save')}
+        disabled={!again.online}
+        onPress={() => result.save(!saved)}
+        className="grow"
+      />
+      <Button
+        small
+        look="tinted"
+        icon="share"
+        label={t('file.share')}
+        onPress={() => onShare(t(`writing.${tool}.name`), cleanText())}
+        className="grow"
+      />
+    </>
+  );
+}
+
+function Result(props: WithWriting): ReactElement {
+  const { t } = useTranslation();
+  const { writing, result, again, onCopy } = props;
+  const { state, input, truncated, refunded } = writing;
+  return (
+    <>
+      <Scrolling>
+        <View className="gap-3">
+          {result.unreachable && <UnreachableNotice />}
+          {refunded > 0 && <OutcomeNotice outcome={writing} />}
+          <Output writing={writing} growing={result.growing} onCopy={onCopy} />
+        </View>
+        {truncated && <Footnote>{t('outcome.truncated')}</Footnote>}
+        {state === 'stopped' && refunded === 0 && <Footnote>{t('outcome.stopped')}</Footnote>}
+        {state !== 'pending' && (
+          <>
+            <SectionTitle title={t('writing.yourText')} />
+            <Text typed selectable size="detail" tone="muted">
+              {input}
+            </Text>
+          </>
+        )}
+      </Scrolling>
+      <View className={`${COLUMN} gap-2 border-t border-line px-4 py-2`}>
+        <RefusalNotice action={again} />
+        <View className="flex-row flex-wrap gap-2">
+          <Actions {...props} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+export function WritingResultView(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const { result, onReport, onDelete, onBack } = props;
+  const writing = result.state === 'ready' ? result.value : undefined;
+  const title = writing ? t(`writing.${writing.tool}.name`) : t('writing.title');
+  const remove = { label: t('common.delete'), icon: 'remove', destructive: true } as const;
+  const confirmation: SheetContent = {
+    title: t('writing.deleteTitle'),
+    hint: t('writing.deleteHint'),
+    options: [{ ...remove, run: onDelete }],
+  };
+  const menu: SheetContent = {
+    title,
+    options: [
+      { label: t('report.action'), icon: 'report', run: () => openSheet(reportSheet(t, onReport)) },
+      { ...remove, run: () => openSheet(confirmation) },
+    ],
+  };
+  return (
+    <Screen
+      title={title}
+      onBack={onBack}
+      action={writing && <IconButton icon="more" label={t('writing.options')} onPress={() => openSheet(menu)} />}
+    >
+      {writing ? <Result {...props} writing={writing} /> : <NotLoaded {...result} />}
+      {sheet}
+    </Screen>
+  );
+}

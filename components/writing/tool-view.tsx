@@ -1,0 +1,129 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { measureText } from '@/services/contract/limits';
+import {
+  isEnoughToJudge,
+  isForAJob,
+  type Platform,
+  PLATFORM_FACTS,
+  PLATFORMS,
+  TARGET_JOB,
+  WRITING_INPUT,
+  type WritingTool,
+} from '@/services/contract/writing.values';
+import { BalanceChip } from '../credits/balance-chip';
+import { PaidButton, type Paying } from '../paid/paid-button';
+import { RefusalNotice } from '../paid/refusal-notice';
+import { Chips } from '../ui/chips';
+import { Footnote } from '../ui/group';
+import { Screen, Scrolling } from '../ui/screen';
+import { TextCard } from '../ui/text-card';
+import { type ResumeChoice, ResumePicker } from './resume-picker';
+
+interface Draft {
+  input: string;
+  targetJob: string;
+  resumeId: string | null;
+  platform: Platform;
+}
+
+interface Props {
+  tool: WritingTool;
+  draft: Draft;
+  onChange(changes: Partial<Draft>): void;
+  resumes: ResumeChoice[];
+  action: Paying;
+  onRun(): void;
+  onResumes(): void;
+  onBack(): void;
+}
+
+export function WritingToolView({
+  tool,
+  draft,
+  onChange,
+  resumes,
+  action,
+  onRun,
+  onResumes,
+  onBack,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const [triedShort, setTriedShort] = useState(false);
+  const { input, targetJob, resumeId, platform } = draft;
+  const { fit } = measureText(input, WRITING_INPUT);
+  const isShort = tool === 'detector' ? !isEnoughToJudge(input) : fit === 'short';
+  const isLong = fit === 'long' || measureText(targetJob, TARGET_JOB).fit === 'long';
+
+  function run(): void {
+    setTriedShort(isShort);
+    if (!isShort) onRun();
+  }
+
+  return (
+    <Screen
+      title={t(`writing.${tool}.name`)}
+      onBack={onBack}
+      action={<BalanceChip balance={action.balance} onPress={action.getCredits} />}
+    >
+      <Scrolling>
+        <View className="gap-4">
+          {isForAJob(tool) && (
+            <TextCard
+              size="line"
+              label={t('writing.targetJob')}
+              placeholder={t('writing.targetJobExample')}
+              value={targetJob}
+              limit={TARGET_JOB}
+              onChange={(typed) => onChange({ targetJob: typed })}
+            />
+          )}
+          <TextCard
+            size="tall"
+            label={t(`writing.${tool}.input`)}
+            placeholder={t(`writing.${tool}.example`)}
+            value={input}
+            limit={WRITING_INPUT}
+            error={triedShort && isShort && t(tool === 'detector' ? 'writing.tooShortToJudge' : 'writing.tooShort')}
+            onChange={(typed) => onChange({ input: typed })}
+          />
+          {isForAJob(tool) && (
+            <ResumePicker
+              resumes={resumes}
+              chosenId={resumeId}
+              onChoose={(id) => onChange({ resumeId: id })}
+              onResumes={onResumes}
+            />
+          )}
+          {tool === 'post' && (
+            <View>
+              <Chips
+                label={t('writing.platform')}
+                values={PLATFORMS}
+                chosen={platform}
+                nameOf={(one) => PLATFORM_FACTS[one].name}
+                onChoose={(one) => onChange({ platform: one })}
+              />
+              <Footnote>
+                {t('writing.platformLimit', {
+                  platform: PLATFORM_FACTS[platform].name,
+                  max: PLATFORM_FACTS[platform].limit,
+                })}
+              </Footnote>
+            </View>
+          )}
+          <RefusalNotice action={action} />
+          <PaidButton
+            action={action}
+            icon="sparkles"
+            label={t(`writing.${tool}.run`)}
+            disabled={isLong}
+            onPress={run}
+          />
+        </View>
+        {tool === 'detector' && <Footnote>{t('writing.noProof')}</Footnote>}
+      </Scrolling>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { readFileSync } from 'node:fs';
+import { uuid } from '../support/client';
+import { RESUME } from '../support/resumes';
+import { expect, test } from './fixtures';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+const ESSAY = 'The harbour was quiet when the last ferry left. '.repeat(6);
+
+async function openTool(app, name) {
+  await app.press(/^Writing, /);
+  await app.press(new RegExp(`^${name}, `));
+}
+
+test('a cover letter draws on a resume, and is copied clean, shared, saved and kept offline', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.signIn();
+  const api = await app.api();
+  const resumeId = uuid();
+  await api.call('PUT', `/resumes/${resumeId}`, { ...RESUME, label: 'My resume' });
+  await openTool(app, 'Cover letter');
+  await page.getByLabel('Target job').fill('Head gardener');
+  await app.box.fill('We need someone who knows roses.');
+  await app.press('Use a resume, None');
+  await app.choose('My resume');
+  await app.press('Write the letter · 1 credit');
+
+  await app.press('Copy');
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  expect(copied).toMatch(/^Demo output[^*]*Dear \[Hiring manager\],[^*]*Kind regards,\n\[Your name\]$/);
+  const [download] = await Promise.all([page.waitForEvent('download'), app.press('Share')]);
+  expect([download.suggestedFilename(), readFileSync(await download.path(), 'utf8')]).toEqual([
+    'Cover letter.txt',
+    copied,
+  ]);
+  await app.press('Save');
+  await expect(app.button('Saved')).toBeVisible();
+  expect(await api.all('/writing')).toMatchObject([{ saved: true, options: { targetJob: 'Head gardener', resumeId } }]);
+
+  await app.press('Back');
+  await expect(app.box).toHaveValue('We need someone who knows roses.');
+  await app.expectBalance(29);
+  await app.press('Back');
+  await expect(app.button(/^Head gardener, Cover letter · .* · Saved$/)).toBeVisible();
+  await context.setOffline(true);
+  await app.press(/^Head gardener/);
+  await expect(page.getByText('Dear [Hiring manager],')).toBeVisible();
+});
+
+test('text goes on after a reload, and a post shows its length against its platform', async ({ app, page }) => {
+  await app.signIn();
+  await openTool(app, 'Post');
+  await app.box.fill('[demo:slow] A new bakery');
+  await app.choose(/^X$/);
+  await app.press('Write the post · 1 credit');
+  await expect(page.getByText('Demo output')).toBeVisible();
+  await page.reload();
+  await expect(app.text('X · 172 / 280')).toBeVisible();
+  expect(await (await app.api()).balance()).toBe(29);
+});
+
+test('the detector refuses a short text for free, and says that its figure is no proof', async ({ app, page }) => {
+  await app.signIn();
+  await openTool(app, 'AI detector');
+  await app.box.fill('Too short to tell.');
+  await app.press('Check · 1 credit');
+  await expect(page.getByRole('alert')).toContainText('too short to judge');
+  await app.expectBalance(30);
+  await app.box.fill(ESSAY);
+  await app.press('Check · 1 credit');
+  await expect(app.text('Likely AI: 50%')).toBeVisible();
+  await expect(app.text(/no proof.*non-native writers/)).toBeVisible();
+});
+
+test('a failure shows its reason and refund, and a lost answer is charged once', async ({ app, page }) => {
+  await app.signIn();
+  await openTool(app, 'Humanizer');
+  await app.box.fill('[demo:fail] Stiff text');
+  await app.press('Rewrite · 1 credit');
+  await expect(page.getByRole('alert').first()).toContainText(/The AI service failed.*1 credit refunded/);
+  await expect(app.button('Retry · 1 credit')).toBeVisible();
+
+  await app.press('Back');
+  await page.route('**/api/writing', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await app.box.fill('Stiff text');
+  await app.press('Rewrite · 1 credit');
+  await app.press('Result options');
+  await app.press('Delete');
+  await expect(app.text('Delete this result?')).toBeVisible();
+  const api = await app.api();
+  await expect.poll(() => api.all('/writing')).toMatchObject([{ state: 'done' }, { state: 'failed' }]);
+  await app.press('Delete');
+  await app.expectBalance(29);
+  expect(await api.all('/writing')).toHaveLength(1);
+});
