@@ -1,7 +1,10 @@
+import { checkResumes } from './resume-operations';
+
 export const PACK_CREDITS = 15;
 
 /** Compares what a user was told during the run with what the server holds after it. */
-export async function checkPerson({ client, turns, images, purchases, deletions }, sql) {
+export async function checkPerson(person, sql) {
+  const { client, turns, images, resumeWork, purchases, deletions } = person;
   const faults = [];
   const rows = await sql(`select reason, action_id from ledger where user_id = '${client.id}'`);
   if ((await client.call('GET', '/me')).status === 401) {
@@ -12,7 +15,7 @@ export async function checkPerson({ client, turns, images, purchases, deletions 
   if (deletions.get(client.id) === 'done') faults.push('a deleted account is back');
 
   const spent = new Set(rows.filter(({ reason }) => reason === 'spend').map(({ action_id }) => action_id));
-  const asked = new Map([...turns, ...images].map((intent) => [intent.id, intent]));
+  const asked = new Map([...turns, ...images, ...resumeWork].map((intent) => [intent.id, intent]));
   for (const id of spent) if (!asked.has(id)) faults.push(`a charge that nobody asked for: ${id}`);
   for (const { id, accepted } of asked.values())
     if (accepted && !spent.has(id)) faults.push(`accepted work has no spend: ${id}`);
@@ -34,6 +37,8 @@ export async function checkPerson({ client, turns, images, purchases, deletions 
     if (spent.has(id) && !deletions.has(id) && !gallery.has(id)) faults.push(`a paid image is lost: ${id}`);
     if (deletions.get(id) === 'done' && gallery.has(id)) faults.push(`a deleted image is back: ${id}`);
   }
+
+  faults.push(...(await checkResumes(person, sql)));
 
   const grants = async () =>
     (await client.all('/ledger'))

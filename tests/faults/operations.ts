@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Client, drain, eventsOf, uuid } from '../support/client';
+import { RESUME_OPERATIONS } from './resume-operations';
 
 /** All that one user has asked for and been told. The checker holds the server to it. */
 export class Person {
   turns = [];
   images = [];
+  resumeWork = [];
   purchases = [];
   /** By id, the account's too: 'asked' or 'done'. */
   deletions = new Map();
@@ -131,5 +133,6 @@ export const OPERATIONS = {
       return remove(user, id, `/images/${id}`);
     },
   ],
+  ...RESUME_OPERATIONS,
   deleteAccount: [1, (user) => remove(user, user.person.client.id, '/me')],
 };

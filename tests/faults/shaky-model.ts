@@ -1,26 +1,28 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { DEMO_JSON } from '../../services/backend/stand-ins/demo-answers';
 import { startModelStandIn } from '../../services/backend/stand-ins/model';
 import { smallPicture } from '../support/pictures';
 
 export const MODEL_FATES = [...Array(8).fill('fine'), 'slow', 'slow', 'error', 'busy', 'block', 'cut', 'drop', 'stall'];
 
-/** A stand-in model that meets the fate named by a prompt's first word, and counts its calls. */
+/** A stand-in model that meets the fate that a prompt names before an id, and counts its calls. */
 export async function startShakyModel() {
   const picture = await smallPicture();
   const calls = new Map();
   const standIn = await startModelStandIn(async (call) => {
-    const [fate, id] = call.prompt.split(/\s/);
+    const [, fate, id] = call.prompt.match(/([a-z]+) ([\da-f-]{36})/) ?? [];
     calls.set(id, (calls.get(id) ?? 0) + 1);
     if (fate === 'stall') return;
     if (fate === 'error' || fate === 'busy') return call.error(fate === 'busy' ? 429 : 500);
     if (fate === 'block') return call.error(400, 'moderation_blocked');
     for (let word = 0; word < 5; word++) {
-      if (!call.request.size) call.say(`word${word} `);
+      if (call.kind === 'chat') call.say(`word${word} `);
       await sleep(fate === 'slow' ? 150 : 5);
     }
     if (fate === 'drop') call.response.destroy();
     else if (call.request.size) call.picture(fate === 'cut' ? picture.subarray(0, 900) : picture);
     else if (fate === 'cut') call.response.end();
+    else if (call.kind === 'json') call.json(DEMO_JSON[call.schemaName](call));
     else call.finish();
   });
   return { ...standIn, calls };

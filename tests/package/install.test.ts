@@ -5,7 +5,9 @@ import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { name, version } from '../../package.json';
-import { Client } from '../support/client';
+import { Client, uuid } from '../support/client';
+import { pdfOf } from '../support/documents';
+import { readPdf, RESUME } from '../support/resumes';
 import { startProcess, temporaryFolder } from '../support/server-process';
 
 // Vitest's own NODE_ENV would change how the app is built.
@@ -45,5 +47,12 @@ test.each(Object.keys(SOURCES))(
       end: { state: 'done', balance: 29 },
     });
     expect((await user.image()).state).toBe('done');
+
+    // These need the workers, designs and fonts that stand beside the bundle.
+    const resume = `/resumes/${uuid()}`;
+    await user.call('PUT', resume, { ...RESUME, summary: '图书管理员' });
+    expect((await readPdf(await (await user.fetch('GET', `${resume}/pdf`)).bytes())).text).toContain('图书管理员');
+    const uploadId = (await user.upload(pdfOf([RESUME.summary]))).body.id;
+    expect((await user.call('POST', '/resume-imports', { id: uuid(), uploadId })).status).toBe(202);
   },
 );
