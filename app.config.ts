@@ -64,7 +64,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png' },
   extra: { googleIosClientId: GOOGLE_IOS_CLIENT_ID },
   plugins: [
-    'expo-router',
+    ['expo-router', { asyncRoutes: { web: 'production' } }],
     'expo-iap',
     'expo-apple-authentication',
     ['expo-secure-store', { faceIDPermission: false }],

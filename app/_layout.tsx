@@ -10,8 +10,9 @@ import { useServerConfig } from '@/contexts/server-config';
 import { useCurrentScope } from '@/contexts/session/session';
 import { hideToast, useToasts } from '@/contexts/toasts';
 
-function Crashed({ retry }: ErrorBoundaryProps): ReactElement {
-  return <CrashView onRetry={retry} onBack={go.back} />;
+function Crashed({ error, retry }: ErrorBoundaryProps): ReactElement {
+  // React keeps the failure of a screen's script for as long as the page is open.
+  return <CrashView onRetry={error.name === 'AsyncRequireError' ? () => location.reload() : retry} onBack={go.back} />;
 }
 
 /** expo-router puts this boundary around each screen, at any depth. */

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import './connectivity';
 import { restoreLanguage, useAppliedLanguage } from './language';
+import { fetchScreensAhead } from './screens-ahead';
 import { restoreServerConfig } from './server-config';
 import { restoreSession } from './session/session';
 
@@ -11,6 +12,7 @@ export function useLaunch(): boolean {
   const [ready, setReady] = useState(false);
   useAppliedLanguage();
   useEffect(() => {
+    if (!restoring) fetchScreensAhead();
     restoring ??= Promise.all([restoreLanguage(), restoreServerConfig(), restoreSession()]);
     void restoring.then(() => setReady(true));
   }, []);

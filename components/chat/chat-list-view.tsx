@@ -2,32 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Conversation } from '@/services/contract/chat';
-import { shortMoment } from '@/services/i18n/dates';
 import { Button, IconButton } from '../ui/button';
-import { GroupSlice, Row } from '../ui/group';
+import { GroupSlice } from '../ui/group';
 import { List } from '../ui/list';
 import type { Listing } from '../ui/loading';
 import { Placeholder } from '../ui/placeholder';
 import { Screen } from '../ui/screen';
 import { useSheet } from '../ui/sheet';
-import { SwipeRow } from '../ui/swipe-row';
+import { SwipeArea, SwipeRow } from '../ui/swipe-row';
+import { ChatRow } from './chat-row';
 
 interface Props {
   chats: Listing<Conversation>;
   onOpen(id: string): void;
   onNew(): void;
   onDelete(id: string): void;
-}
-
-export function ChatRow({
-  chat: { id, title, updatedAt },
-  onOpen,
-}: {
-  chat: Conversation;
-  onOpen(id: string): void;
-}): ReactElement {
-  const { i18n } = useTranslation();
-  return <Row typed title={title} detail={shortMoment(updatedAt, i18n.language)} onPress={() => onOpen(id)} />;
 }
 
 export function ChatListView({ chats, onOpen, onNew, onDelete }: Props): ReactElement {
@@ -41,33 +30,35 @@ export function ChatListView({ chats, onOpen, onNew, onDelete }: Props): ReactEl
 
   return (
     <Screen title={t('chats.title')} action={<Button small icon="newChat" label={t('chats.new')} onPress={onNew} />}>
-      <List
-        listing={chats}
-        keyOf={({ id }) => id}
-        estimatedItemSize={63}
-        empty={
-          <View className="pt-32">
-            <Placeholder icon="chat" title={t('chats.empty')} />
-          </View>
-        }
-        draw={(chat, index) => (
-          <GroupSlice index={index} count={chats.items.length}>
-            <SwipeRow onDelete={() => onDelete(chat.id)}>
-              <View className="flex-row items-center">
-                <View className="flex-1">
-                  <ChatRow chat={chat} onOpen={onOpen} />
+      <SwipeArea>
+        <List
+          listing={chats}
+          keyOf={({ id }) => id}
+          estimatedItemSize={63}
+          empty={
+            <View className="pt-32">
+              <Placeholder icon="chat" title={t('chats.empty')} />
+            </View>
+          }
+          draw={(chat, index) => (
+            <GroupSlice index={index} count={chats.items.length}>
+              <SwipeRow onDelete={() => onDelete(chat.id)}>
+                <View className="flex-row items-center">
+                  <View className="flex-1">
+                    <ChatRow chat={chat} onOpen={onOpen} />
+                  </View>
+                  <IconButton
+                    quiet
+                    icon="more"
+                    label={t('chats.options', { title: chat.title })}
+                    onPress={() => openMenu(chat)}
+                  />
                 </View>
-                <IconButton
-                  quiet
-                  icon="more"
-                  label={t('chats.options', { title: chat.title })}
-                  onPress={() => openMenu(chat)}
-                />
-              </View>
-            </SwipeRow>
-          </GroupSlice>
-        )}
-      />
+              </SwipeRow>
+            </GroupSlice>
+          )}
+        />
+      </SwipeArea>
       {sheet}
     </Screen>
   );

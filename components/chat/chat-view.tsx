@@ -74,7 +74,7 @@ export function ChatView({ title, chat, composer, onBack, onCopy, onReport }: Pr
   return (
     <Screen
       background="page"
-      title={title ?? t(isEmpty && messages.state === 'ready' ? 'chats.new' : 'tabs.chats')}
+      title={title || t(isEmpty && messages.state === 'ready' ? 'chats.new' : 'tabs.chats')}
       onBack={onBack}
       action={<BalanceChip balance={asking.balance} onPress={asking.getCredits} />}
     >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Account, ServerConfig } from '@/services/contract/account';
 import type { Conversation } from '@/services/contract/chat';
 import type { GeneratedImage } from '@/services/contract/images';
-import { ChatRow } from '../chat/chat-list-view';
+import { ChatRow } from '../chat/chat-row';
 import { BalanceChip } from '../credits/balance-chip';
 import { GalleryTile, type TileSource } from '../images/gallery-tile';
 import { Button } from '../ui/button';

@@ -7,9 +7,9 @@ import { IMAGE_PROMPT, measureText } from '@/services/contract/limits';
 import { PaidButton, type Paying } from '../paid/paid-button';
 import { lacksCredits, RefusalNotice } from '../paid/refusal-notice';
 import { Button, Touch } from '../ui/button';
-import { Counter, Field } from '../ui/field';
 import { Flow } from '../ui/flow';
 import { Text } from '../ui/text';
+import { TextCard } from '../ui/text-card';
 import { StyleArt } from './style-art';
 
 const PIXELS_PER_POINT = 64;
@@ -88,26 +88,14 @@ export function ImageForm({ choices, onChange, generation, onGenerate }: Props):
 
   return (
     <View className="gap-4">
-      <View className="rounded-group border border-surface bg-surface web:focus-within:border-tint">
-        <Text size="footnote" tone="muted" strong className="px-4 pt-3">
-          {t('image.prompt')}
-        </Text>
-        <Field
-          multiline
-          textAlignVertical="top"
-          label={t('image.prompt')}
-          placeholder={t('image.example')}
-          value={prompt}
-          onChangeText={(typed) => onChange({ prompt: typed })}
-          className="max-h-44 min-h-16 px-4 pb-3 pt-1"
-        />
-        <Counter text={prompt} limit={IMAGE_PROMPT} />
-        {triedShort && fit === 'short' && (
-          <Text role="alert" size="footnote" tone="danger" className="px-4 pb-2">
-            {t('image.tooShort', { min: IMAGE_PROMPT.min })}
-          </Text>
-        )}
-      </View>
+      <TextCard
+        label={t('image.prompt')}
+        placeholder={t('image.example')}
+        value={prompt}
+        onChange={(typed) => onChange({ prompt: typed })}
+        limit={IMAGE_PROMPT}
+        error={triedShort && fit === 'short' ? t('image.tooShort', { min: IMAGE_PROMPT.min }) : undefined}
+      />
       <View role="radiogroup" aria-label={t('image.style')} className="flex-row flex-wrap justify-between gap-y-2">
         {IMAGE_STYLES.map((one) => (
           <StyleChoice key={one} value={one} chosen={one === style} onChoose={() => onChange({ style: one })} />

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { GeneratedImage } from '@/services/contract/images';
@@ -14,18 +15,23 @@ import { GalleryTile, type TileSource } from './gallery-tile';
 
 interface Props {
   form: ReactNode;
+  /** The list scrolls back to the form when this changes. */
+  showFormWhen: number;
   gallery: Listing<GeneratedImage> & { unreachable: boolean };
   tiles: TileSource;
   balance: number | undefined;
   onCredits(): void;
 }
 
-export function ImageView({ form, gallery, tiles, balance, onCredits }: Props): ReactElement {
+export function ImageView({ form, showFormWhen, gallery, tiles, balance, onCredits }: Props): ReactElement {
   const { t } = useTranslation();
   const columns = useWindowDimensions().width < CONTENT_WIDTH ? 3 : 4;
+  const list = useRef<LegendListRef>(null);
+  useEffect(() => void (showFormWhen && list.current?.scrollToOffset({ offset: 0, animated: false })), [showFormWhen]);
   return (
     <Screen title={t('tabs.image')} action={<BalanceChip balance={balance} onPress={onCredits} />}>
       <List
+        ref={list}
         listing={gallery}
         keyOf={({ id }) => id}
         draw={(image) => <GalleryTile image={image} {...tiles} />}

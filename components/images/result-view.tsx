@@ -17,6 +17,8 @@ import { useSheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 
 const SHARE_OF_WINDOW = 0.54;
+/** How many characters of an unsent prompt are quoted before it is replaced. */
+const QUOTED = 140;
 
 interface Props {
   image: Loaded<GeneratedImage>;
@@ -28,6 +30,8 @@ interface Props {
   generation: Paying;
   onRegenerate(image: GeneratedImage): void;
   onExport(how: 'save' | 'share'): void;
+  /** What Edit prompt would replace. */
+  unsentPrompt: string | undefined;
   onEdit(image: GeneratedImage): void;
   onDelete(): void;
   onReport(report: ReportRequest): void;
@@ -54,7 +58,9 @@ function Canvas({ image, unreachable, file, thumbnailUri }: ImageProps): ReactEl
   }
   return (
     <View aria-live="polite" className="min-h-80 rounded-group bg-surface">
-      {state === 'done' ? (
+      {state === 'done' && file.state === 'missing' ? (
+        <Placeholder icon="alert" title={t('image.fileMissing')} />
+      ) : state === 'done' ? (
         <NotLoaded {...file} />
       ) : state !== 'pending' ? (
         <OutcomePlaceholder outcome={image} />
@@ -71,23 +77,15 @@ function Result(props: ImageProps): ReactElement {
   const { t } = useTranslation();
   const { image, file, thumbnailUri, generation, onRegenerate, onExport, onEdit } = props;
   const { prompt, style, size, state } = image;
-  const onlyThumbnail = thumbnailUri && (file.state === 'offline' || file.state === 'failed') && file.state;
+  const onlyThumbnail = thumbnailUri && file.state !== 'ready' && file.state !== 'loading' && file.state;
   return (
     <Scrolling>
       <Canvas {...props} />
-      <View className="gap-1 px-1 py-4">
-        <Text typed selectable>
-          {prompt}
-        </Text>
-        <Text size="footnote" tone="muted">
-          {[style !== 'none' && t(`style.${style}`), t(`size.${size}`)].filter(Boolean).join(' · ')}
-        </Text>
-      </View>
-      <View className="gap-2.5">
+      <View className="gap-2.5 pt-4">
         {onlyThumbnail && (
           <Notice
             calm
-            title={t(`state.${onlyThumbnail}`)}
+            title={t(onlyThumbnail === 'missing' ? 'image.fileMissing' : `state.${onlyThumbnail}`)}
             action={generation.online && <Button small label={t('common.retry')} onPress={file.retry} />}
           />
         )}
@@ -129,6 +127,15 @@ function Result(props: ImageProps): ReactElement {
           />
         )}
       </View>
+      {/* Last, since a long prompt would push the buttons out of view. */}
+      <View className="gap-1 px-1 py-4">
+        <Text typed selectable>
+          {prompt}
+        </Text>
+        <Text size="footnote" tone="muted">
+          {[style !== 'none' && t(`style.${style}`), t(`size.${size}`)].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
     </Scrolling>
   );
 }
@@ -136,7 +143,7 @@ function Result(props: ImageProps): ReactElement {
 export function ResultView(props: Props): ReactElement {
   const { t } = useTranslation();
   const [sheet, openSheet] = useSheet();
-  const { image, onBack, onDelete, onReport } = props;
+  const { image, unsentPrompt, onEdit, onBack, onDelete, onReport } = props;
   const value = image.state === 'ready' ? image.value : undefined;
   const confirmDeletion = (): void =>
     openSheet({
@@ -144,6 +151,15 @@ export function ResultView(props: Props): ReactElement {
       hint: t('image.deleteHint'),
       options: [{ label: t('common.delete'), icon: 'remove', destructive: true, run: onDelete }],
     });
+  function confirmEdit(edited: GeneratedImage): void {
+    if (!unsentPrompt || unsentPrompt === edited.prompt) return onEdit(edited);
+    const shown = Array.from(unsentPrompt);
+    openSheet({
+      title: t('image.replaceTitle'),
+      hint: shown.length > QUOTED ? `${shown.slice(0, QUOTED).join('')}…` : unsentPrompt,
+      options: [{ label: t('image.replace'), icon: 'edit', destructive: true, run: () => onEdit(edited) }],
+    });
+  }
   const actions = value && (
     <>
       {value.state === 'done' && (
@@ -158,7 +174,7 @@ export function ResultView(props: Props): ReactElement {
   );
   return (
     <Screen title={t('tabs.image')} onBack={onBack} action={actions}>
-      {value ? <Result {...props} image={value} /> : <NotLoaded {...image} />}
+      {value ? <Result {...props} image={value} onEdit={confirmEdit} /> : <NotLoaded {...image} />}
       {sheet}
     </Screen>
   );

@@ -1,11 +1,18 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { Animated, PanResponder, Platform, View } from 'react-native';
-import { useDirection } from './flow';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { I18nManager, Platform } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Flow, useDirection } from './flow';
 import { Icon } from './icon';
+import { Stack } from './stack';
 
-const BEGINS_AT = 12;
+/** Swipe rows must be inside one. It is not at the app's root, which keeps the library out of the web's first load. */
+export { GestureHandlerRootView as SwipeArea } from 'react-native-gesture-handler';
+
 const DELETES_AT = 120;
-const useNativeDriver = Platform.OS !== 'web';
+/** The library places its actions by the system's direction, which the app's own can differ from. */
+const SYSTEM_DIRECTION = I18nManager.isRTL ? 'rtl' : 'ltr';
+/** A browser follows a mouse swipe with a click on what was dragged. */
+const IGNORE_CLICKS = Platform.OS === 'web' ? { onClickCapture: (click: Event) => click.stopPropagation() } : {};
 
 interface Props {
   /** A swipe is a shortcut: the row must offer another way. */
@@ -13,45 +20,37 @@ interface Props {
   children: ReactNode;
 }
 
-/** On React Native's own responder: with the gesture library, the Android bundle would be over its size limit. */
 export function SwipeRow({ onDelete, children }: Props): ReactElement {
-  const towardStart = useDirection() === 'rtl' ? 1 : -1;
-  const [shift] = useState(() => new Animated.Value(0));
+  const direction = useDirection();
+  const row = useRef<SwipeableMethods>(null);
   const [swiping, setSwiping] = useState(false);
-  const latest = useRef(onDelete);
-  useEffect(() => void (latest.current = onDelete));
+  const drawAction = (): ReactElement => (
+    <Flow direction={direction} className="flex-1 items-end justify-center bg-alarm px-6">
+      <Icon name="remove" colour="white" />
+    </Flow>
+  );
 
-  const { panHandlers } = useMemo(() => {
-    const slideBack = (): void =>
-      Animated.timing(shift, { toValue: 0, duration: 160, useNativeDriver }).start(({ finished }) =>
-        setSwiping(!finished),
-      );
-    return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) => dx * towardStart > Math.max(BEGINS_AT, 2 * Math.abs(dy)),
-      onPanResponderGrant: () => setSwiping(true),
-      onPanResponderMove: (_, { dx }) => shift.setValue(towardStart * Math.max(0, dx * towardStart)),
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderTerminate: slideBack,
-      onPanResponderRelease(_, { dx }) {
-        if (dx * towardStart > DELETES_AT) latest.current();
-        slideBack();
-      },
-    });
-  }, [shift, towardStart]);
+  function onOpen(): void {
+    onDelete();
+    // The row stays when its deletion is refused.
+    row.current?.close();
+  }
 
   return (
-    <View {...panHandlers} className="web:touch-pan-y web:select-none">
-      {swiping && (
-        <View className="absolute inset-0 items-end justify-center bg-alarm px-6">
-          <Icon name="remove" colour="white" />
-        </View>
-      )}
-      <Animated.View style={{ transform: [{ translateX: shift }] }}>
-        {/* A browser follows a mouse swipe with a click on whatever is under it. */}
-        <View pointerEvents={swiping ? 'none' : 'auto'} className="bg-surface">
-          {children}
-        </View>
-      </Animated.View>
-    </View>
+    <Flow direction={SYSTEM_DIRECTION}>
+      <Swipeable
+        ref={row}
+        {...(direction === 'rtl' ? { renderLeftActions: drawAction } : { renderRightActions: drawAction })}
+        leftThreshold={DELETES_AT}
+        rightThreshold={DELETES_AT}
+        onSwipeableOpenStartDrag={() => setSwiping(true)}
+        onSwipeableWillOpen={onOpen}
+        onSwipeableClose={() => setSwiping(false)}
+      >
+        <Flow direction={direction} className="bg-surface">
+          <Stack {...(swiping && IGNORE_CLICKS)}>{children}</Stack>
+        </Flow>
+      </Swipeable>
+    </Flow>
   );
 }

@@ -47,7 +47,11 @@ export function requestText(
   actionId: string,
   request: (listener: Listener) => Promise<void>,
 ): Promise<void> {
-  return streamOf(scope, actionId).reader.begin(request);
+  const stream = streamOf(scope, actionId);
+  return stream.reader.begin(request).catch((error: unknown) => {
+    if (!stream.isBeingRead) streamsOf(scope).delete(actionId);
+    throw error;
+  });
 }
 
 /**

@@ -6,7 +6,7 @@ import {
   useInfiniteQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { Page } from '@/services/contract/fields';
 import { type LoadState, loadStateOf } from './queries';
 
@@ -21,7 +21,7 @@ export interface Listing<Item> {
 
 export type Cursor = string | null;
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
-type FetchPage<Item> = (cursor: Cursor) => Promise<Page<Item>>;
+export type FetchPage<Item> = (cursor: Cursor) => Promise<Page<Item>>;
 
 export const EMPTY_LIST: Pages<never> = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
 
@@ -72,21 +72,23 @@ export function useList<Item>(key: QueryKey, fetchPage: FetchPage<Item>, enabled
   const queryHash = hashKey(key);
   useEffect(() => () => trimIfUnused(queries, queryHash), [queries, queryHash]);
 
-  const items = useMemo(() => itemsOf(query.data), [query.data]);
-  const fetchNext = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
-  async function loadMore(): Promise<void> {
-    // During a refresh, a call only waits for that to end.
-    if (query.isRefetching) await fetchNext();
-    await fetchNext();
-  }
-  const { isPaused, isFetching, isFetchNextPageError, hasNextPage } = query;
+  const { data, isPaused, isFetching, isFetchNextPageError, hasNextPage, fetchStatus, fetchNextPage } = query;
+  const items = useMemo(() => itemsOf(data), [data]);
+
+  // A wish for the next page outlives a refresh, an edit or a time offline, each of which would swallow a single call.
+  const nextPageName = `${queryHash} ${data?.pages.length}`;
+  const [wishedFor, setWishedFor] = useState<string>();
+  const mustFetchNext = wishedFor === nextPageName && hasNextPage && fetchStatus === 'idle' && !isFetchNextPageError;
+  // No list of dependencies: a fetch can start and be cancelled between two renders.
+  useEffect(() => void (mustFetchNext && fetchNextPage({ cancelRefetch: false })));
+
   const nextPage = { data: undefined, error: isFetchNextPageError ? query.error : null, isPaused, isFetching };
   return {
     items,
     state: loadStateOf(query),
     nextState: hasNextPage ? loadStateOf(nextPage) : 'ready',
-    loadMore: () => hasNextPage && void loadMore(),
-    retry: () => void (isFetchNextPageError ? fetchNext() : query.refetch()),
+    loadMore: () => setWishedFor(nextPageName),
+    retry: () => void (isFetchNextPageError ? fetchNextPage() : query.refetch()),
   };
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { unlessGone } from '@/services/api/http';
+import { ensureDeleted } from '@/services/api/deletion';
 import type { Message } from '@/services/contract/chat';
 import { type PaidAction, usePaidAction, usePendingActions } from '../actions/paid-action';
 import { type GrowingText, growingTextOf, stopText } from '../actions/streamed-text';
@@ -9,7 +9,7 @@ import { useScope } from '../session/scope';
 import type { UserScope } from '../session/user-scope';
 import { showFailure } from '../toasts';
 import { draftOf, useNewChatId } from './drafts';
-import { CONVERSATIONS_KEY, messagesKey } from './keys';
+import { CONVERSATIONS_KEY, messagePagesOf, messagesKey } from './keys';
 import { type Asked, expectedMessages, readReply, REPLY } from './replies';
 
 export interface Chat {
@@ -29,16 +29,12 @@ export interface Chat {
 function useStoredMessages(id: string): Listing<Message> {
   const { api } = useScope();
   const isNew = useNewChatId() === id;
-  const stored = useList(
-    messagesKey(id),
-    (cursor) => api.call('GET /conversations/:id/messages', { params: { id }, query: { cursor } }),
-    !isNew,
-  );
+  const stored = useList(messagesKey(id), messagePagesOf(api, id), !isNew);
   return isNew ? { ...stored, state: 'ready' } : stored;
 }
 
 async function deleteMessage({ api, queries }: UserScope, id: string, messageId: string): Promise<void> {
-  await api.call('DELETE /conversations/:id/messages/:messageId', { params: { id, messageId } }).catch(unlessGone);
+  await ensureDeleted(() => api.call('DELETE /conversations/:id/messages/:messageId', { params: { id, messageId } }));
   replaceItem(queries, messagesKey(id), messageId, null);
   creditsMoved(queries);
   // The chat may have been named after this message.

@@ -4,7 +4,7 @@ import { type Listing, listQuery, useList } from '../cache/lists';
 import { useAllSaved } from '../cache/saved-values';
 import { useScope } from '../session/scope';
 import { DELETED_CHATS } from './deletion';
-import { CONVERSATIONS_KEY, messagesKey } from './keys';
+import { CONVERSATIONS_KEY, messagePagesOf, messagesKey } from './keys';
 
 export function useConversations(): Listing<Conversation> {
   const { api } = useScope();
@@ -25,9 +25,7 @@ export function useRecentChats(count: number): Listing<Conversation> {
       // An open chat keeps itself up to date.
       if (queries.getQueryCache().find({ queryKey: key })?.getObserversCount()) continue;
       void queries.prefetchInfiniteQuery({
-        ...listQuery(key, (cursor) =>
-          api.call('GET /conversations/:id/messages', { params: { id }, query: { cursor } }),
-        ),
+        ...listQuery(key, messagePagesOf(api, id)),
         // What was fetched since the chat last changed is still good.
         staleTime: Math.max(0, Date.now() - Date.parse(updatedAt)),
       });

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { Api } from '@/services/api/client';
-import { failureOf, isUncertain, unlessGone } from '@/services/api/http';
+import { ensureDeleted } from '@/services/api/deletion';
+import { failureOf } from '@/services/api/http';
 import { i18n } from '@/services/i18n';
 import { replaceItem } from '../cache/lists';
 import { SavedValues } from '../cache/saved-values';
@@ -16,15 +17,12 @@ import { CONVERSATIONS_KEY, messagesKey } from './keys';
 export const DELETED_CHATS = new SavedValues<true>('deleted-chat');
 
 const deleteOnServer = (api: Api, id: string): Promise<void> =>
-  api.call('DELETE /conversations/:id', { params: { id } }).catch(unlessGone);
+  ensureDeleted(() => api.call('DELETE /conversations/:id', { params: { id } }));
 
 async function finishDeletion(scope: UserScope, id: string): Promise<void> {
   const { api, queries, signedOut } = scope;
   try {
-    // If the answer was lost, a second try learns that the chat is gone.
-    await deleteOnServer(api, id).catch((error: unknown) =>
-      isUncertain(error) ? deleteOnServer(api, id) : Promise.reject(error),
-    );
+    await deleteOnServer(api, id);
     replaceItem(queries, CONVERSATIONS_KEY, id, null);
     queries.removeQueries({ queryKey: messagesKey(id) });
     CHAT_DRAFTS.set(scope, id, undefined);

@@ -1,5 +1,9 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import type { ImageRequest } from '@/services/contract/images';
 import { type Drafting, SavedValues, useSavedDraft } from '../cache/saved-values';
+import { useScope } from '../session/scope';
+import { perUser, type UserScope } from '../session/user-scope';
 
 export type ImageChoices = Omit<ImageRequest, 'id'>;
 
@@ -7,6 +11,22 @@ export const IMAGE_DRAFTS = new SavedValues<ImageChoices>('image-draft');
 
 const BLANK: ImageChoices = { prompt: '', style: 'none', size: '1024x1024' };
 
+const fillsOf = perUser(() => ({ count: 0 }));
+
 export function useImageForm(): Drafting<ImageChoices> {
   return useSavedDraft(IMAGE_DRAFTS, 'form', BLANK);
+}
+
+/** For another screen that leads to the form. The form is in view when its tab next comes to the front. */
+export function fillImageForm(scope: UserScope, choices: Partial<ImageChoices>): void {
+  IMAGE_DRAFTS.set(scope, 'form', { ...BLANK, ...IMAGE_DRAFTS.get(scope, 'form'), ...choices });
+  fillsOf(scope).count++;
+}
+
+/** Changes when the form's tab comes to the front after another screen filled it. */
+export function useTimesFilled(): number {
+  const scope = useScope();
+  const [count, setCount] = useState(0);
+  useFocusEffect(useCallback(() => setCount(fillsOf(scope).count), [scope]));
+  return count;
 }

@@ -1,16 +1,18 @@
 import { type QueryKey, useMutation, useQuery } from '@tanstack/react-query';
-import { failureOf, unlessGone } from '@/services/api/http';
+import { ensureDeleted } from '@/services/api/deletion';
+import { failureOf } from '@/services/api/http';
 import type { AcceptedImage, GeneratedImage } from '@/services/contract/images';
+import { IMAGE_PROMPT, measureText } from '@/services/contract/limits';
 import { type PaidAction, usePaidAction, usePendingActions } from '../actions/paid-action';
 import { definePaidTool } from '../actions/tool';
 import { removeFiles } from '../cache/file-cache';
-import { addItem, findItem, type Listing, replaceItem, useList } from '../cache/lists';
+import { addItem, findItem, itemsOf, type Listing, type Pages, replaceItem, useList } from '../cache/lists';
 import { type Loaded, loadedOf } from '../cache/queries';
 import { creditsMoved } from '../credits/balance';
 import { useScope } from '../session/scope';
 import type { UserScope } from '../session/user-scope';
 import { showFailure } from '../toasts';
-import type { ImageChoices } from './draft';
+import { fillImageForm, type ImageChoices, useImageForm } from './draft';
 
 const GALLERY_KEY = ['gallery'];
 const imageKey = (id: string): QueryKey => ['image', id];
@@ -60,10 +62,26 @@ export function useImage(id: string): Loaded<GeneratedImage> & { unreachable: bo
   return { ...loadedOf(query), ...usePendingActions(IMAGE, pendingIds, { showsRefunds: true }) };
 }
 
+export interface PromptEditing {
+  /** What is typed in the form, if no image in the gallery was made from it. */
+  unsentPrompt: string | undefined;
+  copyToForm(image: GeneratedImage): void;
+}
+
+export function usePromptEditing(): PromptEditing {
+  const scope = useScope();
+  const typed = measureText(useImageForm().draft.prompt, IMAGE_PROMPT).text;
+  const images = itemsOf(scope.queries.getQueryData<Pages<GeneratedImage>>(GALLERY_KEY));
+  return {
+    unsentPrompt: typed && !images.some(({ prompt }) => prompt === typed) ? typed : undefined,
+    copyToForm: ({ prompt, style, size }) => fillImageForm(scope, { prompt, style, size }),
+  };
+}
+
 export function useDeleteImage(id: string, onDeleted: () => void): () => void {
   const scope = useScope();
   const { mutate } = useMutation({
-    mutationFn: () => scope.api.call('DELETE /images/:id', { params: { id } }).catch(unlessGone),
+    mutationFn: () => ensureDeleted(() => scope.api.call('DELETE /images/:id', { params: { id } })),
     async onSuccess() {
       creditsMoved(scope.queries);
       await forgetImage(scope, id);

@@ -64,6 +64,52 @@ export class App {
     await this.press('Generate · 4 credits');
   }
 
+  /** The server gets the next request to this address, and its answer is dropped on the way back. */
+  loseAnswer(method, address) {
+    let lost = false;
+    return this.page.route(address, async (route) => {
+      if (lost || route.request().method() !== method) return route.fallback();
+      lost = true;
+      await route.fetch();
+      await route.abort();
+    });
+  }
+
+  /** Requests to this address fail until the function that it gives is called. */
+  async cutOff(address) {
+    const fail = (route) => route.abort();
+    await this.page.route(address, fail);
+    return () => this.page.unroute(address, fail);
+  }
+
+  /** Requests to this address wait until the function that it gives is called. */
+  async holdBack(address) {
+    let release;
+    const released = new Promise((resolve) => (release = resolve));
+    await this.page.route(address, (route) => released.then(() => route.fallback()));
+    return release;
+  }
+
+  /** Taps twice on one spot, the second time when `changed` is there. The app's clock stands still between the two. */
+  async doubleTap(name, changed) {
+    await this.button(name).click({ trial: true });
+    const { x, y, width, height } = await this.button(name).boundingBox();
+    const tap = () => this.page.touchscreen.tap(x + width / 2, y + height / 2);
+    await this.page.evaluate(() => {
+      const { setTimeout } = window;
+      const held = [];
+      window.setTimeout = (run, ms, ...rest) => (ms >= 300 ? -held.push([run, ms]) : setTimeout(run, ms, ...rest));
+      window.resumeTimers = () => {
+        window.setTimeout = setTimeout;
+        for (const [run, ms] of held.filter(([, ms]) => ms < 5000)) setTimeout(run, ms);
+      };
+    });
+    await tap();
+    await expect(changed).toBeVisible();
+    await tap();
+    await this.page.evaluate(() => window.resumeTimers());
+  }
+
   async setDemoStore(behaviour) {
     await this.press(/^Demo store/);
     await this.choose(behaviour);

@@ -7,10 +7,7 @@ async function coldStartOffline(page) {
   await page.goto(new URL('/', page.url()).href);
 }
 
-test('a cold start offline shows history, ledger, thumbnails and the recent chats', async ({
-  app,
-  page,
-}) => {
+test('a cold start offline shows history, ledger, thumbnails and the recent chats', async ({ app, page }) => {
   const api = await app.api();
   await Promise.all([api.chat('[demo:echo] Never opened'), api.image()]);
   await app.signIn();
@@ -67,4 +64,37 @@ test('a list that fails to load says so, and Retry loads it', async ({ app, page
   await page.unrouteAll();
   await app.press('Retry');
   await expect(app.text('Welcome credits')).toBeVisible();
+});
+
+test('an older page that was wanted offline loads on reconnect', async ({ app, page }) => {
+  await page.route(/\/api\/conversations(\?|$)/, (route) => {
+    const first = Number(new URL(route.request().url()).searchParams.get('cursor') ?? 0);
+    const updatedAt = '2027-01-01T00:00:00Z';
+    const items = Array.from({ length: 30 }, (_, n) => ({ id: first + n, title: `Chat ${first + n}`, updatedAt }));
+    return route.fulfill({ json: { items, nextCursor: first === 0 ? '30' : null } });
+  });
+  await app.signIn();
+  await expect(app.button(/^Chat 0/)).toBeVisible();
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }));
+  await app.open('/chats');
+  await app.button(/^Chat 3,/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(app.text('It will load when you are back online.')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await page.evaluate(() => {
+    delete navigator.onLine;
+    dispatchEvent(new Event('online'));
+  });
+  await expect(app.button(/^Chat 30,/)).toBeVisible();
+});
+
+test('a screen that was never opened opens offline', async ({ app, page, context }) => {
+  const fetchedAhead = page.waitForResponse(/\/credits-\w+\.js$/);
+  await app.signIn();
+  await (await fetchedAhead).finished();
+  await context.setOffline(true);
+  await app.press(/^Balance/);
+  await expect(page.getByRole('heading', { name: 'Credits' })).toBeVisible();
+  await expect(app.text('Not saved on this device')).toBeVisible();
 });

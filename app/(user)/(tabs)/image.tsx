@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ImageForm } from '@/components/images/image-form';
 import { ImageView } from '@/components/images/image-view';
 import { useWallet } from '@/contexts/credits/balance';
-import { useImageForm } from '@/contexts/images/draft';
+import { useImageForm, useTimesFilled } from '@/contexts/images/draft';
 import { useThumbnail } from '@/contexts/images/files';
 import { useGallery, useGeneration } from '@/contexts/images/gallery';
 import { go } from '@/contexts/navigation';
@@ -26,6 +26,7 @@ export default function Image(): ReactElement {
   return (
     <ImageView
       form={<Form />}
+      showFormWhen={useTimesFilled()}
       gallery={useGallery()}
       tiles={{ useThumbnail, onOpen: openResult }}
       balance={useWallet().balance}

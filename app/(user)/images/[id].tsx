@@ -2,9 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ResultView } from '@/components/images/result-view';
 import { exportFile } from '@/contexts/files/export';
-import { useImageForm } from '@/contexts/images/draft';
 import { useThumbnail, useWholePicture } from '@/contexts/images/files';
-import { useDeleteImage, useGeneration, useImage } from '@/contexts/images/gallery';
+import { useDeleteImage, useGeneration, useImage, usePromptEditing } from '@/contexts/images/gallery';
 import { go } from '@/contexts/navigation';
 import { useReport } from '@/contexts/report';
 
@@ -13,7 +12,7 @@ export default function Result(): ReactElement {
   const image = useImage(id);
   const file = useWholePicture(image.value);
   const generation = useGeneration(id);
-  const form = useImageForm();
+  const { unsentPrompt, copyToForm } = usePromptEditing();
   return (
     <ResultView
       image={image}
@@ -25,8 +24,9 @@ export default function Result(): ReactElement {
         generation.start({ prompt, style, size }, (next) => go.toSibling(next.id))
       }
       onExport={(how) => file.value && exportFile(how, file.value)}
-      onEdit={({ prompt, style, size }) => {
-        form.change({ prompt, style, size });
+      unsentPrompt={unsentPrompt}
+      onEdit={(edited) => {
+        copyToForm(edited);
         go.backTo('/image');
       }}
       onDelete={useDeleteImage(id, go.back)}
