@@ -15,7 +15,7 @@ interface Props<Value> {
 /** One of a few short choices, on a form's grey ground. */
 export function Chips<Value extends string>({ label, values, chosen, nameOf, onChoose }: Props<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
       {values.map((value) => (
         <Touch
           key={value}
@@ -23,7 +23,7 @@ export function Chips<Value extends string>({ label, values, chosen, nameOf, onC
           aria-checked={value === chosen}
           label={nameOf(value)}
           onPress={() => onChoose(value)}
-          className={`grow justify-center rounded-full px-3 py-2 ${value === chosen ? 'bg-solid' : 'bg-surface'}`}
+          className={`grow justify-center rounded-full px-2.5 py-2 ${value === chosen ? 'bg-solid' : 'bg-surface'}`}
         >
           <Text size="detail" strong align="center" tone={value === chosen ? 'white' : 'ink'}>
             {nameOf(value)}

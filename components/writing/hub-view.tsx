@@ -85,7 +85,11 @@ export function WritingHubView({
       <List
         listing={history}
         header={tools}
-        empty={<Footnote>{t('writing.noHistory')}</Footnote>}
+        empty={
+          <View>
+            <Footnote>{t('writing.noHistory')}</Footnote>
+          </View>
+        }
         keyOf={({ id }) => id}
         draw={(writing, index) => (
           <GroupSlice index={index} count={history.items.length}>

@@ -39,7 +39,7 @@ interface Props {
 type WithWriting = Props & { writing: Writing };
 
 /** They stay in view however long the text is. */
-function Actions({ writing, result, again, onAgain, onCopy, onShare }: WithWriting): ReactElement {
+function Actions({ writing, result, again, onAgain, onCopy, onShare, onBack }: WithWriting): ReactElement {
   const { t } = useTranslation();
   const { tool, state, output, score, saved, refunded } = writing;
   if (state === 'pending')
@@ -54,13 +54,13 @@ function Actions({ writing, result, again, onAgain, onCopy, onShare }: WithWriti
         className="grow"
       />
     );
+  if (state === 'blocked') return <Button look="tinted" label={t('common.back')} onPress={onBack} className="grow" />;
   if (refunded > 0) {
     return (
       <PaidButton
         action={again}
         icon="retry"
         label={t('common.retry')}
-        disabled={state === 'blocked'}
         onPress={() => onAgain(writing)}
         className="grow"
       />
