@@ -64,6 +64,7 @@ await buildIfChanged('server', SERVER, async (outdir) => {
   });
   cpSync('services/backend/core/db/migrations', join(outdir, 'migrations'), { recursive: true });
   cpSync('services/backend/features/resume/pdf/typst', join(outdir, 'typst'), { recursive: true });
+  cpSync('services/backend/stand-ins/demo-clip.mp4', join(outdir, 'demo-clip.mp4'));
 });
 
 await buildIfChanged('web', WEB, (folder) => {

@@ -34,6 +34,7 @@ export const ROLES = ['user', 'assistant'] as const;
 export const REPORT_KINDS = [
   'reply',
   'image',
+  'video',
   'writing',
   'resume',
   'resume_rewrite',

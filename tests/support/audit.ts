@@ -25,6 +25,7 @@ const MONEY_RULES = {
   'a charged reply is empty': `select m.id from messages m join actions a on a.id = turn_id where role = 'assistant' and text = ''
     and state <> 'pending' and not exists (select from ledger where action_id = a.id and reason = 'refund')`,
   'an image and its charge disagree': `select id from images join actions using (id) where (state = 'done') <> (file_id is not null)`,
+  'a video and its charge disagree': `select id from videos join actions using (id) where (state = 'done') <> (file_id is not null)`,
   'a rewrite and its charge disagree': `select id from resume_rewrites join actions using (id), jsonb_array_elements(passages) p
     where (state = 'done') <> (p->>'after' <> '')`,
   'an import that was not charged left a resume': `select id from resumes join actions using (id)
@@ -47,6 +48,7 @@ const REST_RULES = {
   'work is still running': `select id from actions where state = 'pending'`,
   'a deleted account is not purged': `select id from users where subject is null`,
   'a deleted chat is not purged': `select id from conversations where user_id is null`,
+  'a video job is not removed': `select id from video_jobs`,
   'a loose file is not removed': `select file_id as id from loose_files`,
   'a store refund is not applied': `select key_hash as id from refund_notices join purchases using (key_hash) where not applied`,
   'a Play purchase is not consumed': `select id from play_consumptions`,

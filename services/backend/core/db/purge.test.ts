@@ -14,8 +14,10 @@ const OF_NO_ACCOUNT = [
   'provider_usage',
   'quota_uses',
   'refund_notices',
+  'replicate_calls',
   'shared_files',
   'type_descriptions',
+  'video_jobs',
   'welcome_grants',
 ];
 

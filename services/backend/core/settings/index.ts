@@ -10,10 +10,11 @@ import { MODEL } from './model';
 import { SERVER } from './server';
 import { SIGN_IN } from './sign-in';
 import { STORES } from './stores';
+import { VIDEO } from './video';
 
 export { StartError };
 
-const GROUPS = [SERVER, METRICS, MEDIA, SIGN_IN, MODEL, CREDITS, STORES] as const;
+const GROUPS = [SERVER, METRICS, MEDIA, SIGN_IN, MODEL, VIDEO, CREDITS, STORES] as const;
 
 type FieldsOf<Groups> = Groups extends readonly [{ fields: infer First }, ...infer Rest]
   ? First & FieldsOf<Rest>

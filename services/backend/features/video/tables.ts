@@ -47,3 +47,10 @@ export const videoJobs = pgTable(
   },
   (t) => [index('video_jobs_due').on(t.dueAt)],
 );
+
+/** The calls to Replicate that all instances have made in the current second, in rate-limiter-flexible's shape. */
+export const replicateCalls = pgTable('replicate_calls', {
+  key: text().primaryKey(),
+  points: integer().notNull(),
+  expire: timestamp(ZONED),
+});

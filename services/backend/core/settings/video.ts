@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { httpUrl, type SettingsGroup, text, whole } from './fields';
+
+const INPUTS_RULE = 'must be a JSON object, such as {"resolution":"720p"}';
+const inputs = z
+  .string()
+  .transform((json): unknown => {
+    try {
+      return JSON.parse(json);
+    } catch {
+      return undefined;
+    }
+  })
+  .pipe(
+    z.looseObject(
+      // The app says how long a clip will be, so the length is never left to the model's default.
+      { duration: z.number('must hold a duration in seconds').positive('must hold a duration in seconds') },
+      INPUTS_RULE,
+    ),
+  );
+
+export const VIDEO = {
+  fields: {
+    REPLICATE_API_TOKEN: text,
+    REPLICATE_BASE_URL: httpUrl.optional(),
+    REPLICATE_VIDEO_MODEL: z
+      .string()
+      .regex(/^[\w.-]+\/[\w.-]+(:\w+)?$/, 'must be owner/name or owner/name:version')
+      .default('alibaba/wan-3'),
+    REPLICATE_VIDEO_PHOTO_FIELD: z.string().default('image'),
+    REPLICATE_VIDEO_INPUTS: inputs.prefault('{"duration":5,"resolution":"720p"}'),
+    REPLICATE_WEBHOOK_ORIGIN: httpUrl.optional(),
+    VIDEO_POLL_SECONDS: whole(1, 600).default(5),
+    VIDEO_DEADLINE_SECONDS: whole(1, 3000).default(900),
+  },
+} satisfies SettingsGroup;

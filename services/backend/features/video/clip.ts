@@ -1,0 +1,80 @@
+import { CustomSource, EncodedPacketSink, Input, MP4, QTFF } from 'mediabunny';
+import { WorkError } from '../../core/log';
+import type { Media } from '../../core/media/media';
+import { Refused, type ReplicateVideos } from '../../providers/replicate';
+
+const MAX_BYTES = 500 * 1024 * 1024;
+const DOWNLOAD_MS = 180_000;
+const CACHE_BYTES = 1024 * 1024;
+
+export interface Clip {
+  fileId: string;
+  width: number;
+  height: number;
+  seconds: number;
+}
+
+async function describe(input: Input): Promise<Omit<Clip, 'fileId'> | undefined> {
+  const track = await input.getPrimaryVideoTrack();
+  // A cut file still has its whole index, so only reading the last frame shows that it is all there.
+  const last = track && (await new EncodedPacketSink(track).getPacket(Infinity));
+  if (!last || last.data.length === 0) return undefined;
+  const [width, height] = await Promise.all([track.getDisplayWidth(), track.getDisplayHeight()]);
+  return { width, height, seconds: last.timestamp + last.duration };
+}
+
+/** Reads only the parts of the stored file that describe it. */
+async function measure(media: Media, fileId: string, size: number): Promise<Clip> {
+  let storeFault: unknown;
+  const source = new CustomSource({
+    getSize: () => size,
+    read: (start, end) =>
+      media.bytes(fileId, 'file', { start, end: end - 1 }).catch((error: unknown) => {
+        throw (storeFault = error);
+      }),
+    maxCacheSize: CACHE_BYTES,
+    prefetchProfile: 'fileSystem',
+    handleUnhandledError: (error) => (storeFault = error),
+  });
+  const input = new Input({ source, formats: [MP4, QTFF] });
+  const facts = await describe(input)
+    .catch(() => undefined)
+    .finally(() => input.dispose());
+  if (!facts) throw storeFault ?? new Refused('the result is not a whole MP4 video');
+  return { fileId, ...facts };
+}
+
+/** Streams a finished video into our storage and checks it. The caller claims the file, or discards it. */
+export async function storeClip(
+  replicate: ReplicateVideos,
+  media: Media,
+  url: string,
+  stop: AbortSignal,
+): Promise<Clip> {
+  const abort = new AbortController();
+  const giveUp = (): void => abort.abort();
+  const timer = setTimeout(giveUp, DOWNLOAD_MS);
+  stop.addEventListener('abort', giveUp);
+  try {
+    stop.throwIfAborted();
+    const { body, size: promised } = await replicate.download(url, abort.signal);
+    let size = 0;
+    const counted = body.map((chunk: Uint8Array) => {
+      if ((size += chunk.length) > MAX_BYTES) throw new Refused('the result is too large');
+      return chunk;
+    });
+    const fileId = await media.write({ file: counted }, abort.signal);
+    try {
+      if (promised !== undefined && size !== promised) throw new WorkError('the download was cut', 'cut_off');
+      return await measure(media, fileId, size);
+    } catch (error) {
+      await media.discard(fileId);
+      throw error;
+    }
+  } finally {
+    clearTimeout(timer);
+    stop.removeEventListener('abort', giveUp);
+    // Closes the connection if the store failed before it had read everything.
+    giveUp();
+  }
+}

@@ -1,0 +1,93 @@
+import { and, eq, getTableColumns, inArray, isNotNull, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
+import { RateLimiterDrizzle } from 'rate-limiter-flexible';
+import { type Db, inSeconds } from '../../core/db/database';
+import type { Settings } from '../../core/settings';
+import { replicateCalls, videoJobs } from './tables';
+
+/** A job waits either to be started or to be checked. Replicate limits the two kinds of call apart. */
+export const LANES = ['start', 'check'] as const;
+export type Lane = (typeof LANES)[number];
+
+/** Replicate allows 10 creates and 50 other calls a second. A start may make one of each, as it uploads a photo. */
+const STEPS_PER_SECOND: Record<Lane, number> = { start: 9, check: 38 };
+const NOW = sql`clock_timestamp()`;
+
+export type HeldJob = typeof videoJobs.$inferSelect & { secondsLeft: number };
+
+/** Hands out the video jobs that are due, each to one instance, at a pace that all instances share. */
+export class VideoQueue {
+  private readonly pace: RateLimiterDrizzle;
+
+  constructor(
+    private readonly db: Db,
+    private readonly settings: Settings,
+  ) {
+    const table = { storeClient: db, schema: replicateCalls, clearExpiredByTimeout: false };
+    this.pace = new RateLimiterDrizzle({ ...table, points: STEPS_PER_SECOND.check, duration: 1 });
+  }
+
+  /** Takes up to `room` jobs, and sets the time of their next step, which is never later than their deadline. */
+  async take(lane: Lane, room: number): Promise<HeldJob[]> {
+    const { db, settings } = this;
+    const due = and(
+      lane === 'start' ? isNull(videoJobs.predictionId) : isNotNull(videoJobs.predictionId),
+      lte(videoJobs.dueAt, NOW),
+      or(isNull(videoJobs.heldUntil), lte(videoJobs.heldUntil, NOW)),
+    );
+    const wanted = Math.min(room, STEPS_PER_SECOND[lane], await db.$count(videoJobs, due));
+    if (wanted <= 0) return [];
+    const { consumedPoints } = await this.pace.penalty(lane, wanted);
+    const allowed = wanted - Math.max(0, consumedPoints - STEPS_PER_SECOND[lane]);
+    if (allowed <= 0) return [];
+
+    const next = db
+      .select({ id: videoJobs.id })
+      .from(videoJobs)
+      .where(due)
+      .orderBy(videoJobs.dueAt)
+      .limit(allowed)
+      .for('update', { skipLocked: true });
+    const comingDeadline = sql`case when ${videoJobs.deadline} > ${NOW} then ${videoJobs.deadline} end`;
+    return db
+      .update(videoJobs)
+      .set({
+        heldUntil: inSeconds(settings.LEASE_SECONDS),
+        dueAt: sql`least(${inSeconds(settings.VIDEO_POLL_SECONDS)}, ${comingDeadline})`,
+      })
+      .where(sql`${videoJobs.id} = any(array(${next}))`)
+      .returning({
+        ...getTableColumns(videoJobs),
+        secondsLeft: sql<number>`extract(epoch from ${videoJobs.deadline} - ${NOW})::float8`,
+      });
+  }
+
+  /** Passes over a job that is being changed, so it cannot deadlock. */
+  async renew(ids: string[]): Promise<void> {
+    const held = this.db
+      .select({ id: videoJobs.id })
+      .from(videoJobs)
+      .where(and(inArray(videoJobs.id, ids), isNotNull(videoJobs.heldUntil)))
+      .for('update', { skipLocked: true });
+    await this.db
+      .update(videoJobs)
+      .set({ heldUntil: inSeconds(this.settings.LEASE_SECONDS) })
+      .where(inArray(videoJobs.id, held));
+  }
+
+  async putBack(id: string): Promise<void> {
+    await this.db.update(videoJobs).set({ heldUntil: null }).where(eq(videoJobs.id, id));
+  }
+
+  /** No instance takes a job of this lane for that long. */
+  async pause(lane: Lane, seconds: number): Promise<void> {
+    await this.pace.block(lane, seconds);
+  }
+}
+
+/** Moves jobs to the head of the queue. */
+export async function hurry(db: Db, which: SQL): Promise<void> {
+  await db
+    .update(videoJobs)
+    .set({ dueAt: new Date(0) })
+    .where(which);
+}

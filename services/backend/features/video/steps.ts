@@ -1,0 +1,172 @@
+import { and, eq, isNull, not } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import pRetry from 'p-retry';
+import type { VideoStyle } from '../../../contract/videos.values';
+import type { Core } from '../../core';
+import type { Outcome } from '../../core/actions/kinds';
+import type { Db } from '../../core/db/database';
+import { WorkError } from '../../core/log';
+import { NotTaken, type Progress, Refused, type ReplicateVideos } from '../../providers/replicate';
+import { storeClip } from './clip';
+import { findVideo, type VideoRow } from './library';
+import type { HeldJob } from './queue';
+import { videoJobs, videos } from './tables';
+
+const MOST_FAILURES = 5;
+const DOWNLOADS_AT_ONCE = 8;
+
+// The video models have no style parameter.
+const STYLE_NOTES: Record<VideoStyle, string> = {
+  cinematic: 'Style: cinematic, with slow camera moves, film lighting and a shallow depth of field.',
+  action: 'Style: action, with fast motion, a tracking camera and strong contrast.',
+  adventure: 'Style: adventure, with wide landscapes, a sweeping camera and warm natural light.',
+};
+
+export interface StepParts {
+  core: Core;
+  replicate: ReplicateVideos;
+  webhookUrl(): string | undefined;
+  /** Aborted when this instance stops. Another takes over its downloads. */
+  stopping: AbortSignal;
+}
+
+/** Takes a video job one step further. A step that throws is taken again when the job is next due. */
+export class VideoSteps {
+  private readonly inDownloadTurn = pLimit(DOWNLOADS_AT_ONCE);
+
+  constructor(private readonly parts: StepParts) {}
+
+  async take(job: HeldJob): Promise<void> {
+    const video = await findVideo(this.parts.core.db, job.id);
+    if (video?.state !== 'pending') return this.cancel(job);
+    if (job.predictionId) return this.check(job, video, job.predictionId);
+    // The instance that asked for a prediction died before it stored the answer. Asking again could make two.
+    if (job.submitted) return this.fail(video, new WorkError('a submission was interrupted', 'restart'));
+    return job.secondsLeft > 0 ? this.start(job, video) : this.fail(video, pastDeadline());
+  }
+
+  private async start(job: HeldJob, video: VideoRow): Promise<void> {
+    const { core, replicate } = this.parts;
+    const { id, prompt, style, photoFileId } = video;
+    let photoUrl: string | undefined;
+    try {
+      if (photoFileId) photoUrl = await replicate.uploadPhoto(await core.media.bytes(photoFileId));
+    } catch (error) {
+      return this.failOrRetry(job, video, error);
+    }
+
+    const notYet = and(eq(videoJobs.id, id), not(videoJobs.submitted));
+    const marked = await core.db.update(videoJobs).set({ submitted: true }).where(notYet).returning();
+    if (marked.length === 0) return;
+    let predictionId: string;
+    try {
+      const order = { prompt: `${prompt}\n\n${STYLE_NOTES[style]}`, photoUrl, webhookUrl: this.parts.webhookUrl() };
+      predictionId = await replicate.start({ ...order, lifeSeconds: job.secondsLeft });
+    } catch (error) {
+      if (!(error instanceof NotTaken)) return this.fail(video, error);
+      await this.update(job, { submitted: false });
+      return this.failOrRetry(job, video, error);
+    }
+
+    // If the video has ended meanwhile, its row may be gone. It is put back, so that the prediction is cancelled.
+    const remember = (): PromiseLike<unknown> =>
+      core.db
+        .insert(videoJobs)
+        .values({ id, predictionId, submitted: true, deadline: job.deadline })
+        .onConflictDoUpdate({ target: videoJobs.id, set: { predictionId, failures: 0 } });
+    await pRetry(remember, { retries: core.settings.LEASE_SECONDS, factor: 1 });
+  }
+
+  /** The provider is asked once more at the deadline, so a video that it has finished is never thrown away. */
+  private async check(job: HeldJob, video: VideoRow, predictionId: string): Promise<void> {
+    let progress: Progress;
+    try {
+      progress = await this.parts.replicate.check(predictionId);
+    } catch (error) {
+      if (error instanceof Refused) return this.fail(video, error);
+      // An outage must not fail work that goes on at the provider. If it outlasts the deadline, the sweeper refunds.
+      throw error;
+    }
+    switch (progress.state) {
+      case 'running':
+        return job.secondsLeft > 0 ? undefined : this.fail(video, pastDeadline());
+      case 'done':
+        return this.keep(job, video, progress.url);
+      case 'blocked':
+        return this.settle(video, { state: 'blocked' });
+      case 'failed':
+        this.parts.core.metrics.countProviderError('video', new WorkError('the prediction failed'));
+        return this.settle(video, { state: 'failed', reason: 'service' });
+    }
+  }
+
+  private async keep(job: HeldJob, video: VideoRow, url: string): Promise<void> {
+    const { core, replicate, stopping } = this.parts;
+    const clip = await this.inDownloadTurn(storeClip, replicate, core.media, url, stopping).catch((error: unknown) =>
+      stopping.aborted ? undefined : this.failOrRetry(job, video, error),
+    );
+    if (!clip) return;
+    try {
+      await this.settle(video, { state: 'done' }, async (tx) => {
+        await core.media.claim(tx, clip.fileId);
+        await tx.update(videos).set(clip).where(eq(videos.id, video.id));
+      });
+      core.usage.add('video', { model: core.settings.REPLICATE_VIDEO_MODEL, seconds: clip.seconds });
+    } finally {
+      await core.media.discard(clip.fileId);
+    }
+  }
+
+  /** The video has ended or is gone, and the provider may still be working on it. */
+  private async cancel(job: HeldJob): Promise<void> {
+    const { core, replicate } = this.parts;
+    try {
+      if (job.predictionId) await replicate.cancel(job.predictionId);
+    } catch (error) {
+      // Giving up is safe, as the prediction was started with a deadline of its own.
+      if (await this.mayRetry(job, error)) throw error;
+    }
+    // A prediction that has arrived since the job was taken keeps the row.
+    const unchanged = job.predictionId ? undefined : isNull(videoJobs.predictionId);
+    await core.db.delete(videoJobs).where(and(eq(videoJobs.id, job.id), unchanged));
+  }
+
+  /** Ends a video whose prediction has ended, so nothing is left to do at the provider. */
+  private async settle(video: VideoRow, outcome: Outcome, keep?: (tx: Db) => Promise<void>): Promise<void> {
+    await this.parts.core.runner.settle(video.userId, video.id, outcome, async (tx) => {
+      await keep?.(tx);
+      await tx.delete(videoJobs).where(eq(videoJobs.id, video.id));
+    });
+  }
+
+  /** Ends a video and leaves its job, whose next step cancels the prediction. */
+  private async fail(video: VideoRow, error: unknown): Promise<void> {
+    const { log, metrics, runner } = this.parts.core;
+    metrics.countProviderError('video', error);
+    const reason = error instanceof WorkError ? error.reason : 'service';
+    log.warn({ action: video.id, kind: 'video', reason, error }, 'an action failed and is refunded');
+    await runner.settle(video.userId, video.id, { state: 'failed', reason });
+  }
+
+  private async failOrRetry(job: HeldJob, video: VideoRow, error: unknown): Promise<undefined> {
+    if (await this.mayRetry(job, error)) throw error;
+    await this.fail(video, error);
+  }
+
+  /** Counts a failure. Being throttled is none. */
+  private async mayRetry(job: HeldJob, error: unknown): Promise<boolean> {
+    if (error instanceof NotTaken && error.throttledSeconds) return true;
+    const failures = job.failures + 1;
+    if (error instanceof Refused || failures >= MOST_FAILURES) return false;
+    await this.update(job, { failures });
+    return true;
+  }
+
+  private async update({ id }: HeldJob, change: Partial<typeof videoJobs.$inferInsert>): Promise<void> {
+    await this.parts.core.db.update(videoJobs).set(change).where(eq(videoJobs.id, id));
+  }
+}
+
+function pastDeadline(): WorkError {
+  return new WorkError('past the deadline', 'timeout');
+}

@@ -1,0 +1,157 @@
+import { Readable } from 'node:stream';
+import Replicate, { type ApiError, type Prediction, validateWebhook } from 'replicate';
+import { OwnError, WorkError } from '../core/log';
+import type { Settings } from '../core/settings';
+
+const CALL_MS = 20_000;
+const WEBHOOK_MAX_AGE_SECONDS = 300;
+/** Replicate refuses a shorter `Cancel-After`. */
+const SHORTEST_LIFE_SECONDS = 5;
+const THROTTLED_SECONDS = 30;
+const DELIVERY_HOST = /(^|\.)replicate\.delivery$/;
+const SAFETY_BLOCK = /flagged as sensitive|\(E005\)|\bNSFW\b/i;
+/** Failures that come before any byte of a request is sent. */
+const NOT_CONNECTED = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_CONNECT_TIMEOUT'];
+
+export interface VideoOrder {
+  prompt: string;
+  photoUrl: string | undefined;
+  webhookUrl: string | undefined;
+  /** After this, Replicate gives up by itself. That covers a prediction whose id never reached us. */
+  lifeSeconds: number;
+}
+
+export type Progress = { state: 'running' | 'blocked' | 'failed' } | { state: 'done'; url: string };
+
+export interface Download {
+  body: Readable;
+  /** The length that was promised, if any. */
+  size: number | undefined;
+}
+
+/** The call certainly had no effect, so it can be made again. */
+export class NotTaken extends OwnError {
+  constructor(
+    /** How long Replicate wants to be left alone, if it throttled us. */
+    readonly throttledSeconds?: number,
+  ) {
+    super(throttledSeconds ? 'Replicate throttled a call' : 'Replicate could not be reached');
+  }
+}
+
+/** Asking again would get the same answer. */
+export class Refused extends WorkError {}
+
+function explain(error: Error & Partial<ApiError>): never {
+  const { response } = error;
+  const cause = error.cause as NodeJS.ErrnoException | undefined;
+  if (NOT_CONNECTED.includes(cause?.code ?? '')) throw new NotTaken();
+  if (!response) throw error;
+  if (response.status === 429) throw new NotTaken(Number(response.headers.get('Retry-After')) || THROTTLED_SECONDS);
+  const message = `Replicate answered ${response.status}`;
+  throw Object.assign(response.status < 500 ? new Refused(message) : new WorkError(message), {
+    status: response.status,
+  });
+}
+
+function progressOf({ status, output, error }: Prediction): Progress {
+  if (status === 'succeeded') {
+    const url: unknown = Array.isArray(output) ? output[0] : output;
+    return typeof url === 'string' && URL.canParse(url) ? { state: 'done', url } : { state: 'failed' };
+  }
+  if (status === 'failed') return { state: SAFETY_BLOCK.test(String(error)) ? 'blocked' : 'failed' };
+  return { state: ['canceled', 'aborted'].includes(status) ? 'failed' : 'running' };
+}
+
+/** Makes videos through Replicate. Each method sends at most one request. */
+export class ReplicateVideos {
+  private webhookSecret: Promise<string> | undefined;
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly baseUrl: string | undefined,
+  ) {}
+
+  /** Gives an address for `start`. Replicate keeps the photo for a day. */
+  uploadPhoto(jpeg: Buffer): Promise<string> {
+    const photo = new File([jpeg], 'photo.jpg', { type: 'image/jpeg' });
+    return this.call(async (client) => (await client.files.create(photo)).urls.get);
+  }
+
+  /** Gives the prediction's id. After any failure but `NotTaken` and `Refused`, the prediction may exist. */
+  async start({ prompt, photoUrl, webhookUrl, lifeSeconds }: VideoOrder): Promise<string> {
+    const { REPLICATE_VIDEO_MODEL, REPLICATE_VIDEO_INPUTS, REPLICATE_VIDEO_PHOTO_FIELD } = this.settings;
+    const [, version] = REPLICATE_VIDEO_MODEL.split(':');
+    const order = {
+      ...(version ? { version } : { model: REPLICATE_VIDEO_MODEL }),
+      input: { ...REPLICATE_VIDEO_INPUTS, prompt, ...(photoUrl && { [REPLICATE_VIDEO_PHOTO_FIELD]: photoUrl }) },
+      ...(webhookUrl && { webhook: webhookUrl, webhook_events_filter: ['completed' as const] }),
+    };
+    const life = { 'Cancel-After': `${Math.max(SHORTEST_LIFE_SECONDS, Math.ceil(lifeSeconds))}s` };
+    const { id } = await this.call((client) => client.predictions.create(order), life);
+    if (typeof id !== 'string') throw new WorkError('Replicate gave no prediction id');
+    return id;
+  }
+
+  async check(predictionId: string): Promise<Progress> {
+    return progressOf(await this.call((client) => client.predictions.get(predictionId)));
+  }
+
+  async cancel(predictionId: string): Promise<void> {
+    await this.call((client) => client.predictions.cancel(predictionId));
+  }
+
+  async download(address: string, signal: AbortSignal): Promise<Download> {
+    const url = new URL(address);
+    const token = url.protocol === 'https:' && DELIVERY_HOST.test(url.hostname) && this.settings.REPLICATE_API_TOKEN;
+    // Without compression, the promised length is that of the bytes that we get.
+    const headers = { 'Accept-Encoding': 'identity', ...(token && { Authorization: `Bearer ${token}` }) };
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok || !response.body) {
+      await response.body?.cancel();
+      throw new WorkError(`a video's address answered ${response.status}`);
+    }
+    return { body: Readable.from(response.body), size: Number(response.headers.get('Content-Length')) || undefined };
+  }
+
+  /** The prediction that a webhook is about. Undefined unless Replicate signed it, and lately. */
+  async readWebhook(headers: Headers, body: string): Promise<string | undefined> {
+    const id = headers.get('webhook-id');
+    const timestamp = headers.get('webhook-timestamp');
+    const signature = headers.get('webhook-signature');
+    const fresh = Math.abs(Date.now() / 1000 - Number(timestamp)) <= WEBHOOK_MAX_AGE_SECONDS;
+    if (!id || !timestamp || !signature || !body || !fresh) return undefined;
+    const signed = await validateWebhook({ id, timestamp, signature, body, secret: await this.secret() });
+    return signed ? (JSON.parse(body) as Prediction).id : undefined;
+  }
+
+  private secret(): Promise<string> {
+    this.webhookSecret ??= this.call(async (client) => (await client.webhooks.default.secret.get()).key).catch(
+      (error: unknown) => {
+        // The failure is remembered for a while, as anyone can make us ask by posting to the webhook's address.
+        setTimeout(() => (this.webhookSecret = undefined), CALL_MS).unref();
+        throw error;
+      },
+    );
+    return this.webhookSecret;
+  }
+
+  /**
+   * The SDK repeats a request up to five times without a pause, and a repeated create is paid for twice. So each
+   * call gets a client of its own, whose repeats are handed the first answer.
+   */
+  private call<Answer>(ask: (client: Replicate) => Promise<Answer>, moreHeaders = {}): Promise<Answer> {
+    let answer: Promise<Response> | undefined;
+    const client = new Replicate({
+      auth: this.settings.REPLICATE_API_TOKEN,
+      baseUrl: this.baseUrl,
+      fetch: (url, init) =>
+        (answer ??= fetch(url, {
+          ...init,
+          headers: { ...(init?.headers as Record<string, string>), ...moreHeaders },
+          signal: AbortSignal.timeout(CALL_MS),
+        })),
+    });
+    return ask(client).catch(explain);
+  }
+}

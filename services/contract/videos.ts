@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { Refunded } from './actions';
+import { FAILURE_REASONS } from './choices';
+import { Credits, Id, Moment, pageOf, typedText } from './fields';
+import { byId, paged, type Routes } from './route';
+import { VIDEO_PROMPT, VIDEO_STATES, VIDEO_STYLES } from './videos.values';
+
+export const VideoRequest = z.object({
+  id: Id,
+  prompt: typedText(VIDEO_PROMPT),
+  style: z.enum(VIDEO_STYLES),
+  photoId: Id.nullish().describe("An uploaded photo to start from, or the photoId of one of the user's videos."),
+});
+export type VideoRequest = z.infer<typeof VideoRequest>;
+
+export const Video = z.object({
+  id: z.uuid(),
+  prompt: z.string(),
+  style: z.enum(VIDEO_STYLES),
+  photoId: z.uuid().nullable(),
+  photoUrl: z
+    .string()
+    .nullable()
+    .describe("A small copy of the photo: a path on this server that needs the owner's token."),
+  state: z.enum(VIDEO_STATES),
+  reason: z
+    .enum([...FAILURE_REASONS, 'blocked'])
+    .nullable()
+    .describe('Why it failed. Null in any other state.'),
+  refunded: Refunded,
+  url: z.string().nullable().describe('A signed path on this server that needs no token. Null unless done.'),
+  urlExpiresAt: Moment.nullable().describe('Get the video again for a new url.'),
+  width: z.int().nullable(),
+  height: z.int().nullable(),
+  seconds: z.number().nullable(),
+  createdAt: Moment,
+});
+export type Video = z.infer<typeof Video>;
+
+export const AcceptedVideo = Video.extend({ balance: Credits });
+export type AcceptedVideo = z.infer<typeof AcceptedVideo>;
+
+export const VIDEO_ROUTES = {
+  generateVideo: {
+    method: 'post',
+    path: '/videos',
+    summary: 'Start a video (paid)',
+    body: VideoRequest,
+    answer: AcceptedVideo,
+    status: 202,
+  },
+  videos: { method: 'get', path: '/videos', summary: 'Videos, newest first', query: paged, answer: pageOf(Video) },
+  video: { method: 'get', path: '/videos/:id', summary: 'One video and its state', params: byId, answer: Video },
+  videoPhoto: {
+    method: 'get',
+    path: '/videos/:id/photo',
+    summary: 'A small copy of the photo that a video starts from',
+    params: byId,
+    answer: 'file',
+  },
+  deleteVideo: { method: 'delete', path: '/videos/:id', summary: 'Delete a video that has ended', params: byId },
+  replicateWebhook: {
+    method: 'post',
+    path: '/webhooks/replicate',
+    summary: "Replicate's signed notice that a prediction has ended",
+    open: true,
+    bytes: true,
+  },
+} as const satisfies Routes;
