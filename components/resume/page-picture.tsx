@@ -36,7 +36,7 @@ export function PagePicture({ picture, paper, number, count }: Props): ReactElem
     </Touch>
   ) : (
     <View className="border border-line bg-surface" style={{ aspectRatio }}>
-      <NotLoaded {...picture} state={picture.state === 'missing' ? 'loading' : picture.state} />
+      <NotLoaded {...picture} />
     </View>
   );
   return (

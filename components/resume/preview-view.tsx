@@ -26,9 +26,16 @@ interface Preview extends Loaded<ResumePages> {
   obstacle: { characters: string[] } | 'too_long' | undefined;
 }
 
+export interface PageToDraw {
+  pages: ResumePages;
+  index: number;
+  paper: PaperSize;
+  isUpdating: boolean;
+}
+
 interface Props extends ResumeProps {
   preview: Preview;
-  drawPage(pages: ResumePages, index: number, paper: PaperSize): ReactElement;
+  drawPage(page: PageToDraw): ReactElement;
   pdfExport: { online: boolean; busy: boolean; start(): void };
 }
 
@@ -50,12 +57,13 @@ function Pages({ editor, preview, drawPage, places, pdfExport: { online } }: Pro
   if (!pages && isUnsaved) return <Placeholder icon="offline" title={t('resume.preview.notYet')} />;
   if (!pages || state !== 'ready') return <NotLoaded {...preview} />;
   const isBehind = outdated || editor.saveState !== 'saved';
-  const isStuck = isBehind && (isUnsaved || !online);
+  const isUpdating = isBehind && !isUnsaved && online;
+  const { paper } = editor.stored ?? editor.content;
   return (
-    <View aria-busy={isBehind && !isStuck} className="gap-3">
-      {isStuck && <Notice title={t('resume.preview.behind')} />}
-      {pages.urls.map((_, index) => drawPage(pages, index, editor.stored?.paper ?? editor.content.paper))}
-      {isBehind && !isStuck && (
+    <View aria-busy={isUpdating} className="gap-3">
+      {isBehind && !isUpdating && <Notice title={t('resume.preview.behind')} />}
+      {pages.urls.map((_, index) => drawPage({ pages, index, paper, isUpdating }))}
+      {isUpdating && (
         <View pointerEvents="none" className="absolute top-40 self-center rounded-full bg-fill p-3">
           <Spinner />
         </View>

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { type QueryKey, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { ApiError, failureOf } from '@/services/api/http';
 import type { Resume, ResumePages } from '@/services/contract/resume';
@@ -11,6 +11,8 @@ import { useScope } from '../session/scope';
 import { showFailure } from '../toasts';
 import { changeDraft, RESUME_DRAFTS, RESUMES_KEY } from './drafts';
 import { saveNow } from './saving';
+
+export const pagesKey = (id: string): QueryKey => ['resume-pages', id];
 
 /** For a screen that works from the server's copy. It saves a resume that nobody has typed in, too. */
 export function useSaveOnOpening(id: string): void {
@@ -32,13 +34,17 @@ export function usePreview(id: string, stored: Resume | undefined): Preview {
   const { api, queries } = useScope();
   const revision = stored?.revision;
   const query = useQuery({
-    queryKey: ['resume-pages', id],
+    queryKey: pagesKey(id),
     queryFn: () => api.call('GET /resumes/:id/pages', { params: { id } }),
     meta: { keep: true },
     enabled: revision !== undefined,
   });
-  const { refetch, error, data } = query;
-  useEffect(() => void (revision !== undefined && refetch()), [revision, refetch]);
+  const { refetch, data } = query;
+  const error = query.isFetching ? null : query.error;
+  useEffect(() => {
+    // An answer that is on its way may be of the revision before.
+    if (revision !== undefined) void queries.cancelQueries({ queryKey: pagesKey(id) }).then(() => refetch());
+  }, [queries, id, revision, refetch]);
   const isAhead = (data?.revision ?? 0) > (revision ?? Infinity);
   useEffect(() => void (isAhead && queries.invalidateQueries({ queryKey: RESUMES_KEY })), [isAhead, queries]);
 
@@ -47,13 +53,22 @@ export function usePreview(id: string, stored: Resume | undefined): Preview {
   const outdated = data !== undefined && data.revision !== revision;
   const loaded = loadedOf(query);
   // Pages that could not be brought up to date must not pass for the resume.
-  const state = outdated && error && !query.isFetching ? 'failed' : loaded.state;
+  const state = outdated && error ? 'failed' : loaded.state;
   return { ...loaded, state, outdated, obstacle };
 }
 
-export function usePagePicture(id: string, { revision, urls }: ResumePages, index: number): Loaded<LocalFile> {
+export function usePagePicture(
+  id: string,
+  { revision, urls }: ResumePages,
+  index: number,
+  isUpdating: boolean,
+): Loaded<LocalFile> {
   const path = urls[index];
-  return useStoredFile(path ? { path, name: `${id}.${revision}.${index}.webp`, mediaType: 'image/webp' } : undefined);
+  const picture = useStoredFile(
+    path ? { path, name: `${id}.${revision}.${index}.webp`, mediaType: 'image/webp' } : undefined,
+  );
+  // The server draws only the newest revision, and the pages of that are on their way.
+  return isUpdating && picture.state === 'failed' ? { ...picture, state: 'loading' } : picture;
 }
 
 export interface PdfExport {

@@ -14,7 +14,7 @@ import { editResume } from './history';
 type RewriteInput = Omit<RewriteRequest, 'id'> & { resumeId: string };
 
 const ALL_REWRITES = ['resume-rewrites'];
-const rewritesKey = (resumeId: string): QueryKey => [...ALL_REWRITES, resumeId];
+export const rewritesKey = (resumeId: string): QueryKey => [...ALL_REWRITES, resumeId];
 
 const REWRITE = definePaidTool<RewriteInput, Rewrite>({
   kind: 'resume_rewrite',

@@ -5,8 +5,9 @@ import { go } from '../navigation';
 import { useScope } from '../session/scope';
 import { showFailure, showToast } from '../toasts';
 import { openResume } from './places';
+import { pagesKey } from './preview';
 import { copyResume, deleteResume } from './resumes';
-import { JOB_ADVERTS } from './rewrites';
+import { JOB_ADVERTS, rewritesKey } from './rewrites';
 
 export interface WholeResumeActions {
   duplicate(content: ResumeContent): void;
@@ -19,7 +20,7 @@ export function useWholeResumeActions(id: string): WholeResumeActions {
     mutationFn: () => deleteResume(scope, id),
     onSuccess() {
       JOB_ADVERTS.set(scope, id, undefined);
-      for (const family of ['resume-rewrites', 'resume-pages']) scope.queries.removeQueries({ queryKey: [family, id] });
+      for (const queryKey of [rewritesKey(id), pagesKey(id)]) scope.queries.removeQueries({ queryKey });
     },
     onError: showFailure,
   });

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ImproveView } from '@/components/resume/improve-view';
+import { useResumeEditor } from '@/contexts/resume/editor';
+import { placesOf } from '@/contexts/resume/places';
+import { useSaveOnOpening } from '@/contexts/resume/preview';
+import { useJobAdvert, useRewriting } from '@/contexts/resume/rewrites';
+import { REWRITABLE_SECTIONS } from '@/services/contract/resume.values';
+
+export default function ImproveResume(): ReactElement {
+  const { id, entry, ...params } = useLocalSearchParams<{ id: string; section: string; entry?: string }>();
+  const section = REWRITABLE_SECTIONS.find((known) => known === params.section) ?? 'summary';
+  const places = placesOf(id);
+  const { draft, change } = useJobAdvert(id);
+  const rewriting = useRewriting(`${id}:${section}:${entry}`);
+  useSaveOnOpening(id);
+  return (
+    <ImproveView
+      resume={useResumeEditor(id)}
+      places={places}
+      section={section}
+      entryId={entry}
+      advert={draft.advert}
+      onAdvert={(advert) => change({ advert })}
+      rewriting={rewriting}
+      onImprove={() =>
+        rewriting.start({ resumeId: id, section, entry, advert: draft.advert }, (started) =>
+          places.rewrite(started.id, { inPlace: true }),
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReplyLanguageView } from '@/components/settings/reply-language-view';
+import { go } from '@/contexts/navigation';
+import { useResumeEditor } from '@/contexts/resume/editor';
+
+export default function ResumeLanguage(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t } = useTranslation();
+  const editor = useResumeEditor(id).value;
+  return (
+    <ReplyLanguageView
+      title={t('resume.preview.language')}
+      autoHint={t('resume.preview.autoHint')}
+      chosen={editor?.content.language}
+      onChoose={(language) => {
+        editor?.set({ language });
+        go.back();
+      }}
+      onBack={go.back}
+    />
+  );
+}

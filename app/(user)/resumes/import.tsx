@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { ImportView } from '@/components/resume/import-view';
+import { go } from '@/contexts/navigation';
+import { useImporting } from '@/contexts/resume/import';
+import { openResume } from '@/contexts/resume/places';
+
+export default function ImportResume(): ReactElement {
+  const importing = useImporting();
+  return (
+    <ImportView
+      importing={importing}
+      onOpen={(id) => {
+        openResume(id, { inPlace: true });
+        importing.finish();
+      }}
+      onBack={go.back}
+    />
+  );
+}

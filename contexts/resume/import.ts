@@ -1,0 +1,139 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { useEffect, useState } from 'react';
+import { ApiError, failureOf } from '@/services/api/http';
+import type { Action } from '@/services/contract/actions';
+import type { Failure } from '@/services/contract/errors';
+import type { ImportRequest } from '@/services/contract/resume';
+import { UPLOAD_MAX_BYTES } from '@/services/contract/uploads.values';
+import { fileStore } from '@/services/device/file-store';
+import { type PaidAction, usePaidAction, usePendingActions } from '../actions/paid-action';
+import { definePaidTool } from '../actions/tool';
+import { findItem } from '../cache/lists';
+import { useKept } from '../cache/queries';
+import { SavedValues, useSaved, useSavedDraft } from '../cache/saved-values';
+import { useScope } from '../session/scope';
+import type { UserScope } from '../session/user-scope';
+import { upload } from '../uploads/upload';
+import { RESUMES_KEY } from './drafts';
+import { localHabits } from './resumes';
+
+const DOCUMENT_TYPES = ['application/pdf', 'application/vnd.openxmlformats-officedocument.wordprocessingml.document'];
+
+export interface ImportDraft {
+  source: 'file' | 'text';
+  text: string;
+  /** It is uploaded when it is chosen. */
+  file?: { uploadId: string; name: string };
+  /** The last import that the server took. */
+  startedId?: string;
+}
+
+const IMPORT_DRAFTS = new SavedValues<ImportDraft>('resume-import');
+const FORM = 'form';
+const BLANK: ImportDraft = { source: 'file', text: '' };
+const importKey = (id: string): QueryKey => ['resume-import', id];
+
+const IMPORT = definePaidTool<Omit<ImportRequest, 'id'>, Action>({
+  kind: 'resume_import',
+  pollMs: 800,
+  send: ({ api }, body) => api.call('POST /resume-imports', { body }),
+  shownIn: (id) => [RESUMES_KEY, importKey(id)],
+  // The server has used the upload up. Pasted text stays, in case the import fails.
+  onAccepted: (scope, { id }) =>
+    IMPORT_DRAFTS.set(scope, FORM, { ...BLANK, ...IMPORT_DRAFTS.get(scope, FORM), file: undefined, startedId: id }),
+});
+
+export interface StartedImport {
+  id: string;
+  /** Missing until the server has first answered. */
+  action: Action | undefined;
+  unreachable: boolean;
+}
+
+/** The last import, until its resume is opened or another begins. */
+export function useStartedImport({ showsRefunds = false } = {}): StartedImport | undefined {
+  const { api } = useScope();
+  const id = useSaved(IMPORT_DRAFTS, FORM)?.startedId ?? '';
+  const action = useKept(importKey(id), () => api.call('GET /actions/:id', { params: { id } }), id !== '').value;
+  const isPending = id !== '' && (action?.state ?? 'pending') === 'pending';
+  const { unreachable } = usePendingActions(IMPORT, isPending ? [id] : [], { showsRefunds });
+  return id === '' ? undefined : { id, action, unreachable };
+}
+
+/** Why a chosen file was not taken. A locked DOCX and a damaged one are not recognised as DOCX at all. */
+export type FileProblem = Failure | 'locked_or_old';
+
+function problemOf(error: unknown): FileProblem {
+  const format = error instanceof ApiError ? error.detail.format : undefined;
+  return format === 'cfb' ? 'locked_or_old' : format === 'zip' ? 'document_damaged' : failureOf(error);
+}
+
+async function uploadDocument(scope: UserScope, uri: string, size = 0): Promise<string> {
+  try {
+    if (size > UPLOAD_MAX_BYTES.document) throw new ApiError('too_large');
+    const { id, kind } = await upload(scope, { id: randomUUID(), uri });
+    if (kind !== 'document') throw new ApiError('unsupported_format');
+    return id;
+  } finally {
+    fileStore.release(uri);
+  }
+}
+
+export interface Importing {
+  draft: ImportDraft;
+  action: PaidAction<Omit<ImportRequest, 'id'>>;
+  started: StartedImport | undefined;
+  uploading: boolean;
+  fileProblem: FileProblem | undefined;
+  change(changes: Pick<Partial<ImportDraft>, 'source' | 'text'>): void;
+  chooseFile(): void;
+  start(): void;
+  /** Empties the form once its resume has been made. */
+  finish(): void;
+}
+
+export function useImporting(): Importing {
+  const scope = useScope();
+  const { draft, change } = useSavedDraft(IMPORT_DRAFTS, FORM, BLANK);
+  const action = usePaidAction(IMPORT);
+  const [uploading, setUploading] = useState(false);
+  const [fileProblem, setFileProblem] = useState<FileProblem>();
+
+  useEffect(() => {
+    const earlier = IMPORT_DRAFTS.get(scope, FORM)?.startedId;
+    if (earlier && findItem(scope.queries, RESUMES_KEY, earlier)) IMPORT_DRAFTS.set(scope, FORM, undefined);
+  }, [scope]);
+
+  function changeForm(changes: Partial<ImportDraft>): void {
+    action.clearRefusal();
+    setFileProblem(undefined);
+    change({ ...changes, startedId: undefined });
+  }
+
+  async function chooseFile(): Promise<void> {
+    const picked = (await getDocumentAsync({ type: DOCUMENT_TYPES, base64: false })).assets?.[0];
+    if (!picked) return;
+    changeForm({ file: undefined });
+    setUploading(true);
+    const uploadId = await uploadDocument(scope, picked.uri, picked.size).finally(() => setUploading(false));
+    change({ file: { uploadId, name: picked.name } });
+  }
+
+  return {
+    draft,
+    action,
+    started: useStartedImport({ showsRefunds: true }),
+    uploading,
+    fileProblem,
+    change: changeForm,
+    chooseFile: () => void chooseFile().catch((error: unknown) => setFileProblem(problemOf(error))),
+    start: () =>
+      action.start({
+        ...localHabits(),
+        ...(draft.source === 'file' ? { uploadId: draft.file?.uploadId } : { text: draft.text }),
+      }),
+    finish: () => IMPORT_DRAFTS.set(scope, FORM, undefined),
+  };
+}

@@ -1,0 +1,202 @@
+import { readFileSync } from 'node:fs';
+import AxeBuilder from '@axe-core/playwright';
+import { uuid } from '../support/client';
+import { docxOf, pdfOf } from '../support/documents';
+import { readPdf, RESUME } from '../support/resumes';
+import { expect, test } from './fixtures';
+
+const box = (app, name) => app.page.getByRole('textbox', { name, exact: true }).last();
+const saved = (app) => expect(app.text('Saved')).toBeVisible();
+
+async function openStored(app, content = RESUME) {
+  await app.signIn();
+  const [api, path] = [await app.api(), `/resumes/${uuid()}`];
+  await api.call('PUT', path, content);
+  await app.open(path);
+  await saved(app);
+  return { api, path, stored: () => api.get(path) };
+}
+
+async function addJob(app, title, employer) {
+  await app.press('Add a job');
+  await box(app, 'Job title').fill(title);
+  await box(app, 'Employer').fill(employer);
+}
+
+test.describe(() => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('acceptance 10: a resume with two jobs is exported in Modern, and the PDF holds both', async ({ app, page }) => {
+    await app.signIn();
+    await app.open('/resumes');
+    await app.press('New resume');
+    await app.press(/^Contact/);
+    await box(app, 'Full name').fill('Łucja Nowak');
+    await app.press('Done');
+    await addJob(app, 'Head Librarian', 'City Library');
+    const year = String(new Date().getFullYear() - 2);
+    for (const name of ['Start, Choose', year, 'Jan']) await app.press(name);
+    await box(app, 'What you did').fill('Ran three branches');
+    await app.press('Done');
+    await addJob(app, '图书管理员', 'Łódź University');
+    await app.press('Done');
+
+    await app.press('Preview and export');
+    await app.choose('Modern');
+    const downloading = page.waitForEvent('download');
+    await app.press('Export PDF');
+    const download = await downloading;
+    expect(download.suggestedFilename()).toBe('Łucja Nowak - Resume.pdf');
+    const bytes = readFileSync(await download.path());
+    expect((await readPdf(bytes)).text.replace(/\s+/g, ' ')).toContain(
+      `Head Librarian Jan ${year} – Present City Library • Ran three branches 图书管理员 Łódź University`,
+    );
+    expect(bytes.includes('Inter-Bold')).toBe(true);
+    await expect(app.button(/^Page 1 of 1/)).toBeVisible();
+    expect(await (await app.api()).balance()).toBe(30);
+  });
+});
+
+test('entries are moved and removed, and each step can be undone', async ({ app }) => {
+  const { stored } = await openStored(app);
+  const employers = async () => (await stored()).experience.map(({ employer }) => employer);
+  await app.press('Options for Transport Planner');
+  await app.press('Move up');
+  await expect.poll(employers).toEqual(['Aire Valley Foods', 'Northgate Freight']);
+  await app.press('Options for Transport Planner');
+  await app.press('Remove');
+  await expect.poll(employers).toEqual(['Northgate Freight']);
+  await app.press('Undo last change');
+  await app.press('Undo last change');
+  await expect.poll(employers).toEqual(['Northgate Freight', 'Aire Valley Foods']);
+
+  await app.press(/^Skills, /);
+  await box(app, 'New skill').fill('sql, Office (Word, Excel), French');
+  await app.press('Done');
+  await expect.poll(async () => (await stored()).skills).toEqual([...RESUME.skills, 'Office (Word, Excel)', 'French']);
+});
+
+test('edits that cannot be saved say so, outlast a restart, and are saved later', async ({ app, page }) => {
+  const { stored } = await openStored(app);
+  await page.route('**/api/resumes/*', (route) =>
+    route.request().method() === 'PUT' ? route.abort() : route.continue(),
+  );
+  await app.press(/^Summary, /);
+  await box(app, 'About you').fill('Typed in a tunnel ');
+  await expect(app.text(/^Not saved/)).toBeVisible();
+  await page.reload();
+  await expect(box(app, 'About you')).toHaveValue('Typed in a tunnel ');
+
+  await page.unrouteAll();
+  await expect(app.text('Saved')).toBeVisible({ timeout: 15_000 });
+  expect((await stored()).summary).toBe('Typed in a tunnel');
+  await expect(box(app, 'About you')).toHaveValue('Typed in a tunnel ');
+});
+
+test("another device's edit is not overwritten, and both versions can be kept", async ({ app }) => {
+  const { api, path } = await openStored(app);
+  await app.press(/^Summary, /);
+  await app.page.context().setOffline(true);
+  await box(app, 'About you').fill('From the phone');
+  await api.call('PUT', path, { ...RESUME, summary: 'From the tablet' });
+  await app.page.context().setOffline(false);
+  await expect(app.text('Also changed on another device')).toBeVisible();
+  await app.press('Choose');
+  await app.press('Keep both versions');
+  await expect(box(app, 'About you')).toHaveValue('From the tablet');
+  await expect
+    .poll(async () => (await api.all('/resumes')).map(({ summary }) => summary))
+    .toEqual(['From the phone', 'From the tablet']);
+});
+
+test('a paid rewrite outlasts a restart, marks its new figure, and changes nothing until accepted', async ({ app }) => {
+  const { api, path, stored } = await openStored(app);
+  await app.press(/^Transport Planner/);
+  await app.press('Improve with AI');
+  await app.press('Improve · 1 credit');
+  await expect(app.button('Accept')).toBeVisible();
+  await app.open(path);
+  await app.press('Review');
+  await expect(app.page.getByRole('alert').filter({ hasText: 'Not in your text' })).toContainText('25%');
+  expect(await stored()).toMatchObject(RESUME);
+
+  await app.press('Accept');
+  await expect.poll(async () => (await stored()).experience[1].details).toContain('25% made up');
+  expect((await stored()).experience).toMatchObject([
+    RESUME.experience[0],
+    { employer: 'Aire Valley Foods', end: '2020-12' },
+  ]);
+  await expect(app.text('A rewrite is ready')).toBeHidden();
+  expect(await api.balance()).toBe(29);
+});
+
+test('a document is imported, and each kind that cannot be read has its own message and is free', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await app.open('/resumes');
+  await app.press('Import');
+  async function choose(buffer) {
+    const choosing = page.waitForEvent('filechooser');
+    await app.press(/^Choose a file|choose another$/);
+    await (await choosing).setFiles({ name: 'cv.pdf', mimeType: 'application/pdf', buffer });
+  }
+  const text = 'Transport planner at Aire Valley Foods for six years';
+  const unreadable = [
+    [pdfOf(['']), /has no text/],
+    [pdfOf([text], { locked: true }), /is locked/],
+    [pdfOf([text]).subarray(0, 40), /is damaged/],
+  ];
+  for (const [bytes, message] of unreadable) {
+    await choose(bytes);
+    await app.press('Import · 1 credit');
+    await expect(app.text(message)).toBeVisible();
+  }
+  await choose(Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex'), Buffer.alloc(600)]));
+  await expect(app.text(/Word file is locked/)).toBeVisible();
+
+  await choose(await docxOf([text], ['Maya Okafor']));
+  await app.press('Import · 1 credit');
+  await app.press('Open resume');
+  await expect(page.getByRole('heading', { name: 'Maya Okafor' })).toBeVisible();
+  expect(await (await app.api()).balance()).toBe(29);
+});
+
+test('a character that cannot be drawn is named, and a deleted resume is gone', async ({ app }) => {
+  const { api } = await openStored(app, { ...RESUME, skills: ['Launches 🚀'] });
+  await app.press('Preview and export');
+  await expect(app.text(/🚀 \(U\+1F680\)/)).toBeVisible();
+  await expect(app.button('Export PDF')).toBeDisabled();
+  for (const name of ['Edit the resume', 'Resume options', 'Delete', 'Delete resume']) await app.press(name);
+  await expect(app.text('No resumes yet')).toBeVisible();
+  expect(await api.all('/resumes')).toEqual([]);
+});
+
+for (const colorScheme of ['light', 'dark'])
+  test(`the resume's screens pass axe in the ${colorScheme} theme`, async ({ app, page }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme });
+    async function check(name, ready) {
+      await expect(ready).toBeVisible();
+      await page.screenshot({ path: `test-results/screens/resume-${name}-${colorScheme}.png` });
+      const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa']).analyze();
+      expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${name}, ${id}: ${html}`))).toEqual([]);
+    }
+    await openStored(app);
+    await check('outline', app.text('Experience'));
+    for (const name of [/^Transport Planner/, /^End, /]) await app.press(name);
+    await check('job', app.button('Present'));
+    await app.press('Improve with AI');
+    await check('improve', app.button('Improve · 1 credit'));
+    await app.press('Improve · 1 credit');
+    await check('review', app.button('Accept'));
+    for (const name of ['Discard', 'Done', /^Skills, /]) await app.press(name);
+    await check('skills', box(app, 'New skill'));
+    for (const name of ['Done', 'Preview and export']) await app.press(name);
+    await check('preview', app.button(/^Page 1/));
+    await app.open('/resumes');
+    await check('list', app.button(/^Maya Okafor/));
+    await app.press('Import');
+    await check('import', app.button(/^Choose a file/));
+  });
