@@ -1,3 +1,4 @@
+import { checkChats } from './chat-checker';
 import { checkResumes } from './resume-operations';
 
 export const PACK_CREDITS = 15;
@@ -23,10 +24,17 @@ export async function checkPerson(person, sql) {
   const stored = await sql(
     `select m.turn_id, m.role, m.text, a.state from messages m join actions a on a.id = m.turn_id where a.user_id = '${client.id}'`,
   );
-  for (const { id, text, endings } of turns.filter((turn) => spent.has(turn.id) && !deletions.has(turn.chat))) {
+  const refunded = new Set(rows.filter(({ reason }) => reason === 'refund').map(({ action_id }) => action_id));
+  // A refunded version is dropped at the next attempt.
+  const mayBeGone = ({ id, versionOf }) =>
+    refunded.has(id) && (versionOf || turns.some((turn) => turn.versionOf === id));
+  for (const { id, text, endings, versionOf } of turns.filter(
+    (turn) => spent.has(turn.id) && !deletions.has(turn.chat),
+  )) {
     const [question, reply] = ['user', 'assistant'].map((role) =>
       stored.find((row) => row.turn_id === id && row.role === role),
     );
+    if (!question && mayBeGone({ id, versionOf })) continue;
     if (question?.text !== text || !reply) faults.push(`a paid turn is lost: ${id}`);
     else if (endings.some((seen) => seen.state !== reply.state || seen.text !== reply.text))
       faults.push(`a reply changed after its end: ${id}`);
@@ -38,6 +46,7 @@ export async function checkPerson(person, sql) {
     if (deletions.get(id) === 'done' && gallery.has(id)) faults.push(`a deleted image is back: ${id}`);
   }
 
+  faults.push(...(await checkChats(person, sql)));
   faults.push(...(await checkResumes(person, sql)));
 
   const grants = async () =>

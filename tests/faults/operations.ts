@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Client, drain, eventsOf, uuid } from '../support/client';
+import { smallPicture } from '../support/pictures';
 import { RESUME_OPERATIONS } from './resume-operations';
 
 /** All that one user has asked for and been told. The checker holds the server to it. */
@@ -21,7 +22,7 @@ async function sendTurn({ request }, turn, { pick }, dropSocket = false) {
   const response = await request(
     'POST',
     `/conversations/${turn.chat}/messages`,
-    { id: turn.id, text: turn.text },
+    { id: turn.id, text: turn.text, photoIds: turn.photoIds, versionOf: turn.versionOf },
     socket.signal,
   );
   if (!response.ok) return;
@@ -94,6 +95,30 @@ export const OPERATIONS = {
     (user, step) =>
       user.person.turns.length > 0 &&
       several(2, () => sendTurn(user, pickFrom(user.person.turns.slice(-5), step), step)),
+  ],
+  sendPhoto: [
+    5,
+    async (user, step) => {
+      const photoId = uuid();
+      await user.request('PUT', `/uploads/${photoId}`, await smallPicture());
+      await sendTurn(user, Object.assign(newTurn(user, step), { photoIds: [photoId] }), step);
+    },
+  ],
+  // The earlier turn may be running, refunded, put aside, or deleted meanwhile.
+  sendVersion: [
+    14,
+    (user, step) => {
+      const { chat, id: versionOf, photoIds } = pickFrom(user.person.turns.slice(-5), step) ?? {};
+      return chat && sendTurn(user, Object.assign(newTurn(user, step), { chat, versionOf, photoIds }), step);
+    },
+  ],
+  stepAndSearch: [
+    6,
+    async ({ person, request }, step) => {
+      const turn = pickFrom(person.turns.slice(-8), step);
+      if (turn) await request('POST', `/conversations/${turn.chat}/messages/${turn.id}/show`);
+      await request('GET', '/search?q=word3');
+    },
   ],
   image: [10, (user, step) => orderImage(user, newImage(user, step))],
   imageRush: [3, (user, step) => several(8, () => orderImage(user, newImage(user, step)))],

@@ -39,7 +39,8 @@ export class Client {
 
   fetch(method, path, body?, signal?) {
     const headers = { Authorization: `Bearer ${this.token}`, 'Content-Type': 'application/json' };
-    return fetch(`${this.url}/api${path}`, { method, headers, body: body && JSON.stringify(body), signal });
+    const sent = Buffer.isBuffer(body) ? body : body && JSON.stringify(body);
+    return fetch(`${this.url}/api${path}`, { method, headers, body: sent, signal });
   }
 
   async call(method, path, body?) {
