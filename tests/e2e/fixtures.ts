@@ -90,7 +90,7 @@ export class App {
     return release;
   }
 
-  /** Taps twice on one spot, the second time when `changed` is there. The app's clock stands still between the two. */
+  /** Taps twice on one spot, the second time when `changed` is there. Longer timers wait, as between two quick taps. */
   async doubleTap(name, changed) {
     await this.button(name).click({ trial: true });
     const { x, y, width, height } = await this.button(name).boundingBox();
