@@ -24,7 +24,11 @@ const projectFor = (platform) => ({
   ],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/tests/phone/native-stand-ins.ts', '<rootDir>/components/ui/styles.css'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Metro takes the source, whose worklets Babel can find. Jest would take the compiled copy.
+    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+  },
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',
