@@ -1,3 +1,4 @@
+import { checkRoadmaps } from './career-operations';
 import { checkChats } from './chat-checker';
 import { checkResumes } from './resume-operations';
 
@@ -5,7 +6,7 @@ export const PACK_CREDITS = 15;
 
 /** Compares what a user was told during the run with what the server holds after it. */
 export async function checkPerson(person, sql) {
-  const { client, turns, images, resumeWork, purchases, deletions } = person;
+  const { client, turns, images, resumeWork, roadmaps, purchases, deletions } = person;
   const faults = [];
   const rows = await sql(`select reason, action_id from ledger where user_id = '${client.id}'`);
   if ((await client.call('GET', '/me')).status === 401) {
@@ -16,7 +17,7 @@ export async function checkPerson(person, sql) {
   if (deletions.get(client.id) === 'done') faults.push('a deleted account is back');
 
   const spent = new Set(rows.filter(({ reason }) => reason === 'spend').map(({ action_id }) => action_id));
-  const asked = new Map([...turns, ...images, ...resumeWork].map((intent) => [intent.id, intent]));
+  const asked = new Map([...turns, ...images, ...resumeWork, ...roadmaps].map((intent) => [intent.id, intent]));
   for (const id of spent) if (!asked.has(id)) faults.push(`a charge that nobody asked for: ${id}`);
   for (const { id, accepted } of asked.values())
     if (accepted && !spent.has(id)) faults.push(`accepted work has no spend: ${id}`);
@@ -48,6 +49,7 @@ export async function checkPerson(person, sql) {
 
   faults.push(...(await checkChats(person, sql)));
   faults.push(...(await checkResumes(person, sql)));
+  faults.push(...(await checkRoadmaps(person)));
 
   const grants = async () =>
     (await client.all('/ledger'))

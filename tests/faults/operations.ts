@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Client, drain, eventsOf, uuid } from '../support/client';
 import { smallPicture } from '../support/pictures';
+import { CAREER_OPERATIONS } from './career-operations';
 import { RESUME_OPERATIONS } from './resume-operations';
 
 /** All that one user has asked for and been told. The checker holds the server to it. */
@@ -8,6 +9,7 @@ export class Person {
   turns = [];
   images = [];
   resumeWork = [];
+  roadmaps = [];
   purchases = [];
   /** By id, the account's too: 'asked' or 'done'. */
   deletions = new Map();
@@ -159,5 +161,6 @@ export const OPERATIONS = {
     },
   ],
   ...RESUME_OPERATIONS,
+  ...CAREER_OPERATIONS,
   deleteAccount: [1, (user) => remove(user, user.person.client.id, '/me')],
 };

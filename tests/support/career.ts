@@ -1,4 +1,3 @@
-import { expect, vi } from 'vitest';
 import { STATEMENTS } from '../../services/contract/personality.values';
 import { uuid } from './client';
 
@@ -12,13 +11,3 @@ export const answersFor = (type: string) =>
 export async function takeTest(user, type = 'INTJ') {
   return (await user.call('POST', '/personality', { id: uuid(), answers: answersFor(type) })).body;
 }
-
-export const endedRoadmap = (user, id) =>
-  vi.waitFor(
-    async () => {
-      const roadmap = await user.get(`/roadmaps/${id}`);
-      expect(roadmap.state).not.toBe('pending');
-      return roadmap;
-    },
-    { timeout: 20_000, interval: 15 },
-  );

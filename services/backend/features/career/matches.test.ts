@@ -140,6 +140,18 @@ test("the wording follows the reply language, then that of the interests, then t
   expect(await wordedIn()).toBe('German');
 });
 
+test('without interests, the provider cannot tell whose matches it words', async () => {
+  const identifierOf = async (user) => {
+    await word(user);
+    return world.model.calls.at(-1).request.safety_identifier;
+  };
+  const [one, other] = [await testedUser(), await testedUser()];
+  const shared = await identifierOf(one);
+  expect(await identifierOf(other)).toBe(shared);
+  await find(other, 'music');
+  expect(await identifierOf(other)).not.toBe(shared);
+});
+
 test('a wording that leaves a job out is not kept', async () => {
   const user = await testedUser();
   const plain = await find(user);

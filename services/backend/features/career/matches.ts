@@ -81,8 +81,9 @@ export function wordMatches(core: Core, model: Model, matching: Matching): Promi
   const { userId, basis, matches, interests, language } = matching;
   return inTurn(db, `wording ${userId} ${basis}`, async () => {
     if (await keptWording(db, matching)) return;
-    const call = wordingCall(matches, interests.state === 'used' ? interests.text : null, language.english);
-    const wording = await askForFree(core, model, { userId, deadlineSeconds: WORDING_DEADLINE_SECONDS }, call);
+    const text = interests.state === 'used' ? interests.text : null;
+    const caller = { userId, deadlineSeconds: WORDING_DEADLINE_SECONDS, anonymous: text === null };
+    const wording = await askForFree(core, model, caller, wordingCall(matches, text, language.english));
     if (wording === 'blocked') throw new Refusal('unavailable', 'The model declined to word these matches.');
     await asUser(db, userId, (tx) => tx.insert(matchWordings).values({ userId, basis, wording }).onConflictDoNothing());
   });

@@ -24,7 +24,7 @@ export function roadmapJob(model: Model, asker: Asker, { id, code, resumeId }: R
       const match = ranked.find(({ occupation }) => occupation.code === code);
       if (!match) throw new Refusal('bad_input', 'code: must be the code of a career match');
 
-      const resume = (resumeId && (await resumeText(tx, userId, resumeId))) || null;
+      const resume = (resumeId && (await resumeText(tx, userId, resumeId, { anonymous: true }))) || null;
       call = roadmapCall(match.occupation, resume, language.english);
       const career = (await keptWording(tx, matching))?.wording[code]?.title ?? match.occupation.title;
       await tx

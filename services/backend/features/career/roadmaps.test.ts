@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { endedRoadmap, takeTest } from '../../../../tests/support/career';
+import { takeTest } from '../../../../tests/support/career';
 import { uuid } from '../../../../tests/support/client';
 import { RESUME } from '../../../../tests/support/resumes';
 import { startWorld } from '../../../../tests/support/world';
@@ -15,6 +15,16 @@ const planOf = (count, detail = 'Do it.') => ({
 });
 const order = (user, changes = {}) => user.call('POST', '/roadmaps', { id: uuid(), code: STATISTICIAN, ...changes });
 const check = (user, id, index, done = true) => user.call('PUT', `/roadmaps/${id}/steps/${index}`, { done });
+
+const endedRoadmap = (user, id) =>
+  vi.waitFor(
+    async () => {
+      const roadmap = await user.get(`/roadmaps/${id}`);
+      expect(roadmap.state).not.toBe('pending');
+      return roadmap;
+    },
+    { timeout: 20_000, interval: 15 },
+  );
 
 async function testedUser() {
   const user = await world.signIn();
@@ -95,6 +105,7 @@ test("a resume reaches the model only when the request names it, and never someo
       usedResume,
     ]);
   }
+  expect(world.model.calls.at(-1).prompt).not.toContain(RESUME.contact.email);
   expect([(await order(other, { resumeId })).status, await other.balance()]).toEqual([404, 30]);
 });
 

@@ -6,8 +6,8 @@ import type { Match } from './fit';
 
 const REASONS: Record<MatchReason, string> = {
   ...TRAITS,
-  named: 'their interests point straight to this job',
-  similar_interests: 'it is the kind of activity that their interests suggest',
+  named: 'stated interests: they point straight to this job',
+  similar_interests: 'related interests: the work is the kind of activity that they enjoy',
 };
 
 const WordedJob = z.object({

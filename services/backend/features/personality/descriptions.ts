@@ -31,7 +31,7 @@ export function describeType(
   return inTurn(db, `description ${type} ${language.code}`, async () => {
     const [kept] = await read();
     if (kept) return kept;
-    const caller = { userId, deadlineSeconds: DEADLINE_SECONDS };
+    const caller = { userId, deadlineSeconds: DEADLINE_SECONDS, anonymous: true };
     const answer = await askForFree(core, model, caller, descriptionCall(type, language.english));
     if (answer === 'blocked') throw new Refusal('unavailable', 'The model declined to describe this type.');
     // Another instance may have written one meanwhile, and the first one stands.

@@ -11,7 +11,7 @@ export const TRAITS: Record<Pole, string> = {
   F: 'guided by feeling: weighs how people are affected',
   T: 'guided by logic: frank, and even-handed',
   P: 'spontaneous: keeps plans open',
-  J: 'organised: likes plans and routine',
+  J: 'organized: likes plans and routine',
 };
 
 const Description = z.object({ text: z.string().trim().min(1).max(2000) });
