@@ -11,10 +11,18 @@ export const ServerConfig = z.object({
   standIns: z.array(z.enum(STAND_INS)).describe('The parts that are stand-ins. Empty in production.'),
   modelProvider: z.string().nullable().describe('Who receives prompts. Null when the model is a stand-in.'),
   googleWebClientId: z.string().nullable(),
+  appleSignIn: z.boolean(),
   privacyPolicyUrl: z.string().nullable(),
   supportContact: z.string().nullable().describe('An email address or a web page.'),
 });
 export type ServerConfig = z.infer<typeof ServerConfig>;
+
+const Recipients = z
+  .array(z.string().regex(/^[^\0\p{Cs}]{1,300}$/u, 'must be the name of a provider'))
+  .max(10)
+  .describe(
+    'The providers that the user lets the app send content to. The server records it, and refuses nothing by it.',
+  );
 
 export const Account = z.object({
   id: z.uuid(),
@@ -23,18 +31,31 @@ export const Account = z.object({
   balance: Credits,
   replyLanguage: z.string(),
   welcomeWithheld: z.boolean().describe('An earlier, deleted account already had the welcome credits.'),
+  consentedTo: Recipients,
   banned: z.boolean().describe('A banned account can only be read, signed out of and deleted.'),
 });
 export type Account = z.infer<typeof Account>;
 
 export const SignInRequest = z.object({ idToken: z.string().min(1).max(8192) });
 
+export const AppleSignInRequest = z.object({
+  identityToken: z.string().min(1).max(8192),
+  authorizationCode: z.string().min(1).max(1024),
+  nonce: z.string().min(16).max(256).describe('A one-use value. Give Apple its SHA-256, in hex.'),
+  name: z.string().max(1000).optional().describe('Apple tells it to the app only the first time.'),
+});
+export type AppleSignInRequest = z.infer<typeof AppleSignInRequest>;
+
 export const SignInAnswer = z.object({ token: z.string(), account: Account });
 export type SignInAnswer = z.infer<typeof SignInAnswer>;
 
-export const AccountChange = z.object({
-  replyLanguage: z.enum([AUTO_LANGUAGE, ...REPLY_LANGUAGES.map(({ code }) => code)]),
-});
+export const AccountChange = z
+  .object({
+    replyLanguage: z.enum([AUTO_LANGUAGE, ...REPLY_LANGUAGES.map(({ code }) => code)]),
+    consentedTo: Recipients,
+  })
+  .partial()
+  .refine((change) => Object.keys(change).length > 0, 'must hold replyLanguage or consentedTo');
 export type AccountChange = z.infer<typeof AccountChange>;
 
 export const ACCOUNT_ROUTES = {
@@ -61,12 +82,20 @@ export const ACCOUNT_ROUTES = {
     body: SignInRequest,
     answer: SignInAnswer,
   },
+  signInWithApple: {
+    method: 'post',
+    path: '/auth/apple',
+    summary: 'Trade a credential of Sign in with Apple for a session',
+    open: true,
+    body: AppleSignInRequest,
+    answer: SignInAnswer,
+  },
   signOut: { method: 'post', path: '/auth/sign-out', summary: 'Revoke this session', evenIfBanned: true },
   account: { method: 'get', path: '/me', summary: 'The account and its balance', answer: Account, evenIfBanned: true },
   changeAccount: {
     method: 'patch',
     path: '/me',
-    summary: 'Set the reply language',
+    summary: 'Set the reply language, or record or withdraw consent',
     body: AccountChange,
     answer: Account,
   },

@@ -21,6 +21,7 @@ export const ACCOUNT_COLUMNS = {
   balance: users.balance,
   replyLanguage: users.replyLanguage,
   welcomeWithheld: users.welcomeWithheld,
+  consentedTo: users.consentedTo,
   // Spelled out, because Drizzle drops the table's name from the columns of a select on one table.
   banned: sql<boolean>`exists (select from bans where bans.identity_hash = users.identity_hash)`,
 };

@@ -1,13 +1,15 @@
 import type { StandIn } from '../../contract/choices';
 import type { Identify } from '../core/identity';
 import type { Settings } from '../core/settings';
+import type { AppleIdentity } from '../providers/apple-identity';
 import { chooseModel, type ModelProviders } from './model';
 import type { OnClose } from './on-close';
-import { chooseIdentity } from './sign-in';
+import { chooseApple, chooseIdentity } from './sign-in';
 import { chooseStores, type StoreProviders } from './stores';
 
 export interface Providers extends ModelProviders, StoreProviders {
   identify: Identify;
+  apple?: AppleIdentity;
   standIns: Record<StandIn, boolean>;
 }
 
@@ -23,5 +25,11 @@ export async function chooseProviders(settings: Settings, onClose: OnClose): Pro
     model: !model.modelProvider,
     store: 'addDemoRoutes' in stores,
   };
-  return { identify: await chooseIdentity(settings), ...model, ...stores, standIns };
+  return {
+    identify: await chooseIdentity(settings),
+    apple: await chooseApple(settings),
+    ...model,
+    ...stores,
+    standIns,
+  };
 }

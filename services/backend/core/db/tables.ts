@@ -33,6 +33,7 @@ export const users = pgTable(
     replyLanguage: text().notNull().default(AUTO_LANGUAGE),
     balance: integer().notNull().default(0),
     welcomeWithheld: boolean().notNull().default(false),
+    consentedTo: text().array().notNull().default([]),
     createdAt: timestamp(ZONED).notNull().defaultNow(),
   },
   (t) => [

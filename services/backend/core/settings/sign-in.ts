@@ -6,6 +6,11 @@ export const SIGN_IN = {
     IDENTITY_HASH_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
     GOOGLE_WEB_CLIENT_ID: text,
     GOOGLE_OTHER_CLIENT_IDS: list.default([]),
+    APPLE_CLIENT_ID: text,
+    APPLE_TEAM_ID: text,
+    APPLE_KEY_ID: text,
+    APPLE_KEY_FILE: text,
   },
+  setTogether: [['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_KEY_FILE']],
   neededInProduction: [['IDENTITY_HASH_KEY'], ['GOOGLE_WEB_CLIENT_ID']],
 } satisfies SettingsGroup;

@@ -32,7 +32,7 @@ export async function deleteAccount(core: Core, userId: string): Promise<void> {
     await endSessionsOfDeleted(tx, userId);
     await tx
       .update(users)
-      .set({ subject: null, email: null, displayName: '', replyLanguage: AUTO_LANGUAGE })
+      .set({ subject: null, email: null, displayName: '', replyLanguage: AUTO_LANGUAGE, consentedTo: [] })
       .where(eq(users.id, userId));
   });
   await core.chores.run('purge an account', () => purgeAccount(core, userId));

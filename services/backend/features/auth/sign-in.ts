@@ -18,11 +18,14 @@ async function welcome(tx: Db, userId: string, identityHash: string, credits: nu
   else await tx.update(users).set({ welcomeWithheld: true }).where(eq(users.id, userId));
 }
 
-/** Opens a session for a verified identity, and makes its account the first time. */
-export function signInWith({ db, settings }: Core): (identity: Identity) => Promise<SignInAnswer> {
+/** Stores what a provider leaves with us, in the sign-in's own transaction. */
+type Keep = (tx: Db, owner: { userId: string; identityHash: string }) => Promise<void>;
+
+/** Opens a session for a verified identity, and makes its account the first time. An email never joins two accounts. */
+export function signInWith({ db, settings }: Core): (identity: Identity, keep?: Keep) => Promise<SignInAnswer> {
   const limit = limitPerMinute(SIGN_INS_PER_MINUTE);
 
-  async function openSession(tx: Db, identity: Identity, identityHash: string): Promise<SignInAnswer> {
+  async function openSession(tx: Db, identity: Identity, identityHash: string, keep?: Keep): Promise<SignInAnswer> {
     const newId = crypto.randomUUID();
     const { id } = only(
       await tx
@@ -30,18 +33,20 @@ export function signInWith({ db, settings }: Core): (identity: Identity) => Prom
         .values({ id: newId, ...identity, identityHash })
         .onConflictDoUpdate({
           target: [users.provider, users.subject],
-          set: { displayName: identity.displayName, email: identity.email, identityHash },
+          // Apple tells the name only the first time.
+          set: { displayName: identity.displayName || undefined, email: identity.email, identityHash },
         })
         .returning({ id: users.id }),
     );
     if (id === newId) await welcome(tx, id, identityHash, settings.WELCOME_CREDITS);
+    await keep?.(tx, { userId: id, identityHash });
     const account = only(await tx.select(ACCOUNT_COLUMNS).from(users).where(eq(users.id, id)));
     return { token: await createSession(tx, id), account };
   }
 
-  return async (identity) => {
+  return async (identity, keep) => {
     const identityHash = hashIdentity(identity, settings);
     await limit(identityHash);
-    return inTurn(db, identityHash, () => db.transaction((tx) => openSession(tx, identity, identityHash)));
+    return inTurn(db, identityHash, () => db.transaction((tx) => openSession(tx, identity, identityHash, keep)));
   };
 }

@@ -1,3 +1,20 @@
-import { pgTable, text } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { ZONED } from '../../core/db/columns';
+import { users } from '../../core/db/tables';
 
 export const welcomeGrants = pgTable('welcome_grants', { identityHash: text().primaryKey() });
+
+/** The latest refresh token of each Apple identity. It outlives its account until Apple has revoked it. */
+export const appleTokens = pgTable(
+  'apple_tokens',
+  {
+    id: uuid().primaryKey(),
+    identityHash: text().notNull().unique(),
+    userId: uuid().references(() => users.id),
+    encryptedToken: text().notNull(),
+    attempts: integer().notNull().default(0),
+    /** When to ask for its revocation. Null while the account exists. */
+    dueAt: timestamp(ZONED),
+  },
+  (t) => [index('apple_tokens_user').on(t.userId), index('apple_tokens_due').on(t.dueAt)],
+);

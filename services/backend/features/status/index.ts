@@ -11,6 +11,7 @@ const HEALTH_MS = 3000;
 interface Disclosed {
   standIns: Record<StandIn, boolean>;
   modelProvider: string | null;
+  apple?: object;
 }
 
 export function statusFeature({ db, settings, runner }: Core, providers: Disclosed): Feature {
@@ -31,6 +32,7 @@ export function statusFeature({ db, settings, runner }: Core, providers: Disclos
         standIns: STAND_INS.filter((part) => providers.standIns[part]),
         modelProvider: providers.modelProvider,
         googleWebClientId: settings.GOOGLE_WEB_CLIENT_ID ?? null,
+        appleSignIn: providers.apple !== undefined,
         privacyPolicyUrl: settings.PRIVACY_POLICY_URL ?? null,
         supportContact: settings.SUPPORT_CONTACT ?? null,
       }));

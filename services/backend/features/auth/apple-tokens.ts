@@ -1,0 +1,37 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Core } from '../../core';
+import type { Db } from '../../core/db/database';
+import type { Purge } from '../../core/db/purge';
+import { retryDue } from '../../core/db/retries';
+import type { AppleIdentity } from '../../providers/apple-identity';
+import { appleTokens } from './tables';
+
+/**
+ * A new token takes the place of an earlier one, also of one that still awaits revocation: Apple revokes all of a
+ * user's access at once, which would undo this sign-in too.
+ */
+export async function keepAppleToken(
+  tx: Db,
+  token: { userId: string; identityHash: string; encryptedToken: string },
+): Promise<void> {
+  // The id is new too, so that a revocation under way does not remove this row when it ends.
+  const row = { ...token, id: crypto.randomUUID(), attempts: 0, dueAt: null };
+  await tx.insert(appleTokens).values(row).onConflictDoUpdate({ target: appleTokens.identityHash, set: row });
+}
+
+export const markForRevocation: Purge = {
+  table: appleTokens,
+  step: (tx, userId) =>
+    tx
+      .update(appleTokens)
+      .set({ userId: null, dueAt: sql`now()` })
+      .where(eq(appleTokens.userId, userId))
+      .returning({ id: appleTokens.id }),
+};
+
+export function revokeDue(core: Core, apple: AppleIdentity): Promise<void> {
+  return retryDue(core, appleTokens, {
+    call: ({ encryptedToken }) => apple.revoke(encryptedToken),
+    whenFailed: "a deleted account's Apple token is not revoked yet",
+  });
+}
