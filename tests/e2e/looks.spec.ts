@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { CATALOGUES } from '../../services/i18n';
+import { i18n } from '../../services/i18n';
 import { expect, test } from './fixtures';
 
 const LOOKS = {
@@ -35,7 +35,7 @@ for (const [look, { use = {}, textSize, language = 'en' }] of Object.entries(LOO
       outputDir,
     }) => {
       test.setTimeout(240_000);
-      const words = CATALOGUES[language];
+      const words = i18n.getResourceBundle(language, 'translation');
       const starting = (text) => new RegExp(`^${text.split('{{')[0]}`);
       let count = 10;
       async function check(state, sign) {
@@ -93,7 +93,7 @@ for (const [look, { use = {}, textSize, language = 'en' }] of Object.entries(LOO
       await check('result-pending', app.text(words.image.pending));
       await back();
       await generate('Misty hills at dawn');
-      await check('result', app.button(words.image.save).and(page.locator(':enabled')));
+      await check('result', app.button(words.file.save).and(page.locator(':enabled')));
       await back();
       await app.button('Misty hills at dawn').scrollIntoViewIfNeeded();
       await check('gallery', app.button('Misty hills at dawn'));
