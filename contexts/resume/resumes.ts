@@ -2,7 +2,7 @@ import { useIsFetching } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { useEffect } from 'react';
-import { unlessGone } from '@/services/api/http';
+import { ensureDeleted } from '@/services/api/deletion';
 import type { Resume } from '@/services/contract/resume';
 import type { ResumeContent } from '@/services/contract/resume-content';
 import { titleOf } from '@/services/contract/resume.values';
@@ -97,7 +97,7 @@ export async function forgetResume(scope: UserScope, id: string): Promise<void> 
 
 export function deleteResume(scope: UserScope, id: string): Promise<void> {
   return betweenSaves(scope, id, async () => {
-    await scope.api.call('DELETE /resumes/:id', { params: { id } }).catch(unlessGone);
+    await ensureDeleted(() => scope.api.call('DELETE /resumes/:id', { params: { id } }));
     creditsMoved(scope.queries);
     await forgetResume(scope, id);
   });

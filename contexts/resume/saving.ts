@@ -26,15 +26,15 @@ function showStored({ queries }: UserScope, resume: Resume): void {
   else void queries.invalidateQueries({ queryKey: RESUMES_KEY });
 }
 
-async function send(scope: UserScope, id: string, draft: ResumeDraft): Promise<Resume> {
+async function send(api: Api, id: string, draft: ResumeDraft, onConflict?: (theirs: Resume) => void): Promise<Resume> {
   try {
-    return await put(scope.api, id, draft);
+    return await put(api, id, draft);
   } catch (error) {
     if (failureOf(error) !== 'resume_changed') throw error;
-    const stored = await scope.api.call('GET /resumes/:id', { params: { id } });
+    const stored = await api.call('GET /resumes/:id', { params: { id } });
     // The newer revision may be this draft's own, whose answer was lost.
-    if (stored.savedBy === draft.savedBy) return put(scope.api, id, { ...draft, revision: stored.revision });
-    showStored(scope, stored);
+    if (stored.savedBy === draft.savedBy) return put(api, id, { ...draft, revision: stored.revision });
+    onConflict?.(stored);
     throw error;
   }
 }
@@ -44,7 +44,7 @@ async function saveOnce(scope: UserScope, id: string): Promise<void> {
   if (!draft?.unsaved || conflictOf(draft) || scope.signedOut.aborted) return;
   if (!onlineManager.isOnline()) return changeDraft(scope, id, { failure: 'network' });
   try {
-    const stored = await send(scope, id, draft);
+    const stored = await send(scope.api, id, draft, (theirs) => showStored(scope, theirs));
     const unsaved = RESUME_DRAFTS.get(scope, id)?.content !== draft.content;
     // In this order the draft never looks out of date, which would redraw a field from the server's copy.
     changeDraft(scope, id, { revision: stored.revision, failure: undefined });
@@ -94,5 +94,5 @@ export function keepResumesSaved(scope: UserScope): void {
   for (const [id, draft] of drafts()) if (!draft.unsaved && draft.revision > 0) RESUME_DRAFTS.set(scope, id, undefined);
   saveAll();
   for (const stop of [onResume(saveAll), onBackground(saveAll)]) scope.signedOut.addEventListener('abort', stop);
-  scope.lastRequests.add((api) => Promise.allSettled(unsaved().map(([id, draft]) => put(api, id, draft))));
+  scope.lastRequests.add((api) => Promise.allSettled(unsaved().map(([id, draft]) => send(api, id, draft))));
 }

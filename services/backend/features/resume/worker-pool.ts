@@ -22,13 +22,13 @@ export function workerPool(name: 'pdf-worker' | 'document-worker', options: Pool
   return workerpool.pool(join(folder, `${name}${extension}`), {
     workerType: 'process',
     maxWorkers: options.maxWorkers,
+    // What a library prints could quote a user's document. As events that nobody hears, it stays out of the log.
+    emitStdStreams: true,
     forkOpts: {
       cwd: folder,
       env: options.env ?? {},
       execArgv: [...loader, ...(options.flags ?? [])],
       serialization: 'advanced',
-      // What a library prints could quote a user's document.
-      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     },
   });
 }

@@ -24,6 +24,7 @@ export async function documentText(bytes: Buffer, extension: string): Promise<Do
     const result = await read(bytes, extension);
     if ('unreadable' in result) return result;
     const text = storable(result.text)
+      .replace(/[\uFB00-\uFB06]/g, (ligature) => ligature.normalize('NFKC'))
       .replace(/\s+/g, (space) => (/[\r\n]/.test(space) ? '\n' : ' '))
       .trim();
     return Buffer.byteLength(text) > DOCUMENT_TEXT_MAX_BYTES ? { unreadable: 'too_long' } : { text };

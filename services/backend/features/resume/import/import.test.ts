@@ -79,8 +79,8 @@ test('a PDF is read and removed, and a repeat is not charged', async () => {
 
 test('a DOCX is read with its page header and its line breaks', async () => {
   const user = await world.signIn();
-  const uploadId = await upload(user, await docxOf(['Leeds\nUK', TEXT], ['maya@example.com']));
-  expect((await importing(user, { uploadId })).call.prompt).toBe(`maya@example.com\nLeeds\nUK\n${TEXT}`);
+  const uploadId = await upload(user, await docxOf(['Shefﬁeld\nUK', TEXT], ['maya@example.com']));
+  expect((await importing(user, { uploadId })).call.prompt).toBe(`maya@example.com\nSheffield\nUK\n${TEXT}`);
 });
 
 test.each([
