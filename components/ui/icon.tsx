@@ -78,7 +78,7 @@ const ICONS = {
 };
 const DIRECTIONAL: IconName[] = ['back', 'forward', 'signOut'];
 const MIRRORED = { transform: [{ scaleX: -1 }] };
-export const BADGES = { solid: 'bg-solid', violet: 'bg-violet', green: 'bg-green', amber: 'bg-amber' };
+export const BADGES = { solid: 'bg-solid', violet: 'bg-violet', rose: 'bg-rose', green: 'bg-green', amber: 'bg-amber' };
 
 /** One of the shared icons, or one that a feature imports from `lucide-react-native/icons/` itself. */
 export type IconName = keyof typeof ICONS | LucideIcon;

@@ -18,6 +18,7 @@ const light = {
   caution: '#FFF1D1',
   success: '#17702F',
   violet: '#7A3FD1',
+  rose: '#C92C62',
   green: '#1E8A44',
   amber: '#C96A00',
   toast: '#26262A',

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Writing } from '@/services/contract/writing';
-import { WRITING_TOOLS, type WritingTool } from '@/services/contract/writing.values';
+import { titleOfWriting, WRITING_TOOLS, type WritingTool } from '@/services/contract/writing.values';
 import { shortMoment } from '@/services/i18n/dates';
 import { BalanceChip } from '../credits/balance-chip';
 import { Footnote, Group, GroupSlice, Row, SectionTitle } from '../ui/group';
@@ -15,19 +15,14 @@ import { Screen } from '../ui/screen';
 import { Spinner } from '../ui/spinner';
 import { TOOL_BADGES } from './tool-looks';
 
-const TITLE_SAMPLE = 120;
-
-export function WritingRow({ writing, onOpen }: { writing: Writing; onOpen(id: string): void }): ReactElement {
+function WritingRow({ writing, onOpen }: { writing: Writing; onOpen(id: string): void }): ReactElement {
   const { t, i18n } = useTranslation();
-  const { id, tool, input, options, state, saved, refunded, createdAt } = writing;
-  const title = Array.from(options.targetJob ?? input.replace(/\s+/g, ' '))
-    .slice(0, TITLE_SAMPLE)
-    .join('');
+  const { id, tool, state, saved, refunded, createdAt } = writing;
   const note = refunded > 0 ? t('outcome.refunded', { count: refunded }) : saved && t('writing.saved');
   return (
     <Row
       typed
-      title={title}
+      title={titleOfWriting(writing)}
       detail={[t(`writing.${tool}.name`), shortMoment(createdAt, i18n.language), note].filter(Boolean).join(' · ')}
       leading={<Badge {...TOOL_BADGES[tool]} />}
       trailing={state === 'pending' ? <Spinner /> : saved && <Icon name={bookmark} size={18} filled />}

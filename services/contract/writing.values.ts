@@ -9,6 +9,12 @@ export const TARGET_JOB: TextLimit = { min: 0, max: 200 };
 /** These take a target job, and can draw on a resume. */
 export const isForAJob = (tool: WritingTool): boolean => tool === 'cover_letter' || tool === 'interview';
 
+const TITLE_SAMPLE = 120;
+
+export function titleOfWriting({ input, options }: { input: string; options: { targetJob?: string } }): string {
+  return Array.from(options.targetJob ?? input.replace(/\s+/g, ' ')).slice(0, TITLE_SAMPLE).join('');
+}
+
 export const PLATFORMS = ['linkedin', 'x', 'instagram', 'threads'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 export const DEFAULT_PLATFORM: Platform = 'linkedin';
