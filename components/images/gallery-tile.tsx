@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import type { GeneratedImage } from '@/services/contract/images';
 import { Touch } from '../ui/button';
 import { Icon, type IconName } from '../ui/icon';
 import type { Loaded, LoadState } from '../ui/loading';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
+import { Thumbnail } from './picture';
 
 export interface TileSource {
   /** Each tile loads its own thumbnail, and only while it is mounted. */
@@ -30,7 +31,7 @@ export function GalleryTile({ image, useThumbnail, onOpen }: TileSource & { imag
     <Touch label={status ? `${status}: ${prompt}` : prompt} onPress={() => onOpen(id)} className="aspect-square p-0.5">
       <View className="flex-1 overflow-hidden rounded-small bg-fill">
         {thumbnail.value ? (
-          <Image source={{ uri: thumbnail.value.uri }} resizeMode="cover" className="flex-1" />
+          <Thumbnail image={image} uri={thumbnail.value.uri} />
         ) : (
           icon && (
             <View className="flex-1 items-center justify-center gap-1.5 p-2">

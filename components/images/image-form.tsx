@@ -10,6 +10,7 @@ import { Button, Touch } from '../ui/button';
 import { Flow } from '../ui/flow';
 import { Text } from '../ui/text';
 import { TextCard } from '../ui/text-card';
+import { BackgroundChoice } from './background-choice';
 import { StyleArt } from './style-art';
 
 const PIXELS_PER_POINT = 64;
@@ -78,7 +79,7 @@ interface Props {
 export function ImageForm({ choices, onChange, generation, onGenerate }: Props): ReactElement {
   const { t } = useTranslation();
   const [triedShort, setTriedShort] = useState(false);
-  const { prompt, style, size } = choices;
+  const { prompt, style, size, transparent = false } = choices;
   const { fit } = measureText(prompt, IMAGE_PROMPT);
 
   function generate(): void {
@@ -101,6 +102,9 @@ export function ImageForm({ choices, onChange, generation, onGenerate }: Props):
           <StyleChoice key={one} value={one} chosen={one === style} onChoose={() => onChange({ style: one })} />
         ))}
       </View>
+      {style === 'logo' && (
+        <BackgroundChoice transparent={transparent} onChange={(chosen) => onChange({ transparent: chosen })} />
+      )}
       <View role="radiogroup" aria-label={t('image.size')} className="flex-row flex-wrap gap-2">
         {IMAGE_SIZES.map((one) => (
           <SizeChoice key={one} value={one} chosen={one === size} onChoose={() => onChange({ size: one })} />

@@ -1,7 +1,7 @@
+import wand from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, useWindowDimensions, View } from 'react-native';
-import { dimensionsOf } from '@/services/contract/choices';
+import { View } from 'react-native';
 import type { GeneratedImage } from '@/services/contract/images';
 import type { ReportRequest } from '@/services/contract/reports';
 import { OutcomePlaceholder } from '../paid/outcome';
@@ -15,8 +15,10 @@ import { NotLoaded, Placeholder } from '../ui/placeholder';
 import { Screen, Scrolling } from '../ui/screen';
 import { useSheet } from '../ui/sheet';
 import { Text } from '../ui/text';
+import { type Original, OriginalRow } from './original-row';
+import { Picture } from './picture';
 
-const SHARE_OF_WINDOW = 0.54;
+const SHARE_OF_WINDOW = 0.5;
 /** How many characters of an unsent prompt are quoted before it is replaced. */
 const QUOTED = 140;
 
@@ -27,6 +29,9 @@ interface Props {
   file: Loaded<{ uri: string }>;
   /** Shown until the whole file is here, and offline. */
   thumbnailUri: string | undefined;
+  /** For an image that is a change of another. */
+  original: Original | undefined;
+  onChange(): void;
   generation: Paying;
   onRegenerate(image: GeneratedImage): void;
   onExport(how: 'save' | 'share'): void;
@@ -41,21 +46,10 @@ interface Props {
 type ImageProps = Omit<Props, 'image'> & { image: GeneratedImage };
 
 function Canvas({ image, unreachable, file, thumbnailUri }: ImageProps): ReactElement {
-  const { prompt, size, state } = image;
+  const { state } = image;
   const { t } = useTranslation();
-  const { width, height } = dimensionsOf(size);
-  const tallest = SHARE_OF_WINDOW * useWindowDimensions().height;
   const uri = file.value?.uri ?? thumbnailUri;
-  if (uri) {
-    return (
-      <View
-        className="w-full self-center overflow-hidden rounded-group bg-fill"
-        style={{ aspectRatio: width / height, maxWidth: (tallest * width) / height }}
-      >
-        <Image accessible alt={prompt} aria-label={prompt} source={{ uri }} resizeMode="contain" className="flex-1" />
-      </View>
-    );
-  }
+  if (uri) return <Picture image={image} uri={uri} shareOfWindow={SHARE_OF_WINDOW} />;
   return (
     <View aria-live="polite" className="min-h-80 rounded-group bg-surface">
       {state === 'done' && file.state === 'missing' ? (
@@ -73,10 +67,42 @@ function Canvas({ image, unreachable, file, thumbnailUri }: ImageProps): ReactEl
   );
 }
 
+/** The main thing to do about an image that was not made, and a side matter for one that was. */
+function AnotherTry({ image, generation, onRegenerate, onEdit }: ImageProps): ReactElement {
+  const { t } = useTranslation();
+  const { state } = image;
+  const isMade = state === 'done';
+  return (
+    <View className={isMade ? '-mx-4 flex-row flex-wrap justify-center' : 'gap-2.5'}>
+      {(isMade || state === 'failed') && (
+        <PaidButton
+          action={generation}
+          small={isMade}
+          look={isMade ? 'plain' : 'filled'}
+          icon="retry"
+          label={t('image.regenerate')}
+          onPress={() => onRegenerate(image)}
+          className="max-w-full"
+        />
+      )}
+      <Button
+        small={isMade}
+        look={state === 'blocked' ? 'filled' : 'plain'}
+        icon="edit"
+        label={t('image.editPrompt')}
+        onPress={() => onEdit(image)}
+        className="max-w-full"
+      />
+    </View>
+  );
+}
+
 function Result(props: ImageProps): ReactElement {
   const { t } = useTranslation();
-  const { image, file, thumbnailUri, generation, onRegenerate, onExport, onEdit } = props;
-  const { prompt, style, size, state } = image;
+  const { image, file, thumbnailUri, original, generation, onChange, onExport } = props;
+  const { prompt, style, size, state, transparent } = image;
+  // A change can only be made again from its original.
+  const canRemake = original?.image.state !== 'missing';
   const onlyThumbnail = thumbnailUri && file.state !== 'ready' && file.state !== 'loading' && file.state;
   return (
     <Scrolling>
@@ -108,24 +134,9 @@ function Result(props: ImageProps): ReactElement {
             />
           </View>
         )}
+        {state === 'done' && <Button look="tinted" icon={wand} label={t('imageChange.open')} onPress={onChange} />}
         <RefusalNotice action={generation} buyLabel={t('image.buyMore')} />
-        {(state === 'done' || state === 'failed') && (
-          <PaidButton
-            action={generation}
-            look={state === 'done' ? 'tinted' : 'filled'}
-            icon="retry"
-            label={t('image.regenerate')}
-            onPress={() => onRegenerate(image)}
-          />
-        )}
-        {state !== 'pending' && (
-          <Button
-            look={state === 'blocked' ? 'filled' : 'plain'}
-            icon="edit"
-            label={t('image.editPrompt')}
-            onPress={() => onEdit(image)}
-          />
-        )}
+        {canRemake && state !== 'pending' && <AnotherTry {...props} />}
       </View>
       {/* Last, since a long prompt would push the buttons out of view. */}
       <View className="gap-1 px-1 py-4">
@@ -133,9 +144,12 @@ function Result(props: ImageProps): ReactElement {
           {prompt}
         </Text>
         <Text size="footnote" tone="muted">
-          {[style !== 'none' && t(`style.${style}`), t(`size.${size}`)].filter(Boolean).join(' · ')}
+          {[style !== 'none' && t(`style.${style}`), t(`size.${size}`), transparent && t('background.transparent')]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </View>
+      {original && <OriginalRow {...original} />}
     </Scrolling>
   );
 }

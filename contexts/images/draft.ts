@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import type { ImageRequest } from '@/services/contract/images';
+import type { ImageEditRequest, ImageRequest } from '@/services/contract/images';
 import { type Drafting, SavedValues, useSavedDraft } from '../cache/saved-values';
 import { useScope } from '../session/scope';
 import { perUser, type UserScope } from '../session/user-scope';
@@ -9,9 +9,19 @@ export type ImageChoices = Omit<ImageRequest, 'id'>;
 
 export const IMAGE_DRAFTS = new SavedValues<ImageChoices>('image-draft');
 
+export type Instruction = Omit<ImageEditRequest, 'id'>;
+
+/** By the id of the image to change. */
+export const CHANGE_DRAFTS = new SavedValues<Instruction>('image-change-draft');
+
 const BLANK: ImageChoices = { prompt: '', style: 'none', size: '1024x1024' };
 
 const fillsOf = perUser(() => ({ count: 0 }));
+
+/** Only a logo offers a transparent background, so the choice is dropped with any other style. */
+export function orderOf({ prompt, style, size, transparent }: ImageChoices): ImageChoices {
+  return { prompt, style, size, ...(style === 'logo' && transparent && { transparent }) };
+}
 
 export function useImageForm(): Drafting<ImageChoices> {
   return useSavedDraft(IMAGE_DRAFTS, 'form', BLANK);

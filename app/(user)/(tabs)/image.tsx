@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ImageForm } from '@/components/images/image-form';
 import { ImageView } from '@/components/images/image-view';
 import { useWallet } from '@/contexts/credits/balance';
-import { useImageForm, useTimesFilled } from '@/contexts/images/draft';
+import { orderOf, useImageForm, useTimesFilled } from '@/contexts/images/draft';
 import { useThumbnail } from '@/contexts/images/files';
 import { useGallery, useGeneration } from '@/contexts/images/gallery';
 import { go } from '@/contexts/navigation';
@@ -17,7 +17,7 @@ function Form(): ReactElement {
       choices={draft}
       onChange={change}
       generation={generation}
-      onGenerate={() => generation.start(draft, ({ id }) => openResult(id))}
+      onGenerate={() => generation.start(orderOf(draft), ({ id }) => openResult(id))}
     />
   );
 }

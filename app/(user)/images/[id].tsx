@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { ResultView } from '@/components/images/result-view';
 import { exportFile } from '@/contexts/files/export';
 import { useThumbnail, useWholePicture } from '@/contexts/images/files';
-import { useDeleteImage, useGeneration, useImage, usePromptEditing } from '@/contexts/images/gallery';
+import { useDeleteImage, useImage } from '@/contexts/images/gallery';
+import { useRemaking } from '@/contexts/images/remaking';
 import { go } from '@/contexts/navigation';
 import { useReport } from '@/contexts/report';
 
@@ -11,24 +12,27 @@ export default function Result(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const image = useImage(id);
   const file = useWholePicture(image.value);
-  const generation = useGeneration(id);
-  const { unsentPrompt, copyToForm } = usePromptEditing();
+  const originalId = image.value?.originalId ?? undefined;
+  const original = useImage(originalId);
+  const originalThumbnailUri = useThumbnail(original.value).value?.uri;
+  const remaking = useRemaking(id, originalId);
   return (
     <ResultView
       image={image}
       unreachable={image.unreachable}
       file={file}
       thumbnailUri={useThumbnail(image.value).value?.uri}
-      generation={generation}
-      onRegenerate={({ prompt, style, size }) =>
-        generation.start({ prompt, style, size }, (next) => go.toSibling(next.id))
+      original={
+        originalId
+          ? { image: original, thumbnailUri: originalThumbnailUri, onOpen: () => go.push(`/images/${originalId}`) }
+          : undefined
       }
+      onChange={() => go.to(`/images/change/${id}`)}
+      generation={remaking.action}
+      onRegenerate={remaking.makeAgain}
       onExport={(how) => file.value && exportFile(how, file.value)}
-      unsentPrompt={unsentPrompt}
-      onEdit={(edited) => {
-        copyToForm(edited);
-        go.backTo('/image');
-      }}
+      unsentPrompt={remaking.unsentPrompt}
+      onEdit={remaking.editPrompt}
       onDelete={useDeleteImage(id, go.back)}
       onReport={useReport()}
       onBack={go.back}

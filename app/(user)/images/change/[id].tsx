@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ChangeView } from '@/components/images/change-view';
+import { useChangeForm, useChanging } from '@/contexts/images/changes';
+import { useThumbnail, useWholePicture } from '@/contexts/images/files';
+import { useImage } from '@/contexts/images/gallery';
+import { go } from '@/contexts/navigation';
+
+export default function Change(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const original = useImage(id);
+  const whole = useWholePicture(original.value).value;
+  const thumbnail = useThumbnail(original.value).value;
+  const { draft, change } = useChangeForm(id);
+  const action = useChanging(`change:${id}`);
+  return (
+    <ChangeView
+      original={original}
+      pictureUri={(whole ?? thumbnail)?.uri}
+      draft={draft}
+      onChange={change}
+      action={action}
+      onSend={() => action.start({ ...draft, originalId: id }, (changed) => go.replace(`/images/${changed.id}`))}
+      onBack={go.back}
+    />
+  );
+}

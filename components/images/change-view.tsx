@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { GeneratedImage, ImageEditRequest } from '@/services/contract/images';
+import { IMAGE_PROMPT, measureText } from '@/services/contract/limits';
+import { PaidButton, type Paying } from '../paid/paid-button';
+import { RefusalNotice } from '../paid/refusal-notice';
+import { useKeyboardOpen } from '../ui/keyboard';
+import type { Loaded } from '../ui/loading';
+import { NotLoaded } from '../ui/placeholder';
+import { Screen, Scrolling } from '../ui/screen';
+import { Text } from '../ui/text';
+import { TextCard } from '../ui/text-card';
+import { BackgroundChoice } from './background-choice';
+import { Picture } from './picture';
+
+type Instruction = Omit<ImageEditRequest, 'id'>;
+
+interface Props {
+  original: Loaded<GeneratedImage>;
+  pictureUri: string | undefined;
+  draft: Instruction;
+  onChange(changes: Partial<Instruction>): void;
+  action: Paying;
+  onSend(): void;
+  onBack(): void;
+}
+
+function ChangeForm({ image, ...props }: Props & { image: GeneratedImage }): ReactElement {
+  const { pictureUri, draft, onChange, action, onSend } = props;
+  const { t } = useTranslation();
+  const [triedShort, setTriedShort] = useState(false);
+  const { fit } = measureText(draft.prompt, IMAGE_PROMPT);
+  // The picture gives way to the keyboard, so that the text box stays in view.
+  const shareOfWindow = useKeyboardOpen() ? 0.12 : 0.32;
+
+  function send(): void {
+    setTriedShort(fit === 'short');
+    if (fit === 'ok') onSend();
+  }
+
+  return (
+    <Scrolling>
+      <View className="gap-4">
+        {pictureUri && <Picture image={image} uri={pictureUri} shareOfWindow={shareOfWindow} />}
+        <TextCard
+          label={t('imageChange.instruction')}
+          placeholder={t('imageChange.example')}
+          value={draft.prompt}
+          onChange={(prompt) => onChange({ prompt })}
+          limit={IMAGE_PROMPT}
+          error={triedShort && fit === 'short' && t('image.tooShort', { min: IMAGE_PROMPT.min })}
+        />
+        {image.style === 'logo' && (
+          <BackgroundChoice
+            transparent={draft.transparent ?? image.transparent}
+            onChange={(transparent) => onChange({ transparent })}
+          />
+        )}
+        <RefusalNotice action={action} buyLabel={t('image.buyMore')} />
+        <PaidButton
+          action={action}
+          icon="sparkles"
+          label={t('imageChange.send')}
+          onPress={send}
+          disabled={fit === 'long'}
+        />
+        <Text size="footnote" tone="muted" align="center">
+          {t('imageChange.originalStays')}
+        </Text>
+      </View>
+    </Scrolling>
+  );
+}
+
+export function ChangeView(props: Props): ReactElement {
+  const { original, onBack } = props;
+  const { t } = useTranslation();
+  const image = original.state === 'ready' ? original.value : undefined;
+  return (
+    <Screen title={t('imageChange.title')} onBack={onBack}>
+      {image ? <ChangeForm {...props} image={image} /> : <NotLoaded {...original} />}
+    </Screen>
+  );
+}

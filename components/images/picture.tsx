@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Image, useWindowDimensions, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { dimensionsOf } from '@/services/contract/choices';
+import type { GeneratedImage } from '@/services/contract/images';
+import { PALETTES } from '../ui/tokens';
+
+/** The usual sign that nothing is behind a picture. It is light in dark mode too, since most logos are dark. */
+function CheckedGround({ checks }: { checks: number }): ReactElement {
+  const rows = Array.from({ length: checks }, (_, row) => `M${row % 2} ${row + 0.5}h${checks}`);
+  return (
+    <View testID="checked-ground" aria-hidden className="absolute inset-0">
+      <Svg width="100%" height="100%" viewBox={`0 0 ${checks} ${checks}`} preserveAspectRatio="xMinYMin slice">
+        <Rect width={checks} height={checks} fill={PALETTES.light.surface} />
+        <Path d={rows.join('')} stroke={PALETTES.light.line} strokeWidth={1} strokeDasharray={[1, 1]} />
+      </Svg>
+    </View>
+  );
+}
+
+interface PictureProps {
+  image: Pick<GeneratedImage, 'prompt' | 'size' | 'transparent'>;
+  uri: string;
+}
+
+/** Fills its box, as in a tile. Whatever holds it gives it its name. */
+export function Thumbnail({ image, uri }: PictureProps): ReactElement {
+  return (
+    <>
+      {image.transparent && <CheckedGround checks={12} />}
+      <Image source={{ uri }} resizeMode="cover" className="flex-1" />
+    </>
+  );
+}
+
+/** The whole picture in its own shape, at most `shareOfWindow` of the window's height. */
+export function Picture({ image, uri, shareOfWindow }: PictureProps & { shareOfWindow: number }): ReactElement {
+  const { prompt, size, transparent } = image;
+  const { width, height } = dimensionsOf(size);
+  const tallest = shareOfWindow * useWindowDimensions().height;
+  return (
+    <View
+      className="w-full self-center overflow-hidden rounded-group bg-fill"
+      style={{ aspectRatio: width / height, maxWidth: (tallest * width) / height }}
+    >
+      {transparent && <CheckedGround checks={24} />}
+      <Image accessible alt={prompt} aria-label={prompt} source={{ uri }} resizeMode="contain" className="flex-1" />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { AcceptedImage } from '@/services/contract/images';
+import { type PaidAction, usePaidAction } from '../actions/paid-action';
+import { definePaidTool } from '../actions/tool';
+import { type Drafting, useSavedDraft } from '../cache/saved-values';
+import { CHANGE_DRAFTS, type Instruction } from './draft';
+import { IMAGE, showInGallery } from './gallery';
+
+type Change = Instruction & { originalId: string };
+
+const BLANK: Instruction = { prompt: '' };
+
+const IMAGE_CHANGE = definePaidTool<Change, AcceptedImage>({
+  kind: IMAGE.kind,
+  name: 'image-change',
+  pollMs: IMAGE.pollMs,
+  shownIn: IMAGE.shownIn,
+  send: ({ api }, { originalId, ...body }) => api.call('POST /images/:id/edits', { params: { id: originalId }, body }),
+  onAccepted(scope, { originalId, prompt }, image) {
+    showInGallery(scope, image);
+    // The new image holds the instruction now. A draft that says something else is still unsent.
+    if (CHANGE_DRAFTS.get(scope, originalId)?.prompt === prompt) CHANGE_DRAFTS.set(scope, originalId, undefined);
+  },
+});
+
+/** `place` is the image that is changed, or the change that is made again. */
+export function useChanging(place: string): PaidAction<Change> {
+  return usePaidAction(IMAGE_CHANGE, place);
+}
+
+export function useChangeForm(originalId: string): Drafting<Instruction> {
+  return useSavedDraft(CHANGE_DRAFTS, originalId, BLANK);
+}

@@ -1,0 +1,51 @@
+import type { GeneratedImage } from '@/services/contract/images';
+import { IMAGE_PROMPT, measureText } from '@/services/contract/limits';
+import type { PaidAction } from '../actions/paid-action';
+import { go } from '../navigation';
+import { useScope } from '../session/scope';
+import { useChangeForm, useChanging } from './changes';
+import { fillImageForm, orderOf, useImageForm } from './draft';
+import { loadedImages, useGeneration } from './gallery';
+
+export interface Remaking {
+  action: Omit<PaidAction<unknown>, 'start' | 'sending'>;
+  makeAgain(image: GeneratedImage): void;
+  /** Opens the form that the image came from, filled in as it was. */
+  editPrompt(image: GeneratedImage): void;
+  /** What is typed in that form, if no image in the gallery was made from it. */
+  unsentPrompt: string | undefined;
+}
+
+const showInstead = ({ id }: { id: string }): void => go.toSibling(id);
+
+/** Another try at an image: from its prompt or, if it is a change, from its original. */
+export function useRemaking(id: string, originalId: string | undefined): Remaking {
+  const scope = useScope();
+  const generation = useGeneration(id);
+  const changing = useChanging(id);
+  const imageForm = useImageForm();
+  const changeForm = useChangeForm(originalId ?? '');
+  const typed = measureText((originalId ? changeForm : imageForm).draft.prompt, IMAGE_PROMPT).text;
+  const unsentPrompt = typed && !loadedImages(scope).some(({ prompt }) => prompt === typed) ? typed : undefined;
+
+  if (originalId) {
+    return {
+      unsentPrompt,
+      action: changing,
+      makeAgain: ({ prompt, transparent }) => changing.start({ originalId, prompt, transparent }, showInstead),
+      editPrompt({ prompt, transparent }) {
+        changeForm.change({ prompt, transparent });
+        go.to(`/images/change/${originalId}`);
+      },
+    };
+  }
+  return {
+    unsentPrompt,
+    action: generation,
+    makeAgain: (image) => generation.start(orderOf(image), showInstead),
+    editPrompt({ prompt, style, size, transparent }) {
+      fillImageForm(scope, { prompt, style, size, transparent });
+      go.backTo('/image');
+    },
+  };
+}
