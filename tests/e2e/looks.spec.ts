@@ -94,6 +94,13 @@ for (const [look, { use = {}, textSize, language = 'en' }] of Object.entries(LOO
       await back();
       await generate('Misty hills at dawn');
       await check('result', app.button(words.file.save).and(page.locator(':enabled')));
+      await app.press(words.imageChange.open);
+      await check('image-change', app.text(words.imageChange.originalStays));
+      await app.box.fill('Add snow');
+      await app.press(starting(`${words.imageChange.send} ·`));
+      await expect(app.button(words.imageChange.seeOriginal)).toBeVisible();
+      await check('result-changed', page.getByRole('img', { name: 'Add snow' }).first());
+      await back();
       await back();
       await app.button('Misty hills at dawn').scrollIntoViewIfNeeded();
       await check('gallery', app.button('Misty hills at dawn'));
