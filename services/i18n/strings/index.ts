@@ -10,4 +10,5 @@ export * as paid from './paid';
 export * as resume from './resume';
 export * as photos from './photos';
 export * as videos from './videos';
+export * as voice from './voice';
 export * as writing from './writing';
