@@ -13,6 +13,7 @@ import { reportsFeature } from './features/reports';
 import { resumeFeature } from './features/resume';
 import { statusFeature } from './features/status';
 import { writingFeature } from './features/writing';
+import { videoFeature } from './features/video';
 import type { Providers } from './setup/providers';
 
 /** The one list of features. An account is purged from last to first, so a feature follows those that it points at. */
@@ -25,6 +26,7 @@ export const FEATURES: ((core: Core, providers: Providers) => Feature)[] = [
   purchasesFeature,
   chatFeature,
   imagesFeature,
+  videoFeature,
   resumeFeature,
   writingFeature,
   personalityFeature,

@@ -7,6 +7,7 @@ import type { Routes } from './route';
 export const ServerConfig = z.object({
   costs: z.partialRecord(z.enum(ACTION_KINDS), Credits).describe('A kind that is switched off is missing.'),
   welcomeCredits: Credits,
+  videoSeconds: z.number().describe('How long a video will be.'),
   packs: z.array(z.object({ productId: z.string(), credits: Credits })),
   standIns: z.array(z.enum(STAND_INS)).describe('The parts that are stand-ins. Empty in production.'),
   modelProvider: z.string().nullable().describe('Who receives prompts. Null when the model is a stand-in.'),

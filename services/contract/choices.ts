@@ -56,7 +56,7 @@ export type ImageSize = (typeof IMAGE_SIZES)[number];
 export const REPORT_REASONS = ['offensive', 'harmful', 'inaccurate', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-export const STAND_INS = ['signIn', 'model', 'store'] as const;
+export const STAND_INS = ['signIn', 'model', 'video', 'store'] as const;
 export type StandIn = (typeof STAND_INS)[number];
 
 export const DEMO_STORE_BEHAVIOURS = ['sell', 'refuse', 'hold', 'cancel', 'down'] as const;

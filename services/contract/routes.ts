@@ -9,6 +9,7 @@ import { REPORT_ROUTES } from './reports';
 import { UPLOAD_ROUTES } from './uploads';
 import { RESUME_ROUTES } from './resume';
 import { WRITING_ROUTES } from './writing';
+import { VIDEO_ROUTES } from './videos';
 
 /** The whole API. The server validates by this table; the app's client and the OpenAPI document are derived from it. */
 export const ROUTES = {
@@ -19,6 +20,7 @@ export const ROUTES = {
   ...UPLOAD_ROUTES,
   ...CHAT_ROUTES,
   ...IMAGE_ROUTES,
+  ...VIDEO_ROUTES,
   ...RESUME_ROUTES,
   ...WRITING_ROUTES,
   ...PERSONALITY_ROUTES,

@@ -18,10 +18,7 @@ export const Video = z.object({
   prompt: z.string(),
   style: z.enum(VIDEO_STYLES),
   photoId: z.uuid().nullable(),
-  photoUrl: z
-    .string()
-    .nullable()
-    .describe("A small copy of the photo: a path on this server that needs the owner's token."),
+  photoUrl: z.string().nullable().describe("A path on this server that needs the owner's token."),
   state: z.enum(VIDEO_STATES),
   reason: z
     .enum([...FAILURE_REASONS, 'blocked'])
@@ -54,7 +51,7 @@ export const VIDEO_ROUTES = {
   videoPhoto: {
     method: 'get',
     path: '/videos/:id/photo',
-    summary: 'A small copy of the photo that a video starts from',
+    summary: 'The photo that a video starts from',
     params: byId,
     answer: 'file',
   },

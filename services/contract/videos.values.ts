@@ -9,3 +9,5 @@ export type VideoState = (typeof VIDEO_STATES)[number];
 export const VIDEO_PROMPT: TextLimit = { min: 3, max: 1000 };
 export const MOST_ACTIVE_VIDEOS = 2;
 export const VIDEO_TYPE = 'video/mp4';
+
+export const isActive = (state: VideoState): boolean => state === 'queued' || state === 'running';

@@ -6,8 +6,9 @@ import { chooseModel, type ModelProviders } from './model';
 import type { OnClose } from './on-close';
 import { chooseApple, chooseIdentity } from './sign-in';
 import { chooseStores, type StoreProviders } from './stores';
+import { chooseVideo, type VideoChoice } from './video';
 
-export interface Providers extends ModelProviders, StoreProviders {
+export interface Providers extends ModelProviders, Pick<VideoChoice, 'replicate'>, StoreProviders {
   identify: Identify;
   apple?: AppleIdentity;
   standIns: Record<StandIn, boolean>;
@@ -20,9 +21,11 @@ export interface Providers extends ModelProviders, StoreProviders {
 export async function chooseProviders(settings: Settings, onClose: OnClose): Promise<Providers> {
   const model = await chooseModel(settings, onClose);
   const stores = await chooseStores(settings, onClose);
+  const { replicate, isStandIn } = await chooseVideo(settings, onClose);
   const standIns = {
     signIn: !settings.GOOGLE_WEB_CLIENT_ID,
     model: !model.modelProvider,
+    video: isStandIn,
     store: 'addDemoRoutes' in stores,
   };
   return {
@@ -30,6 +33,7 @@ export async function chooseProviders(settings: Settings, onClose: OnClose): Pro
     apple: await chooseApple(settings),
     ...model,
     ...stores,
+    replicate,
     standIns,
   };
 }

@@ -28,6 +28,7 @@ export function statusFeature({ db, settings, runner }: Core, providers: Disclos
       api.on(ACCOUNT_ROUTES.config, () => ({
         costs: runner.costs,
         welcomeCredits: settings.WELCOME_CREDITS,
+        videoSeconds: settings.REPLICATE_VIDEO_INPUTS.duration,
         packs: settings.PACKS,
         standIns: STAND_INS.filter((part) => providers.standIns[part]),
         modelProvider: providers.modelProvider,

@@ -1,5 +1,4 @@
 import { eq, type SQL } from 'drizzle-orm';
-import { THUMBNAIL_FORMAT } from '../../../contract/choices';
 import { VIDEO_ROUTES } from '../../../contract/videos';
 import { MOST_ACTIVE_VIDEOS, VIDEO_TYPE } from '../../../contract/videos.values';
 import type { Core } from '../../core';
@@ -77,7 +76,7 @@ export function videoFeature(core: Core, { replicate, standIns }: VideoProviders
       api.on(VIDEO_ROUTES.videoPhoto, async ({ user, params, request }) => {
         const { photoFileId: fileId } = await requireVideo(db, user.id, params.id);
         if (!fileId) throw notFound('photo');
-        return media.respond({ fileId, variant: 'thumbnail', type: `image/${THUMBNAIL_FORMAT}` }, request);
+        return media.respond({ fileId, type: 'image/jpeg' }, request);
       });
 
       api.on(VIDEO_ROUTES.deleteVideo, async ({ user, params }) => {
