@@ -17,6 +17,7 @@ export function serveWebBuild(root: string): Hono {
           defaultSrc: ["'self'", GOOGLE_SIGN_IN],
           styleSrc: ["'self'", "'unsafe-inline'", GOOGLE_SIGN_IN],
           imgSrc: ["'self'", 'blob:', 'data:'],
+          mediaSrc: ["'self'", 'blob:'],
           connectSrc: ["'self'", 'blob:', GOOGLE_SIGN_IN],
           objectSrc: ["'none'"],
           baseUri: ["'none'"],
