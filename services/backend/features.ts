@@ -12,6 +12,7 @@ import { purchasesFeature } from './features/purchases';
 import { reportsFeature } from './features/reports';
 import { resumeFeature } from './features/resume';
 import { statusFeature } from './features/status';
+import { voiceFeature } from './features/voice';
 import { writingFeature } from './features/writing';
 import { videoFeature } from './features/video';
 import type { Providers } from './setup/providers';
@@ -31,6 +32,7 @@ export const FEATURES: ((core: Core, providers: Providers) => Feature)[] = [
   writingFeature,
   personalityFeature,
   careerFeature,
+  voiceFeature,
   // Last, so that reports are the first to go.
   reportsFeature,
 ];

@@ -41,6 +41,7 @@ export const REPORT_KINDS = [
   'personality',
   'matches',
   'roadmap',
+  'voice',
 ] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 

@@ -8,6 +8,7 @@ import { PERSONALITY_ROUTES } from './personality';
 import { REPORT_ROUTES } from './reports';
 import { UPLOAD_ROUTES } from './uploads';
 import { RESUME_ROUTES } from './resume';
+import { VOICE_ROUTES } from './voice';
 import { WRITING_ROUTES } from './writing';
 import { VIDEO_ROUTES } from './videos';
 
@@ -25,4 +26,5 @@ export const ROUTES = {
   ...WRITING_ROUTES,
   ...PERSONALITY_ROUTES,
   ...CAREER_ROUTES,
+  ...VOICE_ROUTES,
 } as const;

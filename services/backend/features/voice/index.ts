@@ -1,0 +1,51 @@
+import { VOICE_ROUTES, type VoiceRequest, type VoiceTurn } from '../../../contract/voice';
+import { TURN_DEADLINE_SECONDS } from '../../../contract/voice.values';
+import type { Core } from '../../core';
+import { deleteRows } from '../../core/db/purge';
+import type { Feature } from '../../core/feature';
+import { notFound } from '../../core/http/errors';
+import type { Caller } from '../../core/sessions';
+import type { Model } from '../../providers/openai-model';
+import { voiceTurns } from './tables';
+import { TurnJob, type TurnKind } from './turn-job';
+import { endedTurn, findText, forgetOldTurns } from './turns';
+
+export function voiceFeature(core: Core, { model }: { model: Model }): Feature {
+  const { db, settings, runner, uploads } = core;
+  const limits = { deadlineSeconds: Math.min(TURN_DEADLINE_SECONDS, settings.DEADLINE_SECONDS), maxActive: 5 };
+
+  async function takeTurn(kind: TurnKind, user: Caller, request: VoiceRequest): Promise<VoiceTurn> {
+    const { id, audioId, text } = request;
+    const job = new TurnJob(core, model, user, { ...request, kind });
+    await runner.start({ id, userId: user.id, kind, input: [audioId, text] }, job);
+    try {
+      return await endedTurn(core, user.id, id);
+    } finally {
+      // A repeat may have uploaded its recording again, and no job will hear that.
+      if (audioId && !job.recording) await uploads.remove(user.id, audioId);
+    }
+  }
+
+  return {
+    kinds: [
+      { name: 'voice', defaultCost: 2, ...limits },
+      { name: 'dictation', defaultCost: 1, ...limits },
+    ],
+
+    routes(api) {
+      api.on(VOICE_ROUTES.voice, ({ user, body }) => takeTurn('voice', user, body));
+      api.on(VOICE_ROUTES.dictate, ({ user, body }) => takeTurn('dictation', user, body));
+      api.on(VOICE_ROUTES.voiceTurn, ({ user, params }) => endedTurn(core, user.id, params.id));
+    },
+
+    chores: [{ name: 'forget voice turns', pass: () => forgetOldTurns(db) }],
+    reportable: {
+      async voice(tx, userId, id) {
+        const reply = (await findText(tx, userId, id))?.reply;
+        if (!reply) throw notFound('answer');
+        return { content: [reply.answer, reply.params.prompt].filter(Boolean).join('\n\n') };
+      },
+    },
+    purge: [deleteRows(voiceTurns, voiceTurns.expiresAt)],
+  };
+}

@@ -1,0 +1,46 @@
+import { type AudioSample, AudioSampleSink, BufferSource, Input, WAVE } from 'mediabunny';
+import { holdsSpeech, LEVEL_STEP_MS, SHORTEST_RECORDING_MS } from '../../../contract/voice.values';
+import type { Upload } from '../../core/uploads/uploads';
+
+/** In dBFS. It is taken around the mean, since a microphone's constant offset is no sound. */
+function levelOf(values: number[]): number {
+  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
+  return 10 * Math.log10(values.reduce((sum, value) => sum + (value - mean) ** 2, 0) / values.length);
+}
+
+/** The channels come interleaved. */
+function valuesOf(sample: AudioSample): Float32Array {
+  const values = new Float32Array(sample.numberOfFrames * sample.numberOfChannels);
+  sample.copyTo(values, { planeIndex: 0, format: 'f32' });
+  sample.close();
+  return values;
+}
+
+/** It reads no further than the first speech. */
+async function isSilentWav(input: Input): Promise<boolean> {
+  const track = await input.getPrimaryAudioTrack();
+  if (!track || !(await track.canDecode())) return false;
+  const levels: number[] = [];
+  let step: number[] = [];
+  for await (const sample of new AudioSampleSink(track).samples()) {
+    const stepLength = (sample.sampleRate * sample.numberOfChannels * LEVEL_STEP_MS) / 1000;
+    for (const value of valuesOf(sample)) {
+      if (step.push(value) < stepLength) continue;
+      levels.push(levelOf(step));
+      step = [];
+    }
+    if (holdsSpeech(levels)) return false;
+  }
+  return true;
+}
+
+/**
+ * True for a tap in any format, and for a WAV without speech. The server has no decoder for compressed sound, so the
+ * app applies the same rule to its microphone's level, and uploads nothing that fails it.
+ */
+export async function isSilent({ seconds, extension }: Upload, bytes: Buffer): Promise<boolean> {
+  if ((seconds ?? 0) * 1000 < SHORTEST_RECORDING_MS) return true;
+  if (extension !== 'wav') return false;
+  const input = new Input({ source: new BufferSource(bytes), formats: [WAVE] });
+  return isSilentWav(input).finally(() => input.dispose());
+}

@@ -1,0 +1,73 @@
+import type { VoiceRequest } from '../../../contract/voice';
+import { INTENTS, isOffered, TURN_KEPT_MINUTES } from '../../../contract/voice.values';
+import type { Core } from '../../core';
+import type { Job, WorkResult } from '../../core/actions/job';
+import { type Db, inSeconds } from '../../core/db/database';
+import type { Caller } from '../../core/sessions';
+import type { Upload } from '../../core/uploads/uploads';
+import type { WorkContext } from '../../core/work';
+import type { Model } from '../../providers/openai-model';
+import { askAssistant } from './assistant';
+import { isSilent } from './silence';
+import { type Reply, voiceTurns } from './tables';
+
+export type TurnKind = 'voice' | 'dictation';
+
+/** A transcriber may write silence as dots or notes. */
+const WORDS = /[\p{L}\p{N}]/u;
+
+/** A dictation is the first half of a voice turn. */
+export class TurnJob implements Job {
+  /** Unset for typed text, and for a repeat, which is never prepared. */
+  recording?: Upload;
+  private transcript = '';
+  private reply?: Reply;
+
+  constructor(
+    private readonly core: Core,
+    private readonly model: Model,
+    private readonly user: Caller,
+    private readonly request: VoiceRequest & { kind: TurnKind },
+  ) {}
+
+  async prepare(tx: Db): Promise<void> {
+    const { audioId: id } = this.request;
+    if (id) this.recording = await this.core.uploads.require(tx, { userId: this.user.id, id, kind: 'recording' });
+  }
+
+  async work(context: WorkContext): Promise<WorkResult> {
+    const transcript = this.recording ? await this.hear(context, this.recording) : this.request.text;
+    if (!transcript) return 'stopped';
+    this.transcript = transcript;
+    if (this.request.kind === 'dictation') return 'done';
+
+    const offered = INTENTS.filter((intent) => isOffered(intent, this.core.runner.costs));
+    const { replyLanguage } = this.user.account;
+    const reply = await askAssistant(this.model, context, { transcript, replyLanguage, offered });
+    if (reply === 'blocked') return reply;
+    this.reply = reply;
+    return 'done';
+  }
+
+  /** The transcript is kept when the answer failed too, so that it need not be said again. */
+  async keep(tx: Db): Promise<void> {
+    const { request, user, transcript, reply } = this;
+    if (!transcript) return;
+    const expiresAt = inSeconds(TURN_KEPT_MINUTES * 60);
+    await tx.insert(voiceTurns).values({ id: request.id, userId: user.id, transcript, reply, expiresAt });
+  }
+
+  private async hear(context: WorkContext, recording: Upload): Promise<string | undefined> {
+    const { media, uploads, chores } = this.core;
+    try {
+      const bytes = await media.bytes(recording.fileId);
+      if (await isSilent(recording, bytes)) return undefined;
+      const file = { bytes, name: `speech.${recording.extension}`, type: recording.type };
+      const text = await this.model.transcribe(context, { ...file, language: this.user.account.replyLanguage });
+      return WORDS.test(text) ? text : undefined;
+    } finally {
+      // As a chore, so that a failure to remove it does not fail the turn. The upload then expires by itself.
+      await chores.run('remove a recording', () => uploads.remove(this.user.id, recording.id));
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import type { VoiceTurn } from '../../../contract/voice';
+import { TURN_KEPT_MINUTES } from '../../../contract/voice.values';
+import type { Core } from '../../core';
+import { type Db, PURGE_BATCH } from '../../core/db/database';
+import { notFound, Refusal } from '../../core/http/errors';
+import { type Reply, voiceTurns } from './tables';
+
+export const NO_PARAMS = { prompt: null, tool: null };
+const NO_REPLY: Reply = { answer: '', language: null, intent: 'none', params: NO_PARAMS };
+
+export async function findText(
+  db: Db,
+  userId: string,
+  id: string,
+): Promise<typeof voiceTurns.$inferSelect | undefined> {
+  const own = and(eq(voiceTurns.id, id), eq(voiceTurns.userId, userId), gt(voiceTurns.expiresAt, sql`now()`));
+  return (await db.select().from(voiceTurns).where(own))[0];
+}
+
+export async function endedTurn({ db, runner }: Core, userId: string, id: string): Promise<VoiceTurn> {
+  const { kind, ...action } = await runner.waitForEnd(userId, id);
+  if (kind !== 'voice' && kind !== 'dictation') throw notFound('turn');
+  const text = await findText(db, userId, id);
+  if (!text && action.state === 'done') {
+    throw new Refusal(
+      'not_found',
+      `The text of a turn is kept for ${TURN_KEPT_MINUTES} minutes, and this one is gone.`,
+    );
+  }
+  return { ...action, transcript: text?.transcript ?? '', ...(text?.reply ?? NO_REPLY) };
+}
+
+/** True if there may be more. */
+export async function forgetOldTurns(db: Db): Promise<boolean> {
+  const old = db
+    .select({ id: voiceTurns.id })
+    .from(voiceTurns)
+    .where(lte(voiceTurns.expiresAt, sql`now()`))
+    .limit(PURGE_BATCH)
+    .for('update', { skipLocked: true });
+  const gone = await db.delete(voiceTurns).where(inArray(voiceTurns.id, old)).returning({ id: voiceTurns.id });
+  return gone.length === PURGE_BATCH;
+}

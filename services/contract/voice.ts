@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { Reason, Refunded } from './actions';
+import { ACTION_STATES } from './choices';
+import { Credits, Id, typedText } from './fields';
+import { byId, type Routes } from './route';
+import { INTENTS, VOICE_TEXT } from './voice.values';
+import { WRITING_TOOLS } from './writing.values';
+
+const AudioId = Id.describe('An uploaded recording. It is removed once it has been heard.');
+
+export const VoiceRequest = z
+  .object({ id: Id, audioId: AudioId.optional(), text: typedText(VOICE_TEXT).optional() })
+  .refine(({ audioId, text }) => (audioId === undefined) !== (text === undefined), 'needs either audioId or text');
+export type VoiceRequest = z.infer<typeof VoiceRequest>;
+
+export const IntentParams = z.object({
+  prompt: z.string().nullable().describe("What to put in the screen's text box."),
+  tool: z.enum(WRITING_TOOLS).nullable().describe('For the writing intent.'),
+});
+export type IntentParams = z.infer<typeof IntentParams>;
+
+export const VoiceTurn = z.object({
+  id: z.uuid(),
+  state: z.enum(ACTION_STATES).describe('Never pending. `stopped` means that no speech was heard.'),
+  transcript: z.string().describe('Also given when the answer then failed.'),
+  answer: z.string().describe('Empty for a dictation, and unless the state is done.'),
+  language: z.string().nullable().describe('Of the answer, as a BCP 47 tag.'),
+  intent: z.enum(INTENTS),
+  params: IntentParams,
+  reason: Reason,
+  refunded: Refunded,
+  balance: Credits,
+});
+export type VoiceTurn = z.infer<typeof VoiceTurn>;
+
+export const VOICE_ROUTES = {
+  voice: {
+    method: 'post',
+    path: '/voice',
+    summary: 'Ask the voice assistant (paid). Answers when the turn has ended',
+    body: VoiceRequest,
+    answer: VoiceTurn,
+  },
+  dictate: {
+    method: 'post',
+    path: '/dictations',
+    summary: 'Transcribe a recording (paid). Answers when that has ended',
+    body: z.object({ id: Id, audioId: AudioId }),
+    answer: VoiceTurn,
+  },
+  voiceTurn: {
+    method: 'get',
+    path: '/voice/:id',
+    summary: 'Read a turn or a dictation again, for ten minutes. Waits for its end',
+    params: byId,
+    answer: VoiceTurn,
+  },
+} as const satisfies Routes;
