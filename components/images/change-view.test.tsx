@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import '@/services/i18n';
+import '@/contexts/language';
 import { ChangeView } from './change-view';
 
 jest.mock(
