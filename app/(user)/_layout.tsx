@@ -2,14 +2,21 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePreloadedTypesetter } from '@/components/markdown/typesetter';
 import { BannedView } from '@/components/settings/banned-view';
+import { ConsentSheet } from '@/components/settings/consent-sheet';
 import { useLeaving } from '@/contexts/account';
 import { BackgroundWork } from '@/contexts/background-work';
+import { useConsentGate } from '@/contexts/consent';
 import { useAccount } from '@/contexts/credits/balance';
 import { PurchasesProvider } from '@/contexts/credits/purchases';
 import { useServerConfig } from '@/contexts/server-config';
 import { ScopeProvider } from '@/contexts/session/scope';
 import { useCurrentScope } from '@/contexts/session/session';
 import { copyText } from '@/contexts/toasts';
+
+function ConsentGate(): ReactElement | undefined {
+  const question = useConsentGate();
+  return question && <ConsentSheet {...question} />;
+}
 
 function SignedIn(): ReactElement {
   const { value: account } = useAccount();
@@ -18,6 +25,7 @@ function SignedIn(): ReactElement {
   if (account?.banned) return <BannedView account={account} contact={contact} leaving={leaving} onCopy={copyText} />;
   return (
     <>
+      <ConsentGate />
       <BackgroundWork />
       <PurchasesProvider>
         <Stack screenOptions={{ headerShown: false }}>

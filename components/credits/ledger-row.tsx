@@ -1,40 +1,62 @@
+import type { TFunction } from 'i18next';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ACTION_KINDS, type ActionKind, FAILURE_REASONS, LEDGER_REASONS } from '@/services/contract/choices';
 import type { LedgerEntry } from '@/services/contract/credits';
 import { fullMoment } from '@/services/i18n/dates';
 import { Flow } from '../ui/flow';
 import { Row } from '../ui/group';
-import { Badge } from '../ui/icon';
+import { Badge, type BadgeColour, type IconName } from '../ui/icon';
 import { Text } from '../ui/text';
 
-const BADGES = {
-  welcome: { name: 'gift', colour: 'green' },
-  purchase: { name: 'credits', colour: 'amber' },
-  refund: { name: 'refund', colour: 'green' },
-  grant: { name: 'gift', colour: 'solid' },
-  store_refund: { name: 'refund', colour: 'amber' },
-  store_refund_reversed: { name: 'credits', colour: 'green' },
-  chat: { name: 'chat', colour: 'solid' },
-  image: { name: 'image', colour: 'violet' },
-  other: { name: 'sparkles', colour: 'solid' },
-} as const;
+// A newer server may send a kind, a reason or an outcome that this app has no words for. Such a row is worded plainly.
 
-export function LedgerRow({
-  entry: { delta, reason, action, outcome, note, createdAt },
-}: {
-  entry: LedgerEntry;
-}): ReactElement {
+interface Look {
+  icon: IconName;
+  colour: BadgeColour;
+}
+
+const PLAIN: Look = { icon: 'sparkles', colour: 'solid' };
+const LOOKS: Partial<Record<LedgerEntry['reason'] | ActionKind, Look>> = {
+  chat: { icon: 'chat', colour: 'solid' },
+  image: { icon: 'image', colour: 'violet' },
+  video: { icon: Clapperboard, colour: 'violet' },
+  writing: { icon: 'edit', colour: 'green' },
+  welcome: { icon: 'gift', colour: 'green' },
+  purchase: { icon: 'credits', colour: 'amber' },
+  refund: { icon: 'refund', colour: 'green' },
+  grant: { icon: 'gift', colour: 'solid' },
+  store_refund: { icon: 'refund', colour: 'amber' },
+  store_refund_reversed: { icon: 'credits', colour: 'green' },
+};
+
+function lookOf({ reason, action }: LedgerEntry): Look {
+  return LOOKS[reason === 'spend' && action ? action : reason] ?? PLAIN;
+}
+
+function titleOf({ delta, reason, action }: LedgerEntry, t: TFunction): string {
+  if (!LEDGER_REASONS.includes(reason)) return t(delta > 0 ? 'ledger.added' : 'ledger.taken');
+  if (reason !== 'spend' && reason !== 'refund') return t(`ledger.${reason}`);
+  return t(`ledger.${reason}.${action && ACTION_KINDS.includes(action) ? action : 'unknown'}`);
+}
+
+function explanationOf({ note, outcome, failureReason }: LedgerEntry, t: TFunction): string | null {
+  if (outcome !== 'failed' && outcome !== 'blocked' && outcome !== 'stopped') return note;
+  const ending = t(`ledger.why.${outcome}`);
+  const isKnown = failureReason && FAILURE_REASONS.includes(failureReason);
+  return isKnown ? `${ending} · ${t(`reason.${failureReason}`)}` : ending;
+}
+
+export function LedgerRow({ entry }: { entry: LedgerEntry }): ReactElement {
   const { t, i18n } = useTranslation();
-  const kind = action ?? 'chat';
-  const title = reason === 'spend' || reason === 'refund' ? t(`ledger.${reason}.${kind}`) : t(`ledger.${reason}`);
-  const why = outcome && outcome !== 'pending' && outcome !== 'done' ? `${t(`ledger.why.${outcome}`)} · ` : '';
+  const { delta, createdAt } = entry;
+  const { icon, colour } = lookOf(entry);
   return (
     <Row
-      title={title}
-      detail={(note ? `${note}\n` : why) + fullMoment(createdAt, i18n.language)}
-      leading={
-        <Badge {...BADGES[reason !== 'spend' ? reason : kind === 'chat' || kind === 'image' ? kind : 'other']} />
-      }
+      title={titleOf(entry, t)}
+      detail={[explanationOf(entry, t), fullMoment(createdAt, i18n.language)].filter(Boolean).join('\n')}
+      leading={<Badge name={icon} colour={colour} />}
       trailing={
         <Flow direction="ltr">
           <Text strong tone={delta > 0 ? 'success' : 'ink'}>

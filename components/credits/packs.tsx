@@ -24,6 +24,8 @@ export interface Shop {
   prices: Loaded<Record<string, string>>;
   buying: string | null;
   notice: PurchaseNotice | null;
+  awaitingApproval: string[];
+  unconfirmed: boolean;
   buy(productId: string): void;
   demo?: { behaviour: DemoStoreBehaviour; change(next: DemoStoreBehaviour): void };
 }
@@ -71,7 +73,15 @@ export function Packs({
 }): ReactElement {
   const { t } = useTranslation();
   const amountOf = useAmount();
-  const { prices, buying, notice, demo } = shop;
+  const [sheet, openSheet] = useSheet();
+  const { prices, buying, notice, awaitingApproval, unconfirmed, demo } = shop;
+
+  function buy(productId: string, label: string): void {
+    const run = (): void => shop.buy(productId);
+    if (!awaitingApproval.includes(productId)) return run();
+    // Asked, not forbidden: iOS never tells of a request that was declined.
+    openSheet({ title: t('packs.againTitle'), hint: t('packs.againHint'), options: [{ label, guarded: true, run }] });
+  }
 
   function offer(productId: string, amount: string): ReactElement | null {
     const price = prices.value?.[productId];
@@ -82,6 +92,7 @@ export function Packs({
           {t('packs.noPrice')}
         </Text>
       ) : null;
+    const spoken = t('packs.buy', { amount, price });
     const busy = buying === productId;
     const disabled = !online || (buying !== null && !busy);
     return (
@@ -89,10 +100,10 @@ export function Packs({
         small
         guarded
         label={price}
-        spoken={t('packs.buy', { amount, price })}
+        spoken={spoken}
         busy={busy}
         disabled={disabled}
-        onPress={() => shop.buy(productId)}
+        onPress={() => buy(productId, spoken)}
         className="min-w-22"
       />
     );
@@ -101,6 +112,8 @@ export function Packs({
   return (
     <View className="gap-3">
       {notice && <PurchaseResult notice={notice} />}
+      {awaitingApproval.length > 0 && <PurchaseResult notice={{ kind: 'approval' }} />}
+      {unconfirmed && notice?.kind !== 'unconfirmed' && <PurchaseResult notice={{ kind: 'unconfirmed' }} />}
       {prices.state === 'failed' && (
         <Notice
           title={t('purchase.unreachable')}
@@ -112,11 +125,12 @@ export function Packs({
           const replies = costs.chat && t('packs.replies', { count: Math.floor(credits / costs.chat) });
           const images = costs.image && t('packs.images', { count: Math.floor(credits / costs.image) });
           const amount = amountOf(credits);
+          const worth = replies && images ? t('packs.worth', { replies, images }) : undefined;
           return (
             <Row
               key={productId}
               title={amount}
-              detail={replies && images ? t('packs.worth', { replies, images }) : undefined}
+              detail={awaitingApproval.includes(productId) ? t('packs.awaiting') : worth}
               leading={<Badge name="credits" colour="amber" />}
               trailing={offer(productId, amount)}
             />
@@ -124,6 +138,7 @@ export function Packs({
         })}
       </Group>
       {demo && <DemoControl {...demo} />}
+      {sheet}
     </View>
   );
 }

@@ -5,7 +5,6 @@ import type { Account } from '@/services/contract/account';
 import { Footnote } from '../ui/group';
 import { Placeholder } from '../ui/placeholder';
 import { Screen, Scrolling, useBottomInset } from '../ui/screen';
-import { useSheet } from '../ui/sheet';
 import { type Leaving, LeavingRows } from './leaving-rows';
 import { SupportRows } from './support-rows';
 
@@ -19,7 +18,6 @@ interface Props {
 /** All that a banned user has of the app. */
 export function BannedView({ account, contact, leaving, onCopy }: Props): ReactElement {
   const { t } = useTranslation();
-  const [sheet, openSheet] = useSheet();
   const paddingBottom = useBottomInset();
   return (
     <Screen title={t('banned.title')}>
@@ -34,12 +32,11 @@ export function BannedView({ account, contact, leaving, onCopy }: Props): ReactE
             <SupportRows accountId={account.id} contact={contact} onCopy={onCopy} />
           </View>
           <View>
-            <LeavingRows account={account} leaving={leaving} openSheet={openSheet} />
+            <LeavingRows leaving={leaving} />
             <Footnote>{t('banned.deletion')}</Footnote>
           </View>
         </View>
       </Scrolling>
-      {sheet}
     </Screen>
   );
 }

@@ -1,44 +1,62 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Account } from '@/services/contract/account';
+import { View } from 'react-native';
 import { useAmount } from '../credits/amount';
 import { Group, Row } from '../ui/group';
 import { Icon } from '../ui/icon';
-import type { useSheet } from '../ui/sheet';
+import { Notice } from '../ui/notice';
+import { Sheet } from '../ui/sheet';
 import { Spinner } from '../ui/spinner';
 
 export interface Leaving {
+  deletion: 'none' | 'underWay' | 'unconfirmed';
   signOut(): void;
   deleteAccount(): void;
-  deleting: boolean;
+  fetchBalance(): Promise<number | undefined>;
 }
 
-interface Props {
-  account: Account | undefined;
-  leaving: Leaving;
-  openSheet: ReturnType<typeof useSheet>[1];
-}
-
-export function LeavingRows({ account, leaving, openSheet }: Props): ReactElement {
+export function LeavingRows({ leaving }: { leaving: Leaving }): ReactElement {
   const { t } = useTranslation();
-  const amount = useAmount()(account?.balance);
-  const confirmDeletion = (): void =>
-    openSheet({
-      title: t('settings.deleteTitle'),
-      hint: t('settings.deleteHint', { amount }),
-      options: [{ label: t('settings.deleteConfirm'), icon: 'remove', destructive: true, run: leaving.deleteAccount }],
-    });
+  const amountOf = useAmount();
+  const [warning, setWarning] = useState<{ balance?: number } | null>(null);
+
+  // The cached balance may be old, so the warning quotes none until the server has answered.
+  function warn(): void {
+    setWarning({});
+    void leaving.fetchBalance().then((balance) => setWarning((shown) => shown && { balance }));
+  }
+  const hint =
+    warning?.balance === undefined
+      ? t('settings.deleteHintNoAmount')
+      : t('settings.deleteHint', { amount: amountOf(warning.balance) });
+  const confirm = { label: t('settings.deleteConfirm'), icon: 'remove', destructive: true, guarded: true } as const;
+
   return (
-    <Group>
-      <Row title={t('settings.signOut')} tone="tint" leading={<Icon name="signOut" />} onPress={leaving.signOut} />
-      {account && (
-        <Row
-          title={t('settings.delete')}
-          tone="danger"
-          leading={leaving.deleting ? <Spinner /> : <Icon name="remove" colour="danger" />}
-          onPress={confirmDeletion}
+    <View className="gap-3">
+      {leaving.deletion === 'unconfirmed' && (
+        <Notice title={t('settings.deleteUnconfirmed')} detail={t('settings.deleteUnconfirmedHint')} />
+      )}
+      {leaving.deletion === 'underWay' ? (
+        <Group>
+          <Row title={t('settings.deleting')} tone="muted" leading={<Spinner />} />
+        </Group>
+      ) : (
+        <Group>
+          <Row title={t('settings.signOut')} tone="tint" leading={<Icon name="signOut" />} onPress={leaving.signOut} />
+          <Row
+            title={t('settings.delete')}
+            tone="danger"
+            leading={<Icon name="remove" colour="danger" />}
+            onPress={warn}
+          />
+        </Group>
+      )}
+      {warning && (
+        <Sheet
+          content={{ title: t('settings.deleteTitle'), hint, options: [{ ...confirm, run: leaving.deleteAccount }] }}
+          onClose={() => setWarning(null)}
         />
       )}
-    </Group>
+    </View>
   );
 }

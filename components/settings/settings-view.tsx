@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Account } from '@/services/contract/account';
+import type { Account, ServerConfig } from '@/services/contract/account';
 import { REPLY_LANGUAGES } from '@/services/contract/languages';
 import { APP_LANGUAGES, type LanguageChoice } from '@/services/i18n';
 import { useAmount } from '../credits/amount';
@@ -11,29 +11,39 @@ import type { Loaded } from '../ui/loading';
 import { NotLoaded } from '../ui/placeholder';
 import { Screen, Scrolling } from '../ui/screen';
 import { useSheet } from '../ui/sheet';
+import { type Consent, ConsentSheet } from './consent-sheet';
 import { type Leaving, LeavingRows } from './leaving-rows';
+import { SupportRows } from './support-rows';
 
 interface Props {
   account: Loaded<Account>;
   language: LanguageChoice;
-  privacyPolicyUrl: string | null | undefined;
+  config: ServerConfig | undefined;
+  consent: Consent | undefined;
   leaving: Leaving;
   onLanguage(choice: LanguageChoice): void;
   onReplyLanguage(): void;
   onCredits(): void;
+  onAcknowledgements(): void;
+  onCopy(text: string): void;
 }
 
 export function SettingsView({
   account,
   language,
-  privacyPolicyUrl,
+  config,
+  consent,
   leaving,
   onLanguage,
   onReplyLanguage,
   onCredits,
+  onAcknowledgements,
+  onCopy,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [sheet, openSheet] = useSheet();
+  const [showsConsent, setShowsConsent] = useState(false);
+  const closeConsent = (): void => setShowsConsent(false);
   const { value: user } = account;
   const amount = useAmount()(user?.balance);
   const names = { device: t('settings.device'), ...APP_LANGUAGES };
@@ -58,7 +68,7 @@ export function SettingsView({
             <Group>
               <Row
                 typed
-                title={user.displayName || (user.email ?? '')}
+                title={user.displayName || (user.email ?? t('settings.account'))}
                 detail={user.email ?? undefined}
                 leading={
                   <View className="my-1 h-12 w-12 items-center justify-center rounded-full bg-wash">
@@ -93,20 +103,36 @@ export function SettingsView({
             </Group>
             <Footnote>{t('settings.replyHint')}</Footnote>
           </View>
-          {privacyPolicyUrl && (
-            <Group>
+          <Group>
+            {user && consent && (
+              <Row
+                title={t('consent.setting')}
+                value={t(consent.given ? 'consent.allowed' : 'consent.notAllowed')}
+                leading={<Badge name="sparkles" colour="solid" />}
+                onPress={() => setShowsConsent(true)}
+              />
+            )}
+            {config?.privacyPolicyUrl && (
               <Row
                 title={t('common.privacy')}
                 value=""
-                href={privacyPolicyUrl}
+                href={config.privacyPolicyUrl}
                 leading={<Badge name="privacy" colour="green" />}
               />
-            </Group>
-          )}
-          <LeavingRows account={user} leaving={leaving} openSheet={openSheet} />
+            )}
+            <Row
+              title={t('acknowledgements.title')}
+              value=""
+              leading={<Badge name="info" colour="violet" />}
+              onPress={onAcknowledgements}
+            />
+          </Group>
+          {user && <SupportRows accountId={user.id} contact={config?.supportContact} onCopy={onCopy} />}
+          <LeavingRows leaving={leaving} />
         </View>
       </Scrolling>
       {sheet}
+      {showsConsent && consent && <ConsentSheet consent={consent} onSaved={closeConsent} onClose={closeConsent} />}
     </Screen>
   );
 }

@@ -3,23 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ServerConfig } from '@/services/contract/account';
 import { DEMO_NAME, measureText } from '@/services/contract/limits';
-import { Button, Touch } from '../ui/button';
+import { PrivacyLink } from '../settings/privacy-link';
+import { Button } from '../ui/button';
 import { Counter, Field } from '../ui/field';
 import { Group, Row } from '../ui/group';
 import { Badge } from '../ui/icon';
-import { linkProps } from '../ui/link';
 import type { Loaded } from '../ui/loading';
 import { Logo } from '../ui/logo';
 import { Notice } from '../ui/notice';
 import { NotLoaded } from '../ui/placeholder';
 import { Scrolling, useBottomInset } from '../ui/screen';
 import { Text } from '../ui/text';
+import { AppleButton } from './apple-button';
 
 interface SignInFlow {
   status: 'idle' | 'busy' | 'failed';
+  lastEnd: 'expired' | 'deleted' | 'notDeleted' | 'deletionUnconfirmed' | null;
   start(demoName: string): void;
   /** Where Google must draw the button itself: call it with the element that will hold it. */
   drawButton?(host: unknown): void;
+  startWithApple?(): void;
 }
 
 interface Props {
@@ -33,6 +36,7 @@ function Entry({ config, flow, online }: Omit<Props, 'config'> & { config: Serve
   const [name, setName] = useState('Guest');
   const { standIns, modelProvider, privacyPolicyUrl } = config;
   const ready = online && measureText(name, DEMO_NAME).fit === 'ok';
+  const busy = flow.status === 'busy';
   const start = (): void => flow.start(name);
   return (
     <View className="gap-3">
@@ -54,22 +58,15 @@ function Entry({ config, flow, online }: Omit<Props, 'config'> & { config: Serve
       {flow.drawButton ? (
         <View ref={flow.drawButton} className="min-h-11 items-center" />
       ) : (
-        <Button label={t('signIn.google')} onPress={start} busy={flow.status === 'busy'} disabled={!ready} />
+        <Button label={t('signIn.google')} onPress={start} busy={busy} disabled={!ready} />
       )}
-      <Text size="footnote" tone="muted" align="center" className="px-2">
-        {modelProvider ? t('signIn.prompts', { provider: modelProvider }) : t('signIn.promptsDemo')}
-      </Text>
-      {privacyPolicyUrl && (
-        <Touch
-          label={t('common.privacy')}
-          className="-mt-3 justify-center self-center"
-          {...linkProps(privacyPolicyUrl)}
-        >
-          <Text size="footnote" tone="tint" className="underline">
-            {t('common.privacy')}
-          </Text>
-        </Touch>
-      )}
+      {flow.startWithApple && <AppleButton disabled={!online || busy} onPress={flow.startWithApple} />}
+      <View>
+        <Text size="footnote" tone="muted" align="center" className="px-2">
+          {modelProvider ? t('signIn.prompts', { provider: modelProvider }) : t('signIn.promptsDemo')}
+        </Text>
+        <PrivacyLink url={privacyPolicyUrl} />
+      </View>
     </View>
   );
 }
@@ -77,9 +74,20 @@ function Entry({ config, flow, online }: Omit<Props, 'config'> & { config: Serve
 export function SignInView({ config, ...entry }: Props): ReactElement {
   const { t } = useTranslation();
   const { value } = config;
+  const { lastEnd } = entry.flow;
   return (
     <View className="w-full max-w-[460px] flex-1 self-center" style={{ paddingBottom: useBottomInset() }}>
       <Scrolling>
+        {lastEnd && (
+          <View className="pt-4">
+            <Notice
+              title={t(`sessionEnd.${lastEnd}`)}
+              detail={t(`sessionEnd.${lastEnd}Hint`)}
+              icon={lastEnd === 'deleted' ? 'check' : undefined}
+              calm={lastEnd === 'deleted' || lastEnd === 'expired'}
+            />
+          </View>
+        )}
         <View className="grow justify-center gap-8 py-8">
           <View className="items-center gap-2">
             <Logo />

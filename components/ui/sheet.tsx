@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,13 +26,14 @@ export interface SheetContent {
   options: SheetOption[];
 }
 
-function Sheet({
-  content: { title, hint, options },
-  onClose,
-}: {
-  content: SheetContent;
+interface FrameProps {
+  label: string;
+  children: ReactNode;
   onClose(): void;
-}): ReactElement {
+}
+
+/** Rises over the screen, with Cancel at its foot. */
+export function SheetFrame({ label, children, onClose }: FrameProps): ReactElement {
   const { t } = useTranslation();
   const direction = useDirection();
   const { top, bottom } = useSafeAreaInsets();
@@ -43,7 +44,7 @@ function Sheet({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       animationType="fade"
-      aria-label={title}
+      aria-label={label}
       onRequestClose={onClose}
     >
       <Flow direction={direction} className="flex-1 justify-end bg-scrim" style={{ paddingTop: top }}>
@@ -52,32 +53,7 @@ function Sheet({
           className={`${COLUMN} grow-0 rounded-t-large border-t border-line bg-ground`}
           contentContainerClassName="gap-2 p-3"
         >
-          <Group>
-            <View className="gap-1 p-4">
-              <Text level={2} strong typed align="center" numberOfLines={2}>
-                {title}
-              </Text>
-              {Boolean(hint) && (
-                <Text size="detail" tone="muted" align="center">
-                  {hint}
-                </Text>
-              )}
-            </View>
-            {options.map(({ label, icon, destructive, chosen, guarded, run }, index) => (
-              <Row
-                key={index}
-                title={label}
-                tone={destructive ? 'danger' : 'ink'}
-                leading={icon && <Icon name={icon} size={20} colour={destructive ? 'danger' : 'tint'} />}
-                chosen={chosen}
-                guarded={guarded}
-                onPress={() => {
-                  onClose();
-                  run();
-                }}
-              />
-            ))}
-          </Group>
+          {children}
           <Touch
             label={t('common.cancel')}
             onPress={onClose}
@@ -91,6 +67,40 @@ function Sheet({
         </ScrollView>
       </Flow>
     </Modal>
+  );
+}
+
+export function Sheet({ content, onClose }: { content: SheetContent; onClose(): void }): ReactElement {
+  const { title, hint, options } = content;
+  return (
+    <SheetFrame label={title} onClose={onClose}>
+      <Group>
+        <View className="gap-1 p-4">
+          <Text level={2} strong typed align="center" numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(hint) && (
+            <Text size="detail" tone="muted" align="center">
+              {hint}
+            </Text>
+          )}
+        </View>
+        {options.map(({ label, icon, destructive, chosen, guarded, run }, index) => (
+          <Row
+            key={index}
+            title={label}
+            tone={destructive ? 'danger' : 'ink'}
+            leading={icon && <Icon name={icon} size={20} colour={destructive ? 'danger' : 'tint'} />}
+            chosen={chosen}
+            guarded={guarded}
+            onPress={() => {
+              onClose();
+              run();
+            }}
+          />
+        ))}
+      </Group>
+    </SheetFrame>
   );
 }
 

@@ -33,9 +33,13 @@ export async function cachedFile({ name, mediaType, download, signedOut }: Wante
   return fileStore.save(name, bytes, mediaType);
 }
 
-/** Those whose names start so; with no prefix, all. */
-export function removeFiles(prefix = ''): Promise<void> {
+function removeWhere(isUnwanted: (name: string) => boolean): Promise<void> {
   return orElse(undefined, async () =>
-    fileStore.remove((await fileStore.list()).map(({ name }) => name).filter((name) => name.startsWith(prefix))),
+    fileStore.remove((await fileStore.list()).map(({ name }) => name).filter(isUnwanted)),
   );
 }
+
+/** Those whose names start so; with no prefix, all. */
+export const removeFiles = (prefix = ''): Promise<void> => removeWhere((name) => name.startsWith(prefix));
+
+export const removeDownloads = (): Promise<void> => removeWhere((name) => !name.includes('draft'));

@@ -5,11 +5,11 @@ import { deviceStore } from '@/services/device/store';
 import { type Loaded, loadedOf } from '../cache/queries';
 import { useServerConfig } from '../server-config';
 import { useScope } from '../session/scope';
+import { Checkout, type CheckoutState, IDLE } from './checkout';
 import { type DemoControl, demoStore, useDemoStore } from './demo-store';
-import { Till, type TillState } from './till';
 
-const TillContext = createContext<Till | null>(null);
-const NO_TILL = createStore<TillState>(() => ({ buying: null, notice: null }));
+const CheckoutContext = createContext<Checkout | null>(null);
+const NO_CHECKOUT = createStore<CheckoutState>(() => IDLE);
 
 const useIsDemo = (): boolean | undefined => useServerConfig().value?.standIns.includes('store');
 
@@ -17,15 +17,15 @@ const useIsDemo = (): boolean | undefined => useServerConfig().value?.standIns.i
 export function PurchasesProvider({ children }: { children: ReactNode }): ReactElement {
   const scope = useScope();
   const isDemo = useIsDemo();
-  const till = useMemo(() => {
+  const checkout = useMemo(() => {
     const store = isDemo ? demoStore(scope.api) : deviceStore;
-    return store && isDemo !== undefined ? new Till(store, scope) : null;
+    return store && isDemo !== undefined ? new Checkout(store, scope) : null;
   }, [isDemo, scope]);
-  useEffect(() => till?.open(), [till]);
-  return <TillContext value={till}>{children}</TillContext>;
+  useEffect(() => checkout?.open(), [checkout]);
+  return <CheckoutContext value={checkout}>{children}</CheckoutContext>;
 }
 
-export interface Shop extends TillState {
+export interface Shop extends CheckoutState {
   /** The store's own wording, by product id. */
   prices: Loaded<Record<string, string>>;
   buy(productId: string): void;
@@ -34,14 +34,17 @@ export interface Shop extends TillState {
 
 /** Null where nothing is sold. */
 export function useShop(): Shop | null {
-  const till = useContext(TillContext);
+  const checkout = useContext(CheckoutContext);
   const productIds = useServerConfig().value?.packs.map(({ productId }) => productId) ?? [];
   const prices = loadedOf(
-    useQuery({ queryKey: ['prices', productIds], queryFn: till ? () => till.store.prices(productIds) : skipToken }),
+    useQuery({
+      queryKey: ['prices', productIds],
+      queryFn: checkout ? () => checkout.store.prices(productIds) : skipToken,
+    }),
   );
-  const demo = useDemoStore(useIsDemo() === true, () => void till?.recover());
-  const state = useStore(till?.state ?? NO_TILL);
+  const demo = useDemoStore(useIsDemo() === true, () => void checkout?.recover());
+  const state = useStore(checkout?.state ?? NO_CHECKOUT);
   // What was said of an earlier try is not shown again on the next visit.
-  useEffect(() => () => till?.state.setState({ notice: null }), [till]);
-  return till && { ...state, prices, demo, buy: (productId) => till.buy(productId) };
+  useEffect(() => () => checkout?.state.setState({ notice: null }), [checkout]);
+  return checkout && { ...state, prices, demo, buy: (productId) => checkout.buy(productId) };
 }

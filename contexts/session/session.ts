@@ -1,12 +1,23 @@
 import { create } from 'zustand';
-import { Api, publicApi } from '@/services/api/client';
+import { Api } from '@/services/api/client';
+import type { SignInAnswer } from '@/services/contract/account';
+import type { ErrorDetail } from '@/services/contract/errors';
 import { secretStore } from '@/services/device/secret-store';
-import { orElse } from '@/services/device/storage';
+import { orElse, storage } from '@/services/device/storage';
 import { ACCOUNT_KEY } from '../credits/balance';
 import { hideAllToasts } from '../toasts';
-import { openScope, type Session, type UserScope, wipeUserData } from './user-scope';
+import { openScope, type Session, type UserScope, wipeAllButDrafts, wipeUserData } from './user-scope';
+
+/** Why a session ended, where it was not a plain sign-out. `notDeleted` is an expiry that stopped a deletion. */
+export type SessionEnd = 'expired' | 'deleted' | 'notDeleted' | 'deletionUnconfirmed';
+export type Deletion = 'none' | 'underWay' | 'unconfirmed';
+
+/** Names the user whose session expired, and whose drafts wait on this device. */
+const DRAFTS_OWNER = 'drafts-owner';
 
 export const useCurrentScope = create<UserScope | null>(() => null);
+export const useSessionEnd = create<SessionEnd | null>(() => null);
+export const useDeletion = create<Deletion>(() => 'none');
 
 let wiping: Promise<unknown> = Promise.resolve();
 
@@ -15,46 +26,66 @@ function storedSession(): Promise<Session | null | undefined> {
   return orElse(undefined, async () => JSON.parse((await secretStore.read()) ?? 'null') as Session | null);
 }
 
-async function forget(token: string): Promise<void> {
+async function forget({ token, userId }: Session, { keepDrafts }: { keepDrafts: boolean }): Promise<void> {
   const stored = await storedSession();
   // In a browser, another tab may have signed in since.
   if (stored && stored.token !== token) return;
+  await (keepDrafts ? storage.write(DRAFTS_OWNER, userId) : storage.remove(DRAFTS_OWNER));
   await orElse(undefined, secretStore.clear);
-  await wipeUserData();
+  await (keepDrafts ? wipeAllButDrafts(userId) : wipeUserData());
 }
 
 /** Does nothing for a session that is over, so a late 401 cannot sign the next user out. */
-export function endSession(token: string): void {
+export function endSession(token: string, end: SessionEnd | null): void {
   const scope = useCurrentScope.getState();
   if (!scope || scope.token !== token) return;
+  useSessionEnd.setState(end, true);
   useCurrentScope.setState(null, true);
+  useDeletion.setState('none');
   scope.close();
   hideAllToasts();
-  wiping = forget(token);
+  wiping = forget(scope, { keepDrafts: end === 'expired' || end === 'notDeleted' });
 }
 
-const open = (session: Session): Promise<UserScope> => openScope(session, () => endSession(session.token));
+function onRejected(token: string, { accountDeleted }: ErrorDetail): void {
+  const deletion = useDeletion.getState();
+  if (accountDeleted) endSession(token, 'deleted');
+  // A deletion that is under way learns from its own answer how it ended.
+  else if (deletion !== 'underWay') endSession(token, deletion === 'none' ? 'expired' : 'notDeleted');
+}
+
+const open = (session: Session): Promise<UserScope> =>
+  openScope(session, (detail) => onRejected(session.token, detail));
 
 export async function restoreSession(): Promise<void> {
   const session = await storedSession();
-  if (session) useCurrentScope.setState(await open(session), true);
+  if (session) return useCurrentScope.setState(await open(session), true);
+  if (session === undefined) return;
+  const draftsOwner = await storage.read<string>(DRAFTS_OWNER);
+  if (draftsOwner) useSessionEnd.setState('expired', true);
   // The app may have been killed halfway through a sign-out.
-  else if (session === null) wiping = wipeUserData();
+  wiping = draftsOwner ? wipeAllButDrafts(draftsOwner) : wipeUserData();
 }
 
-export async function signIn(idToken: string): Promise<void> {
-  const { token, account } = await publicApi.call('POST /auth/google', { body: { idToken } });
+export async function startSession({ token, account }: SignInAnswer): Promise<void> {
   await wiping;
   if (useCurrentScope.getState()) return;
+  const draftsOwner = await storage.read<string>(DRAFTS_OWNER);
+  if (draftsOwner && draftsOwner !== account.id) await wipeUserData();
   const session = { token, userId: account.id };
   await orElse(undefined, () => secretStore.write(JSON.stringify(session)));
+  await storage.remove(DRAFTS_OWNER);
   const scope = await open(session);
   await scope.queries.prefetchQuery({ queryKey: ACCOUNT_KEY, queryFn: () => account, meta: { keep: true } });
   useCurrentScope.setState(scope, true);
+  useSessionEnd.setState(null, true);
 }
 
 export function signOut({ token, lastRequests }: UserScope): void {
-  endSession(token);
+  const deletion = useDeletion.getState();
+  // Revoking the token now could overtake the deletion, which would then be refused.
+  if (deletion === 'underWay') return;
+  endSession(token, deletion === 'unconfirmed' ? 'deletionUnconfirmed' : null);
   // The scope's own client is cut by now.
   const api = new Api({ token, signal: new AbortController().signal, onRejected() {} });
   Promise.allSettled([...lastRequests].map((request) => request(api)))

@@ -4,7 +4,7 @@ import { Api } from '@/services/api/client';
 import type { Credentials } from '@/services/api/http';
 import { storage } from '@/services/device/storage';
 import { keepOnDisk } from '../cache/disk-cache';
-import { removeFiles } from '../cache/file-cache';
+import { removeDownloads, removeFiles } from '../cache/file-cache';
 import { createQueryClient } from '../cache/queries';
 
 const USER_DATA = 'user:';
@@ -61,4 +61,9 @@ export function perUser<Value>(create: (scope: UserScope) => Value): (scope: Use
 
 export async function wipeUserData(): Promise<void> {
   await Promise.all([storage.removeUnder(USER_DATA), removeFiles()]);
+}
+
+/** Leaves what exists only on this device, for when its user signs in again. */
+export async function wipeAllButDrafts(userId: string): Promise<void> {
+  await Promise.all([storage.removeUnder(storagePrefixOf(userId) + CACHE), removeDownloads()]);
 }

@@ -1,4 +1,5 @@
 // Each adapter here has a phone module and a `.web.ts` twin, and both satisfy its type.
+import type { AppleSignInRequest } from '../contract/account';
 import type { PurchaseRequest } from '../contract/credits';
 import type { Failure } from '../contract/errors';
 
@@ -16,6 +17,12 @@ export interface GoogleSignIn {
     host: unknown,
     options: { clientId: string; locale: string; onToken(idToken: string): void },
   ): Promise<void>;
+}
+
+export interface AppleSignIn {
+  isAvailable(): Promise<boolean>;
+  /** Opens Apple's sheet, and hands the credential to `send`. It rejects when cancelled. */
+  prompt(send: (credential: AppleSignInRequest) => Promise<void>): Promise<void>;
 }
 
 /** Calls back with the present state and with each change. Unknown counts as online. */
@@ -55,7 +62,7 @@ export type PurchaseNotice =
 
 export interface StorePurchase {
   request: PurchaseRequest;
-  /** Tells the store that the credits were granted. */
+  /** Tells the store that nothing more is owed for it. */
   finish(): Promise<void>;
 }
 

@@ -16,7 +16,9 @@ const NOTICES: Record<string, 'cancelled' | 'approval' | 'unreachable' | 'unconf
   'service-timeout': 'unreachable',
 };
 
-/** Paid but not finished. They outlive a sign-out, since iOS delivers each only once a launch. */
+const IS_IOS = Platform.OS === 'ios';
+
+/** Ordered but not finished. They outlive a sign-out, since iOS delivers each only once a launch. */
 const held = new Map<string, StorePurchase>();
 let listener: StoreListener | undefined;
 let subscribed = false;
@@ -28,13 +30,15 @@ function noticeOf({ code = '', message }: { code?: string; message: string }): P
 
 function hold(purchase: iap.Purchase): StorePurchase | undefined {
   const { id, productId, purchaseToken, purchaseState } = purchase;
-  if (!purchaseToken || purchaseState === 'pending') return undefined;
+  // Play tells the server whether a payment is still pending. The App Store does not, so it must not be sent one.
+  if (!purchaseToken || (IS_IOS && purchaseState === 'pending')) return undefined;
   held.set(id, {
-    request: { platform: Platform.OS === 'ios' ? 'ios' : 'android', productId, purchaseToken },
+    request: { platform: IS_IOS ? 'ios' : 'android', productId, purchaseToken },
     async finish() {
-      await iap.finishTransaction({ purchase, isConsumable: true }).catch((error: { code?: string }) => {
-        // The server consumes too, and may have been first.
-        if (error.code !== 'item-not-owned') throw error;
+      await iap.finishTransaction({ purchase, isConsumable: true }).catch((error: unknown) => {
+        // On Android the server consumes too, and expo-iap reports "it was first" like any other failure. Play lists
+        // a purchase again if it is really left.
+        if (IS_IOS) throw error;
       });
       held.delete(id);
     },
@@ -48,8 +52,8 @@ async function connect(): Promise<void> {
     subscribed = true;
     iap.purchaseErrorListener((error) => listener?.onNoSale(noticeOf(error)));
     iap.purchaseUpdatedListener((purchase) => {
-      const paid = hold(purchase);
-      if (paid) listener?.onPurchase(paid);
+      const ordered = hold(purchase);
+      if (ordered) listener?.onPurchase(ordered);
       else listener?.onNoSale({ kind: purchase.purchaseState === 'pending' ? 'approval' : 'unconfirmed' });
     });
   }
@@ -83,7 +87,7 @@ export const deviceStore: Store | null = {
   async unfinished() {
     await connect();
     // On iOS the available purchases leave consumables out.
-    const listed = await (Platform.OS === 'ios' ? iap.getPendingTransactionsIOS() : iap.getAvailablePurchases());
+    const listed = await (IS_IOS ? iap.getPendingTransactionsIOS() : iap.getAvailablePurchases());
     for (const purchase of listed) if (!held.has(purchase.id)) hold(purchase);
     return [...held.values()];
   },

@@ -24,12 +24,13 @@ test('cancelled, unreachable and awaiting approval each have their message, and 
   await expect(app.text('330 credits')).toBeVisible();
 });
 
-test('a purchase that was paid but not verified is granted at the next launch', async ({ app, page }) => {
+test('a purchase that was paid but not verified is granted at the next launch', async ({ app }) => {
   await app.signIn();
   await app.press(/^Balance/);
-  await page.route('**/purchases/verify', (route) => route.abort(), { times: 1 });
+  const reconnect = await app.cutOff('**/purchases/verify');
   await app.press(/^Buy 100 credits/);
   await expect(app.text(/^Your purchase is safe/)).toBeVisible();
+  await reconnect();
   await app.open('/');
   await app.expectBalance(130);
 });
@@ -44,7 +45,7 @@ test("outside a demo, the web build signs in through Google's button and sells n
     route.fulfill({ contentType: 'text/javascript', body: script }),
   );
   await app.open('/');
-  await expect(app.text(/your prompts are sent to OpenAI/)).toBeVisible();
+  await expect(app.text(/The AI tools use OpenAI/)).toBeVisible();
   await expect(page.getByRole('link', { name: 'Privacy policy' })).toHaveAttribute(
     'href',
     'https://example.com/privacy',

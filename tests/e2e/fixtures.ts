@@ -26,7 +26,9 @@ export class App {
     return this.page.getByRole('textbox').last();
   }
 
-  async signIn() {
+  /** As a user who has already agreed to share with the models, unless told otherwise. */
+  async signIn({ consented = true } = {}) {
+    if (consented) await (await this.api()).call('PATCH', '/me', { consentedTo: ['stand-in'] });
     await this.open('/');
     await this.box.fill(this.name);
     await this.press('Continue with Google');

@@ -11,6 +11,7 @@ const ACCOUNT = {
   balance: 30,
   replyLanguage: 'auto',
   welcomeWithheld: false,
+  consentedTo: ['OpenAI'],
 };
 const CONFIG = {
   costs: { chat: 1, image: 4 },
@@ -55,7 +56,7 @@ test("the whole app, with the phone's modules: sign in, chat, make an image and 
     },
   });
   renderRouter('./app');
-  expect(await screen.findByText(/your prompts are sent to OpenAI/)).toBeTruthy();
+  expect(await screen.findByText(/The AI tools use OpenAI/)).toBeTruthy();
 
   const tellConnectivity = NetInfo.addEventListener.mock.lastCall[0];
   act(() => tellConnectivity({ isConnected: false }));

@@ -9,7 +9,25 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  };
+});
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication/src/AppleAuthentication.types'),
+  AppleAuthenticationButton: ({ onPress }) =>
+    jest.requireActual('react').createElement(jest.requireActual('react-native').Button, {
+      title: 'Continue with Apple',
+      onPress,
+    }),
+  isAvailableAsync: async () => jest.requireActual('react-native').Platform.OS === 'ios',
+  formatFullName: ({ givenName, familyName }) => [givenName, familyName].filter(Boolean).join(' '),
+  signInAsync: jest.fn(),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },

@@ -1,21 +1,24 @@
 import { render } from '@testing-library/react-native';
 import { BackgroundWork } from '@/contexts/background-work';
 import { ScopeProvider } from '@/contexts/session/scope';
-import { restoreSession, signIn, signOut, useCurrentScope } from '@/contexts/session/session';
+import { restoreSession, signOut, useCurrentScope } from '@/contexts/session/session';
+import { signInWithGoogle } from '@/contexts/session/sign-in';
 import { useToasts } from '@/contexts/toasts';
 import { settle, wire } from './wire';
 
 // Helpers for tests of contexts, which need a signed-in user but no screen. They need fake timers.
 
+export const accountOf = (id) => ({ id, balance: 30, consentedTo: ['OpenAI', 'Replicate', 'stand-in'] });
+
 export const wireWithSignIn = (routes = {}) =>
   wire({
     'POST /auth/google': (exchange) =>
-      exchange.json({ token: `token-${exchange.body.idToken}`, account: { id: exchange.body.idToken, balance: 30 } }),
+      exchange.json({ token: `token-${exchange.body.idToken}`, account: accountOf(exchange.body.idToken) }),
     ...routes,
   });
 
 export async function signInAs(name) {
-  await signIn(name);
+  await signInWithGoogle(name);
   return useCurrentScope.getState();
 }
 

@@ -50,8 +50,8 @@ class Exchange {
     return this.open(200, undefined, mediaType).bytes(bytes).close();
   }
 
-  refuse(status, code) {
-    return this.open(status, { error: { code, message: code } });
+  refuse(status, code, detail?) {
+    return this.open(status, { error: { code, message: code, ...detail } });
   }
 }
 

@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 import { SettingsView } from '@/components/settings/settings-view';
 import { useLeaving } from '@/contexts/account';
+import { useConsent } from '@/contexts/consent';
 import { useAccount } from '@/contexts/credits/balance';
 import { chooseLanguage, useLanguageChoice } from '@/contexts/language';
 import { go } from '@/contexts/navigation';
 import { useServerConfig } from '@/contexts/server-config';
+import { copyText } from '@/contexts/toasts';
 
 export default function Settings(): ReactElement {
   return (
     <SettingsView
       account={useAccount()}
       language={useLanguageChoice()}
-      privacyPolicyUrl={useServerConfig().value?.privacyPolicyUrl}
+      config={useServerConfig().value}
+      consent={useConsent()}
       leaving={useLeaving()}
       onLanguage={chooseLanguage}
       onReplyLanguage={() => go.to('/reply-language')}
       onCredits={go.credits}
+      onAcknowledgements={() => go.to('/acknowledgements')}
+      onCopy={copyText}
     />
   );
 }

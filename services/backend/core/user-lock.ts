@@ -86,7 +86,7 @@ export function withUserLock<Result>(
 /** A transaction on behalf of a caller, who may have been deleted since the token was checked. */
 export function asUser<Result>(db: Db, userId: string, work: UserWork<LockedUser, Result>): Promise<Result> {
   return withUserLock(db, userId, (tx, user) => {
-    if (!user || user.deleted) throw signedOut();
+    if (!user || user.deleted) throw signedOut({ accountDeleted: true });
     return work(tx, user);
   });
 }

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { AcknowledgementsView } from '@/components/settings/acknowledgements-view';
+import { go } from '@/contexts/navigation';
+
+export default function Acknowledgements(): ReactElement {
+  return <AcknowledgementsView onBack={go.back} />;
+}

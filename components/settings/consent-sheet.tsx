@@ -1,0 +1,70 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../ui/button';
+import { Group, Row } from '../ui/group';
+import { Badge } from '../ui/icon';
+import { Notice } from '../ui/notice';
+import { SheetFrame } from '../ui/sheet';
+import { Text } from '../ui/text';
+import { PrivacyLink } from './privacy-link';
+
+export interface Consent {
+  /** A stand-in has no name. */
+  recipients: { name: string | null; gets: 'prompts' | 'videos' }[];
+  given: boolean;
+  privacyPolicyUrl: string | null;
+  saving: boolean;
+  failed: boolean;
+  change(give: boolean, onSaved?: () => void): void;
+}
+
+const BADGES = {
+  prompts: { name: 'sparkles', colour: 'solid' },
+  videos: { name: Clapperboard, colour: 'violet' },
+} as const;
+
+interface Props {
+  consent: Consent;
+  onSaved?(): void;
+  onClose(): void;
+}
+
+/** Says who gets what. It asks for consent, or offers to withdraw the consent that is given. */
+export function ConsentSheet({ consent, onSaved, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { recipients, given, privacyPolicyUrl, saving, failed } = consent;
+  const title = t(given ? 'consent.setting' : 'consent.title');
+  return (
+    <SheetFrame label={title} onClose={onClose}>
+      <View className="gap-1 px-4 py-3">
+        <Text level={2} size="heading" strong align="center">
+          {title}
+        </Text>
+        <Text size="detail" tone="muted" align="center">
+          {t(given ? 'consent.givenHint' : 'consent.hint')}
+        </Text>
+      </View>
+      <Group>
+        {recipients.map(({ name, gets }) => (
+          <Row
+            key={gets}
+            title={name ?? t('consent.standIn')}
+            detail={t(`consent.${gets}`)}
+            leading={<Badge {...BADGES[gets]} />}
+          />
+        ))}
+      </Group>
+      <PrivacyLink url={privacyPolicyUrl} />
+      {failed && <Notice title={t('consent.notSaved')} />}
+      <Button
+        guarded
+        label={t(given ? 'consent.withdraw' : 'consent.allow')}
+        look={given ? 'tinted' : 'filled'}
+        busy={saving}
+        onPress={() => consent.change(!given, onSaved)}
+      />
+    </SheetFrame>
+  );
+}

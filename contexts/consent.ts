@@ -1,0 +1,89 @@
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { ApiError } from '@/services/api/http';
+import type { ServerConfig } from '@/services/contract/account';
+import { useChangeAccount } from './account';
+import { addModelGate } from './actions/model-gate';
+import { useAccount } from './credits/balance';
+import { useServerConfig } from './server-config';
+import { useScope } from './session/scope';
+import { showFailure } from './toasts';
+
+/** What is recorded for a demo's stand-in, so that the user is asked again when a real provider takes its place. */
+const STAND_IN = 'stand-in';
+
+interface Recipient {
+  /** Null for a stand-in. */
+  name: string | null;
+  gets: 'prompts' | 'videos';
+}
+
+interface Consent {
+  recipients: Recipient[];
+  /** It covers every recipient. A provider that the operator adds or changes needs it anew. */
+  given: boolean;
+  privacyPolicyUrl: string | null;
+  saving: boolean;
+  failed: boolean;
+  change(give: boolean, onSaved?: () => void): void;
+}
+
+function recipientsOf({ modelProvider, costs, standIns }: ServerConfig): Recipient[] {
+  const model: Recipient = { name: modelProvider, gets: 'prompts' };
+  const video: Recipient = {
+    name: standIns.includes('video') ? null : 'Replicate',
+    gets: 'videos',
+  };
+  return costs.video === undefined ? [model] : [model, video];
+}
+
+/** Undefined until the server has named its providers. It is kept with the account, so it holds on every device. */
+export function useConsent(): Consent | undefined {
+  const config = useServerConfig().value;
+  // An account that 0.1.0 cached has no such list.
+  const consentedTo = useAccount().value?.consentedTo ?? [];
+  const { mutate, isPending, isError } = useChangeAccount();
+  if (!config) return undefined;
+  const recipients = recipientsOf(config);
+  const names = [...new Set(recipients.map(({ name }) => name ?? STAND_IN))];
+  return {
+    recipients,
+    given: names.every((name) => consentedTo.includes(name)),
+    privacyPolicyUrl: config.privacyPolicyUrl,
+    saving: isPending,
+    failed: isError,
+    change: (give, onSuccess) => mutate({ consentedTo: give ? names : [] }, { onSuccess }),
+  };
+}
+
+/** Holds back every request to a model until consent is given. While one waits, it gives the question to show. */
+export function useConsentGate(): { consent: Consent; onClose(): void } | undefined {
+  const scope = useScope();
+  const consent = useConsent();
+  const isLoading = [useServerConfig().state, useAccount().state].includes('loading');
+  const given = consent?.given ?? false;
+  const [held, setHeld] = useState<((allowed: boolean) => void)[]>([]);
+
+  const isGiven = useRef(given);
+  useLayoutEffect(() => void (isGiven.current = given), [given]);
+  // Before any plain effect, since a screen may ask a model as it opens.
+  useLayoutEffect(
+    () =>
+      addModelGate(scope, async () => isGiven.current || new Promise((answer) => setHeld((all) => [...all, answer]))),
+    [scope],
+  );
+
+  function release(allowed: boolean): void {
+    for (const answer of held) answer(allowed);
+    setHeld((all) => all.filter((answer) => !held.includes(answer)));
+  }
+  useEffect(() => {
+    if (held.length === 0) return;
+    if (given) release(true);
+    else if (!consent && !isLoading) {
+      release(false);
+      showFailure(new ApiError('network'));
+    }
+  });
+
+  return consent && held.length > 0 && !given && !isLoading ? { consent, onClose: () => release(false) } : undefined;
+}

@@ -1,0 +1,20 @@
+import { ensureDeleted } from '@/services/api/deletion';
+import { ApiError } from '@/services/api/http';
+import { ACCOUNT_KEY } from '../credits/balance';
+import { endSession, useDeletion } from './session';
+import type { UserScope } from './user-scope';
+
+export async function deleteAccount({ api, queries, token }: UserScope): Promise<void> {
+  if (useDeletion.getState() === 'underWay') return;
+  useDeletion.setState('underWay');
+  try {
+    await ensureDeleted(() => api.call('DELETE /me'));
+    endSession(token, 'deleted');
+  } catch (error) {
+    if (error instanceof ApiError && error.failure === 'signed_out')
+      return endSession(token, error.detail.accountDeleted ? 'deleted' : 'notDeleted');
+    useDeletion.setState('unconfirmed');
+    // If it did go through, the next answer says so.
+    void queries.invalidateQueries({ queryKey: ACCOUNT_KEY });
+  }
+}
