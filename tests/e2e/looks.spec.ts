@@ -73,6 +73,8 @@ for (const [look, { use = {}, textSize, language = 'en' }] of Object.entries(LOO
       await app.press(words.chats.new);
       await check('chat-empty', app.box);
       await send('Summarize photosynthesis');
+      await check('consent', page.getByRole('dialog'));
+      await app.press(words.consent.allow);
       await check('chat', app.button(words.chat.options));
       await send('Write a function that counts words');
       await check('chat-code', app.text(/to ignore case$/));
@@ -124,6 +126,9 @@ for (const [look, { use = {}, textSize, language = 'en' }] of Object.entries(LOO
       await app.press(words.settings.delete);
       await check('deletion', page.getByRole('dialog'));
       await app.press(words.common.cancel);
+      await app.press(words.acknowledgements.title);
+      await check('acknowledgements', app.text(words.acknowledgements.fonts));
+      await back();
       await app.press(starting(words.settings.replyLanguage));
       await check('languages', page.getByRole('radio').first());
       await back();
