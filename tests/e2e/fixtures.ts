@@ -66,6 +66,13 @@ export class App {
     await this.press('Generate · 4 credits');
   }
 
+  /** The app reads these in place of the demo's public settings. */
+  withConfig(changes) {
+    return this.page.route('**/api/config', async (route) =>
+      route.fulfill({ json: { ...(await (await route.fetch()).json()), ...changes } }),
+    );
+  }
+
   /** The server gets the next request to this address, and its answer is dropped on the way back. */
   loseAnswer(method, address) {
     let lost = false;
