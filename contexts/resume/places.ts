@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import type { EntrySection, RewritableSection } from '@/services/contract/resume.values';
 import { go } from '../navigation';
 
@@ -8,7 +7,7 @@ interface Opening {
   inPlace?: boolean;
 }
 
-const open = (path: string, { inPlace }: Opening = {}): void => (inPlace ? router.replace(path) : go.to(path));
+const open = (path: string, { inPlace }: Opening = {}): void => (inPlace ? go.replace : go.to)(path);
 
 /** The screens of one resume. */
 export interface ResumePlaces {

@@ -5,13 +5,16 @@
   sheet.contacts.map(it => box(if it.link == none { it.text } else { link(it.link, it.text) })).join([ #h(gap, weak: true) ])
 }
 
-// The dates end the first line of an entry. A grid would be slower, and would put them later in the reading order.
-#let with-dates(head, dates) = [#head #h(1fr) #box(dates)]
+// A box stands on its bottom edge, which has to be the baseline for its text to line up with the rest.
+#let inline(width: auto, body) = box(width: width, text(bottom-edge: "baseline", body))
+
+// The dates end an entry's title. The word joiner takes the filling space along if they need a line of their own.
+#let with-dates(head, dates) = [#head #box()#h(1fr)#sym.wj#inline(h(1em) + dates)]
 
 // Hanging paragraphs look like Typst's own list, which takes three times as long to set.
 #let points(entry, marker, gap) = {
   set par(hanging-indent: 1em, spacing: gap)
-  let lead = box(width: 1em, text(bottom-edge: "baseline", marker))
+  let lead = inline(width: 1em, marker)
   for point in entry.points { par(lead + point) }
 }
 
