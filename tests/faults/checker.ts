@@ -1,6 +1,7 @@
 import { checkRoadmaps } from './career-operations';
 import { checkChats } from './chat-checker';
 import { checkResumes } from './resume-operations';
+import { checkVoiceTurns } from './voice-operations';
 
 export const PACK_CREDITS = 15;
 
@@ -17,7 +18,9 @@ export async function checkPerson(person, sql) {
   if (deletions.get(client.id) === 'done') faults.push('a deleted account is back');
 
   const spent = new Set(rows.filter(({ reason }) => reason === 'spend').map(({ action_id }) => action_id));
-  const asked = new Map([...turns, ...images, ...resumeWork, ...roadmaps].map((intent) => [intent.id, intent]));
+  const asked = new Map(
+    [...turns, ...images, ...resumeWork, ...roadmaps, ...person.voiceTurns].map((intent) => [intent.id, intent]),
+  );
   for (const id of spent) if (!asked.has(id)) faults.push(`a charge that nobody asked for: ${id}`);
   for (const { id, accepted } of asked.values())
     if (accepted && !spent.has(id)) faults.push(`accepted work has no spend: ${id}`);
@@ -50,6 +53,7 @@ export async function checkPerson(person, sql) {
   faults.push(...(await checkChats(person, sql)));
   faults.push(...(await checkResumes(person, sql)));
   faults.push(...(await checkRoadmaps(person)));
+  faults.push(...checkVoiceTurns(person));
 
   const grants = async () =>
     (await client.all('/ledger'))

@@ -3,6 +3,7 @@ import { Client, drain, eventsOf, uuid } from '../support/client';
 import { smallPicture } from '../support/pictures';
 import { CAREER_OPERATIONS } from './career-operations';
 import { RESUME_OPERATIONS } from './resume-operations';
+import { VOICE_OPERATIONS } from './voice-operations';
 
 /** All that one user has asked for and been told. The checker holds the server to it. */
 export class Person {
@@ -10,6 +11,7 @@ export class Person {
   images = [];
   resumeWork = [];
   roadmaps = [];
+  voiceTurns = [];
   purchases = [];
   /** By id, the account's too: 'asked' or 'done'. */
   deletions = new Map();
@@ -162,5 +164,6 @@ export const OPERATIONS = {
   ],
   ...RESUME_OPERATIONS,
   ...CAREER_OPERATIONS,
+  ...VOICE_OPERATIONS,
   deleteAccount: [1, (user) => remove(user, user.person.client.id, '/me')],
 };

@@ -10,6 +10,7 @@ export async function startShakyModel() {
   const picture = await smallPicture();
   const calls = new Map();
   const standIn = await startModelStandIn(async (call) => {
+    if (call.kind === 'transcription') return call.transcript(call.request.file.bytes.toString().split('\n').at(-1));
     const [, fate, id] = call.prompt.match(/([a-z]+) ([\da-f-]{36})/) ?? [];
     calls.set(id, (calls.get(id) ?? 0) + 1);
     if (fate === 'stall') return;

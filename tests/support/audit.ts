@@ -32,6 +32,8 @@ const MONEY_RULES = {
     where kind = 'resume_import' and state <> 'done'`,
   'a roadmap and its charge disagree': `select id from roadmaps join actions using (id)
     where case when state = 'done' then jsonb_array_length(steps) not between 5 and 8 else steps <> '[]' end`,
+  'a voice answer and its charge disagree': `select id from voice_turns join actions using (id)
+    where kind = 'voice' and (state = 'done') <> (reply is not null)`,
   'purchases and their ledger rows disagree': `select 1 as id where (select coalesce(sum(credits), 0) from purchases)
     <> (select coalesce(sum(delta), 0) from ledger where reason = 'purchase')`,
   'a store refund takes more than its purchase gave': `select key_hash as id from purchases
