@@ -1,39 +1,52 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Conversation } from '@/services/contract/chat';
+import type { Conversation, SearchHit } from '@/services/contract/chat';
+import { SEARCH_TEXT } from '@/services/contract/chat.values';
 import { Button, IconButton } from '../ui/button';
+import { Counter } from '../ui/field';
 import { GroupSlice } from '../ui/group';
 import { List } from '../ui/list';
 import type { Listing } from '../ui/loading';
 import { Placeholder } from '../ui/placeholder';
 import { Screen } from '../ui/screen';
-import { useSheet } from '../ui/sheet';
+import { SearchBox } from '../ui/search-box';
 import { SwipeArea, SwipeRow } from '../ui/swipe-row';
+import { type ChatChanges, useChatMenu } from './chat-menu';
 import { ChatRow } from './chat-row';
+import { SearchResults } from './search-results';
 
 interface Props {
   chats: Listing<Conversation>;
+  changes: ChatChanges;
+  search: {
+    typed: string;
+    type(text: string): void;
+    /** Missing while the box is blank. */
+    hits?: Listing<SearchHit>;
+    onDeviceOnly: boolean;
+    open(hit: SearchHit): void;
+  };
   onOpen(id: string): void;
   onNew(): void;
   onDelete(id: string): void;
 }
 
-export function ChatListView({ chats, onOpen, onNew, onDelete }: Props): ReactElement {
+function Chats({ chats, changes, onOpen, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
-  const [sheet, openSheet] = useSheet();
-  const openMenu = ({ id, title }: Conversation): void =>
-    openSheet({
-      title,
-      options: [{ label: t('common.delete'), icon: 'remove', destructive: true, run: () => onDelete(id) }],
-    });
+  const [menu, openChatMenu] = useChatMenu(changes);
+  const openMenu = (chat: Conversation): void =>
+    openChatMenu(chat, [
+      { label: t('common.delete'), icon: 'remove', destructive: true, run: () => onDelete(chat.id) },
+    ]);
 
   return (
-    <Screen title={t('chats.title')} action={<Button small icon="newChat" label={t('chats.new')} onPress={onNew} />}>
+    <>
       <SwipeArea>
         <List
           listing={chats}
           keyOf={({ id }) => id}
+          extraData={chats.items}
           estimatedItemSize={63}
           empty={
             <View className="pt-32">
@@ -50,7 +63,7 @@ export function ChatListView({ chats, onOpen, onNew, onDelete }: Props): ReactEl
                   <IconButton
                     quiet
                     icon="more"
-                    label={t('chats.options', { title: chat.title })}
+                    label={t('chats.options', { title: chat.title || t('chats.untitled') })}
                     onPress={() => openMenu(chat)}
                   />
                 </View>
@@ -59,7 +72,25 @@ export function ChatListView({ chats, onOpen, onNew, onDelete }: Props): ReactEl
           )}
         />
       </SwipeArea>
-      {sheet}
+      {menu}
+    </>
+  );
+}
+
+export function ChatListView(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const { chats, search, onNew } = props;
+  const { typed, hits, onDeviceOnly } = search;
+  const isEmpty = chats.state === 'ready' && chats.items.length === 0 && typed === '';
+  return (
+    <Screen title={t('chats.title')} action={<Button small icon="newChat" label={t('chats.new')} onPress={onNew} />}>
+      {!isEmpty && <SearchBox label={t('chats.search')} value={typed} onChange={search.type} />}
+      <Counter text={typed} limit={SEARCH_TEXT} />
+      {hits ? (
+        <SearchResults query={typed} hits={hits} onDeviceOnly={onDeviceOnly} onOpen={search.open} />
+      ) : (
+        <Chats {...props} />
+      )}
     </Screen>
   );
 }

@@ -1,16 +1,26 @@
+import pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Conversation } from '@/services/contract/chat';
 import { shortMoment } from '@/services/i18n/dates';
 import { Row } from '../ui/group';
+import { Icon } from '../ui/icon';
 
 interface Props {
   chat: Conversation;
   onOpen(id: string): void;
 }
 
-export function ChatRow({ chat: { id, title, updatedAt }, onOpen }: Props): ReactElement {
+export function ChatRow({ chat: { id, title, pinned, updatedAt }, onOpen }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const moment = shortMoment(updatedAt, i18n.language);
-  return <Row typed title={title || t('tabs.chats')} detail={moment} onPress={() => onOpen(id)} />;
+  return (
+    <Row
+      typed
+      title={title || t('chats.untitled')}
+      detail={pinned ? `${t('chats.pinned')} · ${moment}` : moment}
+      trailing={pinned && <Icon filled name={pin} size={15} colour="muted" />}
+      onPress={() => onOpen(id)}
+    />
+  );
 }

@@ -1,94 +1,128 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Message } from '@/services/contract/chat';
+import type { Conversation, Message } from '@/services/contract/chat';
 import type { ReportRequest } from '@/services/contract/reports';
 import { useAmount } from '../credits/amount';
 import { BalanceChip } from '../credits/balance-chip';
 import type { Paying } from '../paid/paid-button';
 import { RefusalNotice, UnreachableNotice } from '../paid/refusal-notice';
-import { reportSheet } from '../paid/report-sheet';
-import type { Listing } from '../ui/loading';
+import { IconButton } from '../ui/button';
 import { NotLoaded, Placeholder } from '../ui/placeholder';
 import { COLUMN, Screen } from '../ui/screen';
-import { type SheetOption, useSheet } from '../ui/sheet';
+import { useSheet } from '../ui/sheet';
+import { type ChatChanges, useChatMenu } from './chat-menu';
 import type { Activity } from './composer';
-import { MessageList } from './message-list';
-import { MessageRow, type ShownMessage } from './message-row';
+import { MessageList, type ShownMessages } from './message-list';
+import { messageOptions } from './message-menu';
+import { MessageRow, type Offers, type ShownMessage } from './message-row';
+import type { PhotoSource } from './photos';
+import { transcriptOf } from './transcript';
 
-interface Props {
-  title: string | undefined;
+interface Props extends PhotoSource {
+  /** Missing for a new chat. */
+  conversation: Conversation | undefined;
   chat: {
-    /** Oldest first. */
-    messages: Listing<ShownMessage>;
+    messages: ShownMessages;
+    /** The message or turn that the chat is open at. With none, it is open at its end. */
+    at: string | undefined;
     asking: Paying;
     activity: Activity;
     /** A reply is being written, and the server cannot be reached. */
     unreachable: boolean;
+    toEnd(): void;
     retry(question: Message): void;
+    regenerate(question: Message): void;
+    continueReply(): void;
+    edit(question: Message): void;
+    stepTo(turnId: string): void;
     remove(message: Message): void;
   };
+  /** The message that a search led to. */
+  hitId: string | undefined;
+  changes: ChatChanges;
   /** The composer holds the draft itself, so that typing does not draw the messages again. */
   composer: ReactNode;
   onBack(): void;
   onCopy(text: string): void;
+  onShareText(title: string, text: string): void;
+  onShareChat(title: string, write: (messages: Message[]) => string): void;
   onReport(report: ReportRequest): void;
 }
 
-export function ChatView({ title, chat, composer, onBack, onCopy, onReport }: Props): ReactElement {
+function offersAfter(reply: ShownMessage, question: ShownMessage | undefined, chat: Props['chat']): Offers {
+  if (reply.role !== 'assistant' || reply.state === 'pending') return {};
+  if (reply.refunded > 0) return { retry: question && (() => chat.retry(question)) };
+  const { items, newer } = chat.messages;
+  if (newer || items.at(-1)?.id !== reply.id) return {};
+  return {
+    regenerate: question && (() => chat.regenerate(question)),
+    continueReply: reply.truncated ? chat.continueReply : undefined,
+  };
+}
+
+export function ChatView(props: Props): ReactElement {
+  const { conversation, chat, hitId, composer, usePhoto, onCopy, onShareText, onShareChat } = props;
   const { t } = useTranslation();
   const [sheet, openSheet] = useSheet();
-  const { messages, asking, activity, unreachable } = chat;
+  const [chatMenu, openChatMenu] = useChatMenu(props.changes);
+  const { messages, at, asking, activity, unreachable } = chat;
   const cost = useAmount()(asking.cost);
-  const canRetry = asking.online && activity === 'idle';
+  const isIdle = asking.online && activity === 'idle';
+  const isEmpty = messages.items.length === 0;
+  const title = conversation?.title || t(isEmpty && messages.state === 'ready' ? 'chats.new' : 'tabs.chats');
 
   function openMenu(message: ShownMessage): void {
-    const { id, role, state } = message;
-    const text = message.growing?.getState() ?? message.text;
-    const report = reportSheet(t, (reason) => onReport({ kind: 'reply', targetId: id, reason }));
-    const options: SheetOption[] = [];
-    if (text) options.push({ label: t('common.copy'), icon: 'copy', run: () => onCopy(text) });
-    if (text && role === 'assistant' && state !== 'pending')
-      options.push({ label: t('report.action'), icon: 'report', run: () => openSheet(report) });
-    if (state !== 'pending')
-      options.push({ label: t('common.delete'), icon: 'remove', destructive: true, run: () => chat.remove(message) });
+    const share = (text: string): void => onShareText(title, text);
+    const actions = { copy: onCopy, share, report: props.onReport, edit: chat.edit, remove: chat.remove, openSheet };
+    const options = messageOptions(t, message, actions);
     if (options.length > 0) openSheet({ title: t('chat.options'), options });
   }
 
-  const questionOf = ({ turnId }: ShownMessage): ShownMessage | undefined =>
-    messages.items.find((other) => other.turnId === turnId && other.role === 'user');
-
   function draw(message: ShownMessage): ReactElement {
-    const question = message.refunded > 0 ? questionOf(message) : undefined;
+    const question = messages.items.find(({ turnId, role }) => turnId === message.turnId && role === 'user');
     return (
       <MessageRow
-        message={message}
+        {...{ message, asking, isIdle, usePhoto, onCopy }}
+        isHit={message.id === hitId && hitId === at}
+        opensTurn={message.role === 'user' || !question}
+        offers={offersAfter(message, question, chat)}
+        onStep={chat.stepTo}
         onMenu={openMenu}
-        onCopy={onCopy}
-        retry={question && { enabled: canRetry, run: () => chat.retry(question) }}
       />
     );
   }
 
-  const isEmpty = messages.items.length === 0;
+  const shareChat = (): void => onShareChat(title, (all) => transcriptOf(t, title, all));
+  const actions = (
+    <>
+      <BalanceChip balance={asking.balance} onPress={asking.getCredits} />
+      {conversation && (
+        <IconButton
+          icon="more"
+          label={t('chats.menu')}
+          onPress={() => openChatMenu(conversation, [{ label: t('chats.share'), icon: 'share', run: shareChat }])}
+        />
+      )}
+    </>
+  );
+
   return (
-    <Screen
-      background="page"
-      title={title || t(isEmpty && messages.state === 'ready' ? 'chats.new' : 'tabs.chats')}
-      onBack={onBack}
-      action={<BalanceChip balance={asking.balance} onPress={asking.getCredits} />}
-    >
+    <Screen background="page" title={title} onBack={props.onBack} action={actions}>
       {messages.state !== 'ready' ? (
         <NotLoaded {...messages} />
-      ) : isEmpty ? (
+      ) : isEmpty && messages.nextState === 'ready' ? (
         <View className="flex-1 overflow-hidden">
           <Placeholder icon="sparkles" title={t('chats.empty')} hint={t('chat.cost', { cost })} />
         </View>
       ) : (
         <MessageList
+          key={at}
           messages={messages}
+          at={at}
+          onEnd={chat.toEnd}
           draw={draw}
-          redrawWhen={`${canRetry} ${messages.items.length}`}
+          redrawWhen={`${isIdle} ${cost} ${title} ${messages.items.length} ${!messages.newer}`}
           sending={activity === 'sending'}
         />
       )}
@@ -98,6 +132,7 @@ export function ChatView({ title, chat, composer, onBack, onCopy, onReport }: Pr
       </View>
       {composer}
       {sheet}
+      {chatMenu}
     </Screen>
   );
 }

@@ -1,12 +1,18 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import '@/contexts/language';
 import { Composer } from './composer';
 
-function show(text, available = true) {
-  const chat = { activity: 'idle', send: jest.fn(), stop: jest.fn() };
-  const onChange = jest.fn();
-  render(<Composer draft={{ text, mode: null }} onChange={onChange} chat={chat} available={available} />);
-  return { ...chat, onChange, box: screen.getByLabelText('Message') };
+function show(text, { photos = [], busy = false } = {}) {
+  const [send, onChange] = [jest.fn(), jest.fn()];
+  render(
+    <Composer
+      composing={{ draft: { text, mode: null, photos }, change: onChange, send, photos: { busy } }}
+      chat={{ activity: 'idle', asking: { cost: 1 } }}
+      usePhoto={() => ({ value: 'file:///photo.jpeg', state: 'ready' })}
+      available
+    />,
+  );
+  return { send, onChange, box: screen.getByLabelText('Message') };
 }
 
 test('on a phone, Return adds a line and sends nothing', () => {
@@ -29,4 +35,13 @@ test('a chip changes only the mode', () => {
   const { onChange, send } = show('My draft');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Essay' }));
   expect([onChange.mock.calls, send.mock.calls]).toEqual([[[{ mode: 'essay' }]], []]);
+});
+
+test('photos alone can be sent, but not while another is being scaled, and a fifth cannot be added', async () => {
+  const photos = ['a', 'b', 'c', 'd'].map((id) => ({ id }));
+  show('', { photos });
+  expect(screen.getByRole('button', { name: 'Add photos' })).toBeDisabled();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
+  show('Look', { photos: photos.slice(1), busy: true });
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });

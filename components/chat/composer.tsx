@@ -1,14 +1,21 @@
+import attach from 'lucide-react-native/icons/plus';
+import camera from 'lucide-react-native/icons/camera';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInputKeyPressEvent, View } from 'react-native';
+import { PHOTOS_PER_QUESTION } from '@/services/contract/chat.values';
 import { CHAT_MODES, type ChatMode } from '@/services/contract/choices';
 import { CHAT_TEXT, measureText } from '@/services/contract/limits';
-import { IconButton, Touch } from '../ui/button';
+import { useAmount } from '../credits/amount';
+import { Button, IconButton, Touch } from '../ui/button';
 import { pauseGuardedButtons } from '../ui/double-tap';
 import { Counter, Field } from '../ui/field';
+import { Notice } from '../ui/notice';
 import { COLUMN } from '../ui/screen';
+import { useSheet } from '../ui/sheet';
 import { Sideways } from '../ui/sideways';
 import { Text } from '../ui/text';
+import { DraftPhotos, type Photo, type PhotoSource } from './photos';
 
 /** Safari ends a composition before its Enter, which then shows only by this code. */
 const INPUT_METHOD_KEY = 229;
@@ -20,29 +27,60 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return plainEnter && Platform.OS === 'web' && !window.matchMedia('(pointer: coarse)').matches;
 }
 
-export type Activity = 'idle' | 'sending' | 'replying';
+export type Activity = 'idle' | 'sending' | 'replying' | 'stepping';
 
 interface Question {
   text: string;
   mode: ChatMode | null;
 }
 
-interface Props {
-  draft: Question;
-  onChange(changes: Partial<Question>): void;
-  chat: { activity: Activity; send(): void; stop(): void };
+interface Props extends PhotoSource {
+  composing: {
+    draft: Question & { photos: Photo[] };
+    change(changes: Partial<Question>): void;
+    photos: { busy: boolean; add(source: 'camera' | 'library'): void; remove(photo: Photo): void };
+    send(): void;
+    /** Only while a question is edited. */
+    cancelEdit?(): void;
+  };
+  chat: { activity: Activity; asking: { cost: number | undefined }; stop(): void };
   /** Online, and the chat is loaded. */
   available: boolean;
 }
 
-export function Composer({
-  draft: { text, mode },
-  onChange,
-  chat: { activity, send, stop },
-  available,
-}: Props): ReactElement {
+function ModeChips({ mode, onChoose }: { mode: ChatMode | null; onChoose(mode: ChatMode | null): void }): ReactElement {
   const { t } = useTranslation();
-  const canSend = available && activity === 'idle' && measureText(text, CHAT_TEXT).fit === 'ok';
+  return (
+    <Sideways className="gap-2 px-3">
+      {CHAT_MODES.map((one) => (
+        <Touch
+          key={one}
+          role="checkbox"
+          aria-checked={one === mode}
+          label={t(`mode.${one}`)}
+          onPress={() => onChoose(one === mode ? null : one)}
+          className="justify-center"
+        >
+          <View className={`rounded-full px-3.5 py-1.5 ${one === mode ? 'bg-solid' : 'bg-well'}`}>
+            <Text size="detail" tone={one === mode ? 'white' : 'ink'}>
+              {t(`mode.${one}`)}
+            </Text>
+          </View>
+        </Touch>
+      ))}
+    </Sideways>
+  );
+}
+
+export function Composer({ composing, chat: { activity, asking, stop }, available, usePhoto }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const cost = useAmount()(asking.cost);
+  const { draft, change, photos, send, cancelEdit } = composing;
+  const { text, mode } = draft;
+  const { fit } = measureText(text, CHAT_TEXT);
+  const isQuestion = fit === 'ok' || (fit === 'short' && draft.photos.length > 0);
+  const canSend = available && activity === 'idle' && isQuestion && !photos.busy;
   // A reply can end by itself just as a finger comes down on Stop, whose place Send then takes.
   useEffect(() => (activity === 'replying' ? pauseGuardedButtons : undefined), [activity]);
 
@@ -52,51 +90,66 @@ export function Composer({
     if (canSend) send();
   }
 
+  function choosePhotoSource(): void {
+    openSheet({
+      title: t('chat.addPhotos'),
+      hint: t('chat.photoLimit', { most: PHOTOS_PER_QUESTION }),
+      options: [
+        { label: t('chat.takePhoto'), icon: camera, run: () => photos.add('camera') },
+        { label: t('chat.choosePhotos'), icon: 'image', run: () => photos.add('library') },
+      ],
+    });
+  }
+
   return (
     <View className={`${COLUMN} pb-2`}>
-      <Sideways className="gap-2 px-3">
-        {CHAT_MODES.map((one) => (
-          <Touch
-            key={one}
-            role="checkbox"
-            aria-checked={one === mode}
-            label={t(`mode.${one}`)}
-            onPress={() => onChange({ mode: one === mode ? null : one })}
-            className="justify-center"
-          >
-            <View className={`rounded-full px-3.5 py-1.5 ${one === mode ? 'bg-solid' : 'bg-well'}`}>
-              <Text size="detail" tone={one === mode ? 'white' : 'ink'}>
-                {t(`mode.${one}`)}
-              </Text>
-            </View>
-          </Touch>
-        ))}
-      </Sideways>
-      <Counter text={text} limit={CHAT_TEXT} />
-      <View className="mx-3 mt-0.5 flex-row items-end rounded-[24px] border border-line bg-surface px-0.5 web:focus-within:border-tint">
-        <Field
-          multiline
-          label={t('chat.message')}
-          placeholder={mode ? t(`modeHint.${mode}`) : t('chat.message')}
-          value={text}
-          onChangeText={(typed) => onChange({ text: typed })}
-          onKeyPress={onKeyPress}
-          className="max-h-36 min-h-11 flex-1 px-3.5 py-2.5"
-        />
-        {activity === 'replying' ? (
-          <IconButton prominent guarded icon="stop" label={t('chat.stop')} onPress={stop} disabled={!available} />
-        ) : (
-          <IconButton
-            prominent
-            guarded
-            icon="send"
-            label={t('chat.send')}
-            onPress={send}
-            busy={activity === 'sending'}
-            disabled={!canSend}
+      {cancelEdit && (
+        <View className="px-3 pt-1">
+          <Notice
+            calm
+            icon="edit"
+            title={t('chat.editing')}
+            detail={t('chat.editingHint', { cost })}
+            action={<Button small look="plain" label={t('common.cancel')} onPress={cancelEdit} />}
           />
-        )}
+        </View>
+      )}
+      <ModeChips mode={mode} onChoose={(chosen) => change({ mode: chosen })} />
+      <Counter text={text} limit={CHAT_TEXT} />
+      <View className="mx-3 mt-0.5 rounded-[24px] border border-line bg-surface px-0.5 web:focus-within:border-tint">
+        <DraftPhotos photos={draft.photos} busy={photos.busy} usePhoto={usePhoto} onRemove={photos.remove} />
+        <View className="flex-row items-end">
+          <IconButton
+            icon={attach}
+            label={t('chat.addPhotos')}
+            onPress={choosePhotoSource}
+            disabled={photos.busy || draft.photos.length >= PHOTOS_PER_QUESTION}
+          />
+          <Field
+            multiline
+            label={t('chat.message')}
+            placeholder={mode ? t(`modeHint.${mode}`) : t('chat.message')}
+            value={text}
+            onChangeText={(typed) => change({ text: typed })}
+            onKeyPress={onKeyPress}
+            className="max-h-36 min-h-11 min-w-0 flex-1 py-2.5 pe-1"
+          />
+          {activity === 'replying' ? (
+            <IconButton prominent guarded icon="stop" label={t('chat.stop')} onPress={stop} disabled={!available} />
+          ) : (
+            <IconButton
+              prominent
+              guarded
+              icon="send"
+              label={t('chat.send')}
+              onPress={send}
+              busy={activity === 'sending'}
+              disabled={!canSend}
+            />
+          )}
+        </View>
       </View>
+      {sheet}
     </View>
   );
 }

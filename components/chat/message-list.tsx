@@ -4,13 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 import { IconButton } from '../ui/button';
 import { List } from '../ui/list';
-import type { Listing } from '../ui/loading';
+import type { Listing, LoadState } from '../ui/loading';
+import { NotLoaded } from '../ui/placeholder';
 import type { ShownMessage } from './message-row';
 
 const AWAY_FROM_END = 160;
 
+/** Oldest first. `newer` is there while the end of the chat is not loaded. */
+export type ShownMessages = Listing<ShownMessage> & { newer?: { state: LoadState; load(): void } };
+
 interface Props {
-  messages: Listing<ShownMessage>;
+  messages: ShownMessages;
+  /** The message or turn to start at, in place of the end. */
+  at: string | undefined;
+  /** Loads the end of the chat. */
+  onEnd(): void;
   draw(message: ShownMessage): ReactElement;
   /** Rows are drawn again when this changes. */
   redrawWhen: string;
@@ -19,10 +27,12 @@ interface Props {
 }
 
 /** Follows a growing reply only while the reader is at the end. */
-export function MessageList({ messages, draw, redrawWhen, sending }: Props): ReactElement {
+export function MessageList({ messages, at, onEnd, draw, redrawWhen, sending }: Props): ReactElement {
   const { t } = useTranslation();
   const list = useRef<LegendListRef>(null);
   const [away, setAway] = useState(false);
+  const { items, newer } = messages;
+  const [start] = useState(() => items.findIndex(({ id, turnId }) => id === at || turnId === at));
   const toEnd = (): void => void list.current?.scrollToEnd({ animated: false });
   useEffect(() => void (sending && toEnd()), [sending]);
 
@@ -44,14 +54,16 @@ export function MessageList({ messages, draw, redrawWhen, sending }: Props): Rea
         draw={draw}
         extraData={redrawWhen}
         estimatedItemSize={140}
-        initialScrollAtEnd
-        maintainScrollAtEnd
+        {...(start < 0 ? { initialScrollAtEnd: true } : { initialScrollIndex: start })}
+        maintainScrollAtEnd={start < 0}
+        onEndReached={newer?.load}
+        ListFooterComponent={newer && <NotLoaded state={newer.state} retry={newer.load} />}
         maintainVisibleContentPosition
         onScroll={onScroll}
       />
-      {away && (
+      {(away || newer) && (
         <View className="absolute bottom-2 self-center rounded-full border border-line bg-surface">
-          <IconButton icon="down" label={t('chat.toEnd')} onPress={toEnd} />
+          <IconButton icon="down" label={t('chat.toEnd')} onPress={at ? onEnd : toEnd} />
         </View>
       )}
     </View>

@@ -5,27 +5,46 @@ import type { Message } from '@/services/contract/chat';
 import { directionOf } from '@/services/i18n/direction';
 import { Markdown } from '../markdown/markdown';
 import { OutcomeNotice } from '../paid/outcome';
+import { PaidButton, type Paying } from '../paid/paid-button';
 import { Button, IconButton, Touch } from '../ui/button';
 import { Flow } from '../ui/flow';
 import { type GrowingText, useLatestText } from '../ui/growing-text';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
+import { type Photo, type PhotoSource, QuestionPhotos } from './photos';
+import { cleanTextOf } from './transcript';
+import { VersionStepper } from './version-stepper';
 
 export interface ShownMessage extends Message {
   growing?: GrowingText;
+  photos?: Photo[];
 }
 
-interface Props {
+/** What the user can pay for after a reply. Each is missing where it does not apply. */
+export interface Offers {
+  retry?(): void;
+  regenerate?(): void;
+  continueReply?(): void;
+}
+
+interface Props extends PhotoSource {
   message: ShownMessage;
+  /** A search led here. */
+  isHit: boolean;
+  /** The first message of its turn, which carries the way to the other versions. */
+  opensTurn: boolean;
+  offers: Offers;
+  asking: Paying;
+  /** Online, with nothing under way in this chat. */
+  isIdle: boolean;
+  onStep(turnId: string): void;
   onMenu(message: ShownMessage): void;
-  /** Missing when the reply's question is gone. */
-  retry?: { enabled: boolean; run(): void };
   onCopy(text: string): void;
 }
 
-function Question({ message, onMenu }: Props): ReactElement {
+function Question({ message, onMenu, usePhoto }: Props): ReactElement {
   const { t } = useTranslation();
-  const { text, mode } = message;
+  const { text, mode, photos } = message;
   const openMenu = (): void => onMenu(message);
   return (
     <View className="items-end gap-1 py-2">
@@ -34,35 +53,52 @@ function Question({ message, onMenu }: Props): ReactElement {
           {t(`mode.${mode}`)}
         </Text>
       )}
-      <Touch
-        label={text}
-        accessibilityHint={t('chat.options')}
-        onPress={openMenu}
-        onLongPress={openMenu}
-        className="max-w-[85%] rounded-large bg-solid px-4 py-2.5"
-      >
-        <Flow direction={directionOf(text)}>
-          <Text tone="white">{text}</Text>
-        </Flow>
-      </Touch>
+      {photos && <QuestionPhotos photos={photos} usePhoto={usePhoto} />}
+      {text === '' ? (
+        <IconButton quiet icon="more" label={t('chat.options')} onPress={openMenu} />
+      ) : (
+        <Touch
+          label={text}
+          accessibilityHint={t('chat.options')}
+          onPress={openMenu}
+          onLongPress={openMenu}
+          className="max-w-[85%] rounded-large bg-solid px-4 py-2.5"
+        >
+          <Flow direction={directionOf(text)}>
+            <Text tone="white">{text}</Text>
+          </Flow>
+        </Touch>
+      )}
     </View>
   );
 }
 
 /** Says how a reply ended, if not well, and what came back. */
-function Ending({ message, retry }: Props): ReactElement | null {
+function Ending({ message, offers: { retry, continueReply }, asking, isIdle }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { state, truncated, refunded } = message;
   if (state === 'pending' || (state === 'done' && !truncated)) return null;
   if (state === 'done' || (state === 'stopped' && refunded === 0)) {
     return (
-      <Text size="footnote" tone="muted">
-        {t(state === 'done' ? 'outcome.truncated' : 'outcome.stopped')}
-      </Text>
+      <View className="items-start gap-2">
+        <Text size="footnote" tone="muted">
+          {t(state === 'done' ? 'outcome.truncated' : 'outcome.stopped')}
+        </Text>
+        {continueReply && (
+          <PaidButton
+            small
+            look="tinted"
+            action={asking}
+            label={t('chat.continue')}
+            disabled={!isIdle}
+            onPress={continueReply}
+          />
+        )}
+      </View>
     );
   }
   const action = retry && state !== 'blocked' && (
-    <Button small guarded icon="retry" label={t('common.retry')} disabled={!retry.enabled} onPress={retry.run} />
+    <Button small guarded icon="retry" label={t('common.retry')} disabled={!isIdle} onPress={retry} />
   );
   return <OutcomeNotice outcome={message} action={action} />;
 }
@@ -81,7 +117,7 @@ function GrowingBody({ message, onCopy }: Props): ReactElement | null {
 
 function Reply(props: Props): ReactElement {
   const { t } = useTranslation();
-  const { message, onMenu, onCopy } = props;
+  const { message, offers, asking, isIdle, onMenu, onCopy } = props;
   const pending = message.state === 'pending';
   return (
     <View className="pt-2">
@@ -95,16 +131,35 @@ function Reply(props: Props): ReactElement {
         <GrowingBody {...props} />
         <Ending {...props} />
       </Pressable>
-      <View className="-mx-3 min-h-11 flex-row">
+      <View className="-mx-3 min-h-11 flex-row flex-wrap items-center">
         {!pending && message.text !== '' && (
-          <IconButton quiet icon="copy" label={t('common.copy')} onPress={() => onCopy(message.text)} />
+          <IconButton quiet icon="copy" label={t('common.copy')} onPress={() => onCopy(cleanTextOf(message))} />
         )}
         {!pending && <IconButton quiet icon="more" label={t('chat.options')} onPress={() => onMenu(message)} />}
+        {offers.regenerate && isIdle && (
+          <PaidButton
+            small
+            look="plain"
+            icon="retry"
+            action={asking}
+            label={t('chat.regenerate')}
+            onPress={offers.regenerate}
+            className="ms-auto shrink"
+          />
+        )}
       </View>
     </View>
   );
 }
 
 export function MessageRow(props: Props): ReactElement {
-  return props.message.role === 'user' ? <Question {...props} /> : <Reply {...props} />;
+  const { message, isHit, opensTurn, isIdle, onStep } = props;
+  const stepper = opensTurn && <VersionStepper message={message} enabled={isIdle} onStep={onStep} />;
+  return (
+    <View className={isHit ? 'rounded-group bg-caution px-3' : ''}>
+      {message.role === 'user' && <Question {...props} />}
+      {stepper}
+      {message.role === 'assistant' && <Reply {...props} />}
+    </View>
+  );
 }

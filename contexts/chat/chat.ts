@@ -1,74 +1,86 @@
-import { useEffect, useMemo } from 'react';
-import { ensureDeleted } from '@/services/api/deletion';
+import { useEffect, useMemo, useState } from 'react';
 import type { Message } from '@/services/contract/chat';
+import { i18n } from '@/services/i18n';
 import { type PaidAction, usePaidAction, usePendingActions } from '../actions/paid-action';
-import { type GrowingText, growingTextOf, stopText } from '../actions/streamed-text';
-import { type Listing, replaceItem, useList } from '../cache/lists';
-import { creditsMoved } from '../credits/balance';
+import { stopText } from '../actions/streamed-text';
 import { useScope } from '../session/scope';
-import type { UserScope } from '../session/user-scope';
 import { showFailure } from '../toasts';
-import { draftOf, useNewChatId } from './drafts';
-import { CONVERSATIONS_KEY, messagePagesOf, messagesKey } from './keys';
-import { type Asked, expectedMessages, readReply, REPLY } from './replies';
+import { changeDraft, discardDraft, editName, type Question } from './drafts';
+import { deleteMessage, type ShownMessages, useLatestMessages, useShownMessages } from './messages';
+import { photosOf } from './photos';
+import { type Asked, readReply, REPLY } from './replies';
+import { showVersionOf } from './versions';
 
 export interface Chat {
-  /** Oldest first. */
-  messages: Listing<Message & { growing?: GrowingText }>;
+  messages: ShownMessages;
+  /** The message or turn that the chat is open at. With none, it is open at its end. */
+  at: string | undefined;
   asking: PaidAction<Asked>;
-  activity: 'idle' | 'sending' | 'replying';
+  activity: 'idle' | 'sending' | 'replying' | 'stepping';
   /** A reply is being written, and the server cannot be reached. */
   unreachable: boolean;
-  send(): void;
+  toEnd(): void;
   stop(): void;
   retry(question: Message): void;
+  regenerate(question: Message): void;
+  continueReply(): void;
+  /** Puts the question into the text box. */
+  edit(question: Message): void;
+  stepTo(turnId: string): void;
   remove(message: Message): void;
 }
 
-/** Newest first, as stored. A new chat is known to be empty. */
-function useStoredMessages(id: string): Listing<Message> {
-  const { api } = useScope();
-  const isNew = useNewChatId() === id;
-  const stored = useList(messagesKey(id), messagePagesOf(api, id), !isNew);
-  return isNew ? { ...stored, state: 'ready' } : stored;
-}
-
-async function deleteMessage({ api, queries }: UserScope, id: string, messageId: string): Promise<void> {
-  await ensureDeleted(() => api.call('DELETE /conversations/:id/messages/:messageId', { params: { id, messageId } }));
-  replaceItem(queries, messagesKey(id), messageId, null);
-  creditsMoved(queries);
-  // The chat may have been named after this message.
-  await queries.invalidateQueries({ queryKey: CONVERSATIONS_KEY });
-}
-
-export function useChat(chatId: string): Chat {
+export function useChat(chatId: string, openAt?: string): Chat {
   const scope = useScope();
-  const stored = useStoredMessages(chatId);
-  const asking = usePaidAction(REPLY, chatId);
-  const { sending } = asking;
+  const [at, setAt] = useState(openAt);
+  const [isStepping, setStepping] = useState(false);
+  const latest = useLatestMessages(chatId);
+  const paid = usePaidAction(REPLY, chatId);
+  const toEnd = (): void => setAt(undefined);
+  const start: typeof paid.start = (asked) => {
+    toEnd();
+    paid.start(asked);
+  };
 
-  const running = useMemo(
-    () => stored.items.filter(({ state }) => state === 'pending').map(({ turnId }) => turnId),
-    [stored.items],
-  );
-  const { unreachable } = usePendingActions(REPLY, running, { showsRefunds: true });
+  const pending = useMemo(() => latest.items.filter(({ state }) => state === 'pending'), [latest.items]);
+  const running = useMemo(() => pending.map(({ turnId }) => turnId), [pending]);
+  // A refunded version leaves the screen, so a toast has to tell of it.
+  const { unreachable } = usePendingActions(REPLY, running, { showsRefunds: !pending.some((one) => one.versions) });
   useEffect(() => running.forEach((turnId) => readReply(scope, chatId, turnId)), [scope, chatId, running]);
 
-  const items = useMemo(() => {
-    const isStored = stored.items.some(({ turnId }) => turnId === sending?.id);
-    return [...(sending && !isStored ? expectedMessages(sending) : []), ...stored.items]
-      .map((one) => (one.state === 'pending' ? { ...one, growing: growingTextOf(scope, one.turnId, one.text) } : one))
-      .reverse();
-  }, [scope, stored.items, sending]);
+  function askedIn(question: Message): Question {
+    return { text: question.text, mode: question.mode, photos: photosOf(chatId, question) };
+  }
+
+  function regenerate(question: Message): void {
+    start({ ...askedIn(question), chatId, versionOf: question.turnId, automatic: true });
+  }
 
   return {
-    messages: { ...stored, items },
-    asking,
-    activity: sending ? 'sending' : running.length > 0 ? 'replying' : 'idle',
+    messages: useShownMessages(chatId, latest, at, paid.sending),
+    at,
+    asking: { ...paid, start },
+    activity: paid.sending ? 'sending' : running.length > 0 ? 'replying' : isStepping ? 'stepping' : 'idle',
     unreachable,
-    send: () => asking.start({ ...draftOf(scope, chatId), chatId }),
+    toEnd,
     stop: () => running.forEach((turnId) => stopText(scope, turnId)),
-    retry: ({ turnId, text, mode }) => asking.start({ chatId, text, mode, retryOf: turnId }),
-    remove: ({ id }) => void deleteMessage(scope, chatId, id).catch(showFailure),
+    retry: (question) =>
+      question.versions ? regenerate(question) : start({ ...askedIn(question), chatId, retryOf: question.turnId }),
+    regenerate,
+    continueReply: () => start({ chatId, text: i18n.t('chat.continue'), mode: null, automatic: true }),
+    edit(question) {
+      discardDraft(scope, editName(chatId));
+      changeDraft(scope, editName(chatId), { ...askedIn(question), versionOf: question.turnId });
+    },
+    stepTo(turnId) {
+      setStepping(true);
+      void showVersionOf(scope, chatId, turnId)
+        .then(() => setAt(turnId), showFailure)
+        .finally(() => setStepping(false));
+    },
+    remove(message) {
+      if (message.versions) toEnd();
+      deleteMessage(scope, chatId, message, at).catch(showFailure);
+    },
   };
 }

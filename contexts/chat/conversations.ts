@@ -1,10 +1,17 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import type { Conversation } from '@/services/contract/chat';
-import { type Listing, listQuery, useList } from '../cache/lists';
+import { failureOf } from '@/services/api/http';
+import type { Conversation, ConversationChanges } from '@/services/contract/chat';
+import type { Failure } from '@/services/contract/errors';
+import { itemsOf, type Listing, listQuery, type Pages, replaceItem, useList } from '../cache/lists';
+import { useKept } from '../cache/queries';
 import { useAllSaved } from '../cache/saved-values';
 import { useScope } from '../session/scope';
+import type { UserScope } from '../session/user-scope';
+import { showFailure } from '../toasts';
 import { DELETED_CHATS } from './deletion';
-import { CONVERSATIONS_KEY, messagePagesOf, messagesKey } from './keys';
+import { useNewChatId } from './drafts';
+import { conversationKey, CONVERSATIONS_KEY, messagePagesOf, messagesKey, PINNED_KEY } from './keys';
 
 export function useConversations(): Listing<Conversation> {
   const { api } = useScope();
@@ -12,6 +19,59 @@ export function useConversations(): Listing<Conversation> {
   const deleted = useAllSaved(DELETED_CHATS);
   const items = useMemo(() => list.items.filter(({ id }) => !deleted[id]), [list.items, deleted]);
   return { ...list, items };
+}
+
+/** The pinned chats, and then the others. */
+export function useChatList(): Listing<Conversation> {
+  const { api } = useScope();
+  const all = useConversations();
+  const pinned = useList(PINNED_KEY, (cursor) => api.call('GET /conversations', { query: { cursor, pinned: 'true' } }));
+  useEffect(() => void (pinned.nextState === 'loading' && pinned.loadMore()));
+  const deleted = useAllSaved(DELETED_CHATS);
+  const items = useMemo(() => {
+    const first = pinned.items.filter(({ id }) => !deleted[id]);
+    return [...first, ...all.items.filter(({ id }) => !first.some((other) => other.id === id))];
+  }, [all.items, pinned.items, deleted]);
+  return { ...all, items };
+}
+
+/** Missing for a new chat. One that is too old for the loaded list is fetched by itself. */
+export function useConversation(id: string): Conversation | undefined {
+  const { api } = useScope();
+  const listed = useConversations().items.find((one) => one.id === id);
+  const isNew = useNewChatId() === id;
+  const fetch = (): Promise<Conversation> => api.call('GET /conversations/:id', { params: { id } });
+  const { value } = useKept(conversationKey(id), fetch, !listed && !isNew);
+  return listed ?? value;
+}
+
+/** By id: every chat that the cache knows of. */
+export function knownChats(queries: QueryClient): Map<string, Conversation> {
+  const chats = queries
+    .getQueriesData<Pages<Conversation> | Conversation>({ queryKey: CONVERSATIONS_KEY })
+    .flatMap(([, data]) => (data && 'id' in data ? data : itemsOf(data)));
+  return new Map(chats.map((chat) => [chat.id, chat]));
+}
+
+async function changeChat({ api, queries }: UserScope, id: string, body: ConversationChanges): Promise<undefined> {
+  const chat = await api.call('PATCH /conversations/:id', { params: { id }, body });
+  replaceItem(queries, CONVERSATIONS_KEY, id, chat);
+  replaceItem(queries, PINNED_KEY, id, chat.pinned ? chat : null);
+  void queries.invalidateQueries({ queryKey: CONVERSATIONS_KEY });
+}
+
+export interface ChatChanges {
+  /** Gives why it failed, if it did. */
+  rename(id: string, title: string): Promise<Failure | undefined>;
+  pin(id: string, pinned: boolean): void;
+}
+
+export function useChatChanges(): ChatChanges {
+  const scope = useScope();
+  return {
+    rename: (id, title) => changeChat(scope, id, { title }).catch(failureOf),
+    pin: (id, pinned) => void changeChat(scope, id, { pinned }).catch(showFailure),
+  };
 }
 
 /** The latest few chats. Their messages are fetched ahead, so that they open at once, and offline too. */

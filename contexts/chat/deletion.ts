@@ -10,8 +10,9 @@ import { creditsMoved } from '../credits/balance';
 import { useScope } from '../session/scope';
 import type { UserScope } from '../session/user-scope';
 import { hideToast, LONG_TOAST_MS, showToast } from '../toasts';
-import { CHAT_DRAFTS } from './drafts';
-import { CONVERSATIONS_KEY, messagesKey } from './keys';
+import { discardDraft, editName } from './drafts';
+import { conversationKey, CONVERSATIONS_KEY, messagesKey, PINNED_KEY } from './keys';
+import { forgetSentPhotos } from './photos';
 
 /** By id: chats that look deleted, and that the server has not been told of. Saved, so that a crash undoes nothing. */
 export const DELETED_CHATS = new SavedValues<true>('deleted-chat');
@@ -23,9 +24,10 @@ async function finishDeletion(scope: UserScope, id: string): Promise<void> {
   const { api, queries, signedOut } = scope;
   try {
     await deleteOnServer(api, id);
-    replaceItem(queries, CONVERSATIONS_KEY, id, null);
-    queries.removeQueries({ queryKey: messagesKey(id) });
-    CHAT_DRAFTS.set(scope, id, undefined);
+    for (const key of [CONVERSATIONS_KEY, PINNED_KEY]) replaceItem(queries, key, id, null);
+    for (const queryKey of [messagesKey(id), conversationKey(id)]) queries.removeQueries({ queryKey });
+    for (const name of [id, editName(id)]) discardDraft(scope, name);
+    forgetSentPhotos(id);
     creditsMoved(queries);
   } catch (error) {
     if (signedOut.aborted) return;

@@ -1,41 +1,72 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo } from 'react';
 import type { ChatMode } from '@/services/contract/choices';
-import { type Drafting, SavedValues, useSaved } from '../cache/saved-values';
+import { SavedValues, useSaved } from '../cache/saved-values';
 import { useScope } from '../session/scope';
 import type { UserScope } from '../session/user-scope';
+import { type ChatPhoto, forgetDraftPhotos } from './photos';
 
 export interface Question {
   text: string;
   mode: ChatMode | null;
+  photos?: ChatPhoto[];
+  /** The turn that this is a new version of. */
+  versionOf?: string;
+}
+
+interface Draft extends Question {
+  /** The app put the text there and the user has not touched it, so another offer may take its place. */
+  isOffered?: boolean;
 }
 
 /** By chat. A question stays here until the server has taken it, so no refusal or crash can lose it. */
-export const CHAT_DRAFTS = new SavedValues<Question>('draft');
+export const CHAT_DRAFTS = new SavedValues<Draft>('draft');
 /** Holds the id that the next chat will have, so that its draft has a home. */
 const NEW_CHAT = new SavedValues<string>('new-chat');
 
-const BLANK: Question = { text: '', mode: null };
+export const BLANK: Draft = { text: '', mode: null };
 const BREAK = '\n\n';
+
+/** An edit is a draft of its own, so the chat's next question waits untouched behind it. */
+export const editName = (chatId: string): string => `${chatId}:edit`;
 
 export const joinTexts = (...texts: string[]): string => texts.filter(Boolean).join(BREAK);
 
 /** What was typed after a question that was sent. All of the text, if it no longer starts with that question. */
 function typedAfter(sent: string, text: string): string {
-  return (text + BREAK).startsWith(sent + BREAK) ? text.slice(sent.length + BREAK.length) : text;
+  return sent && (text + BREAK).startsWith(sent + BREAK) ? text.slice(sent.length + BREAK.length) : text;
 }
 
-export const draftOf = (scope: UserScope, chatId: string): Question => CHAT_DRAFTS.get(scope, chatId) ?? BLANK;
-
-export function changeDraft(scope: UserScope, chatId: string, changes: Partial<Question>): void {
-  const draft = { ...draftOf(scope, chatId), ...changes };
-  CHAT_DRAFTS.set(scope, chatId, draft.text || draft.mode ? draft : undefined);
+export function addedAfter(
+  sent: Question | undefined,
+  { text, photos = [] }: Question,
+): { text: string; photos: ChatPhoto[] } {
+  return {
+    text: typedAfter(sent?.text ?? '', text),
+    photos: photos.filter(({ id }) => !sent?.photos?.some((other) => other.id === id)),
+  };
 }
 
-/** The server has taken this question. */
-export function clearSentQuestion(scope: UserScope, chatId: string, sent: string): void {
+export const draftOf = (scope: UserScope, name: string): Draft => CHAT_DRAFTS.get(scope, name) ?? BLANK;
+
+export function changeDraft(scope: UserScope, name: string, changes: Partial<Question>): void {
+  const draft = { ...draftOf(scope, name), ...changes, isOffered: undefined };
+  const { text, mode, photos, versionOf } = draft;
+  CHAT_DRAFTS.set(scope, name, text || mode || photos?.length || versionOf ? draft : undefined);
+}
+
+export function discardDraft(scope: UserScope, name: string): void {
+  forgetDraftPhotos(draftOf(scope, name).photos);
+  CHAT_DRAFTS.set(scope, name, undefined);
+}
+
+/** The server has taken this question. The chip stays on, as does whatever was added meanwhile. */
+export function clearSentQuestion(scope: UserScope, chatId: string, sent: Question): void {
   if (NEW_CHAT.get(scope, 'id') === chatId) NEW_CHAT.set(scope, 'id', randomUUID());
-  changeDraft(scope, chatId, { text: typedAfter(sent, draftOf(scope, chatId).text), mode: null });
+  if (!sent.versionOf) {
+    changeDraft(scope, chatId, addedAfter(sent, draftOf(scope, chatId)));
+    forgetDraftPhotos(sent.photos);
+  } else if (draftOf(scope, editName(chatId)).text === sent.text) discardDraft(scope, editName(chatId));
 }
 
 export function useNewChatId(): string {
@@ -44,17 +75,4 @@ export function useNewChatId(): string {
   const first = useMemo(() => randomUUID(), []);
   useEffect(() => void (NEW_CHAT.get(scope, 'id') ?? NEW_CHAT.set(scope, 'id', first)), [scope, first]);
   return saved ?? first;
-}
-
-/** While a question is on its way, the box shows only what was typed after it. */
-export function useDraft(chatId: string, onItsWay = ''): Drafting<Question> {
-  const scope = useScope();
-  const { text, ...rest } = useSaved(CHAT_DRAFTS, chatId) ?? BLANK;
-  return {
-    draft: { ...rest, text: onItsWay ? typedAfter(onItsWay, text) : text },
-    change(changes) {
-      const typed = changes.text === undefined ? {} : { text: joinTexts(onItsWay, changes.text) };
-      changeDraft(scope, chatId, { ...changes, ...typed });
-    },
-  };
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { ChatListView } from '@/components/chat/chat-list-view';
-import { useConversations } from '@/contexts/chat/conversations';
+import { useChatChanges, useChatList } from '@/contexts/chat/conversations';
 import { useDeleteConversation } from '@/contexts/chat/deletion';
 import { useNewChatId } from '@/contexts/chat/drafts';
+import { useChatSearch } from '@/contexts/chat/search';
 import { go } from '@/contexts/navigation';
 
 const openChat = (id: string): void => go.to(`/chat/${id}`);
@@ -11,7 +12,9 @@ export default function Chats(): ReactElement {
   const newChatId = useNewChatId();
   return (
     <ChatListView
-      chats={useConversations()}
+      chats={useChatList()}
+      changes={useChatChanges()}
+      search={useChatSearch()}
       onOpen={openChat}
       onNew={() => openChat(newChatId)}
       onDelete={useDeleteConversation()}

@@ -3,40 +3,48 @@ import type { ReactElement } from 'react';
 import { ChatView } from '@/components/chat/chat-view';
 import { Composer } from '@/components/chat/composer';
 import { type Chat, useChat } from '@/contexts/chat/chat';
-import { useConversations } from '@/contexts/chat/conversations';
-import { useDraft } from '@/contexts/chat/drafts';
+import { useComposing } from '@/contexts/chat/composing';
+import { useChatChanges, useConversation } from '@/contexts/chat/conversations';
+import { useChatPhoto } from '@/contexts/chat/photos';
+import { useShareChat } from '@/contexts/chat/transcript';
+import { shareText } from '@/contexts/files/share-text';
 import { go } from '@/contexts/navigation';
 import { useReport } from '@/contexts/report';
 import { copyText } from '@/contexts/toasts';
 
+type Params = { id: string; at?: string };
+
 function ChatComposer({ id, chat }: { id: string; chat: Chat }): ReactElement {
-  const { sending, online, clearRefusal } = chat.asking;
-  const { draft, change } = useDraft(id, sending?.retryOf ? undefined : sending?.text);
   return (
     <Composer
-      draft={draft}
-      onChange={(changes) => {
-        change(changes);
-        clearRefusal();
-      }}
+      composing={useComposing(id, chat)}
       chat={chat}
-      available={online && chat.messages.state === 'ready'}
+      usePhoto={useChatPhoto}
+      available={chat.asking.online && chat.messages.state === 'ready'}
+    />
+  );
+}
+
+function OpenChat({ id, at }: Params): ReactElement {
+  const chat = useChat(id, at);
+  return (
+    <ChatView
+      conversation={useConversation(id)}
+      chat={chat}
+      hitId={at}
+      changes={useChatChanges()}
+      composer={<ChatComposer id={id} chat={chat} />}
+      usePhoto={useChatPhoto}
+      onBack={go.back}
+      onCopy={copyText}
+      onShareText={(title, text) => void shareText(title, text)}
+      onShareChat={useShareChat(id)}
+      onReport={useReport()}
     />
   );
 }
 
 export default function ChatScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const chat = useChat(id);
-  return (
-    <ChatView
-      key={id}
-      title={useConversations().items.find((one) => one.id === id)?.title}
-      chat={chat}
-      composer={<ChatComposer id={id} chat={chat} />}
-      onBack={go.back}
-      onCopy={copyText}
-      onReport={useReport()}
-    />
-  );
+  const { id, at } = useLocalSearchParams<Params>();
+  return <OpenChat key={`${id} ${at}`} id={id} at={at} />;
 }

@@ -1,0 +1,118 @@
+import pin from 'lucide-react-native/icons/pin';
+import unpin from 'lucide-react-native/icons/pin-off';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Conversation } from '@/services/contract/chat';
+import { CHAT_TITLE } from '@/services/contract/chat.values';
+import type { Failure } from '@/services/contract/errors';
+import { measureText } from '@/services/contract/limits';
+import { Button } from '../ui/button';
+import { Counter, Field } from '../ui/field';
+import { Flow, useDirection } from '../ui/flow';
+import { Notice } from '../ui/notice';
+import { type SheetOption, useSheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+
+export interface ChatChanges {
+  /** Gives why it failed, if it did. */
+  rename(id: string, title: string): Promise<Failure | undefined>;
+  pin(id: string, pinned: boolean): void;
+}
+
+interface RenameProps extends Pick<ChatChanges, 'rename'> {
+  chat: Conversation;
+  onClose(): void;
+}
+
+/** Near the top of the screen, where no keyboard covers it. It stays open, with its text, if the save fails. */
+function RenameDialog({ chat, rename, onClose }: RenameProps): ReactElement {
+  const { t } = useTranslation();
+  const direction = useDirection();
+  const { top } = useSafeAreaInsets();
+  const [title, setTitle] = useState(chat.title);
+  const [progress, setProgress] = useState<Failure | 'saving'>();
+  const canSave = measureText(title, CHAT_TITLE).fit === 'ok';
+
+  async function save(): Promise<void> {
+    if (!canSave || progress === 'saving') return;
+    setProgress('saving');
+    const failure = await rename(chat.id, title);
+    if (failure) setProgress(failure);
+    else onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      animationType="fade"
+      aria-label={t('chats.rename')}
+      onRequestClose={onClose}
+    >
+      <Flow direction={direction} className="flex-1 items-center bg-scrim px-4" style={{ paddingTop: top }}>
+        <View className="mt-[12%] w-full max-w-md gap-3 rounded-large border border-line bg-surface p-4">
+          <Text level={2} strong align="center">
+            {t('chats.name')}
+          </Text>
+          <Field
+            autoFocus
+            selectTextOnFocus
+            label={t('chats.name')}
+            value={title}
+            onChangeText={setTitle}
+            onSubmitEditing={() => void save()}
+            enterKeyHint="done"
+            className="min-h-11 rounded-group bg-fill px-3"
+          />
+          <Counter text={title} limit={CHAT_TITLE} />
+          {progress && progress !== 'saving' && <Notice title={t(`failure.${progress}`)} />}
+          <View className="flex-row gap-2">
+            <Button look="tinted" label={t('common.cancel')} onPress={onClose} className="flex-1" />
+            <Button
+              label={t('chats.saveName')}
+              onPress={() => void save()}
+              disabled={!canSave}
+              busy={progress === 'saving'}
+              className="flex-1"
+            />
+          </View>
+        </View>
+      </Flow>
+    </Modal>
+  );
+}
+
+/** The menu of a chat: an element to draw, and a function that opens it with the screen's own options last. */
+export function useChatMenu(changes: ChatChanges): [ReactElement, (chat: Conversation, more: SheetOption[]) => void] {
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const [renamed, setRenamed] = useState<Conversation>();
+
+  function open(chat: Conversation, more: SheetOption[]): void {
+    const { id, title, pinned } = chat;
+    openSheet({
+      title: title || t('chats.untitled'),
+      options: [
+        {
+          label: t(pinned ? 'chats.unpin' : 'chats.pin'),
+          icon: pinned ? unpin : pin,
+          run: () => changes.pin(id, !pinned),
+        },
+        { label: t('chats.rename'), icon: 'edit', run: () => setRenamed(chat) },
+        ...more,
+      ],
+    });
+  }
+
+  const element = (
+    <>
+      {sheet}
+      {renamed && <RenameDialog chat={renamed} rename={changes.rename} onClose={() => setRenamed(undefined)} />}
+    </>
+  );
+  return [element, open];
+}

@@ -1,0 +1,39 @@
+import markdown from 'lucide-react-native/icons/code';
+import type { TFunction } from 'i18next';
+import type { ReportRequest } from '@/services/contract/reports';
+import { reportSheet } from '../paid/report-sheet';
+import type { SheetContent, SheetOption } from '../ui/sheet';
+import type { ShownMessage } from './message-row';
+import { cleanTextOf } from './transcript';
+
+export interface MessageActions {
+  copy(text: string): void;
+  share(text: string): void;
+  report(report: ReportRequest): void;
+  edit(question: ShownMessage): void;
+  remove(message: ShownMessage): void;
+  openSheet(content: SheetContent): void;
+}
+
+export function messageOptions(t: TFunction, message: ShownMessage, actions: MessageActions): SheetOption[] {
+  const { id, role, state } = message;
+  const text = message.growing?.getState() ?? message.text;
+  const clean = (): string => cleanTextOf({ role, text });
+  const options: SheetOption[] = [];
+  if (text) options.push({ label: t('common.copy'), icon: 'copy', run: () => actions.copy(clean()) });
+  if (role === 'user') options.push({ label: t('chat.edit'), icon: 'edit', run: () => actions.edit(message) });
+  else if (text) options.push({ label: t('chat.copyMarkdown'), icon: markdown, run: () => actions.copy(text) });
+  if (state === 'pending') return options;
+
+  if (text && role === 'assistant') {
+    const report = reportSheet(t, (reason) => actions.report({ kind: 'reply', targetId: id, reason }));
+    options.push(
+      { label: t('file.share'), icon: 'share', run: () => actions.share(clean()) },
+      { label: t('report.action'), icon: 'report', run: () => actions.openSheet(report) },
+    );
+  }
+  return [
+    ...options,
+    { label: t('common.delete'), icon: 'remove', destructive: true, run: () => actions.remove(message) },
+  ];
+}

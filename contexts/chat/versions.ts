@@ -1,0 +1,16 @@
+import type { UserScope } from '../session/user-scope';
+import { fetchExcerpt } from './excerpt';
+import { CONVERSATIONS_KEY, messagesKey, SEARCH_KEY } from './keys';
+
+/** Steps to the version that holds a message or turn, and fetches the excerpt around it. */
+export async function showVersionOf(scope: UserScope, chatId: string, messageId: string): Promise<void> {
+  const { api, queries } = scope;
+  try {
+    await api.call('POST /conversations/:id/messages/:messageId/show', { params: { id: chatId, messageId } });
+    await fetchExcerpt(scope, chatId, messageId);
+  } finally {
+    // Also after a failure, since only the answer may have been lost. The title follows the first question.
+    for (const queryKey of [messagesKey(chatId), CONVERSATIONS_KEY, SEARCH_KEY])
+      void queries.invalidateQueries({ queryKey });
+  }
+}
