@@ -1,4 +1,5 @@
 import type { ParseKeys } from 'i18next';
+import clapperboard from 'lucide-react-native/icons/clapperboard';
 import type { ActionKind } from '@/services/contract/choices';
 import type { BadgeColour, IconName } from '../ui/icon';
 
@@ -25,5 +26,6 @@ export const toolsFor = (newChatId: string): Tool[] => [
     href: `/chat/${newChatId}`,
   },
   { kind: 'image', title: 'tabs.image', hint: 'home.imageHint', icon: 'image', colour: 'violet', href: '/image' },
+  { kind: 'video', title: 'video.title', hint: 'video.hint', icon: clapperboard, colour: 'rose', href: '/video' },
   { kind: 'writing', title: 'writing.title', hint: 'writing.hint', icon: 'edit', colour: 'green', href: '/writing' },
 ];

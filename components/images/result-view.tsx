@@ -1,3 +1,4 @@
+import clapperboard from 'lucide-react-native/icons/clapperboard';
 import wand from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +33,8 @@ interface Props {
   /** For an image that is a change of another. */
   original: Original | undefined;
   onChange(): void;
+  /** Missing while videos are switched off. */
+  onAnimate: (() => void) | undefined;
   generation: Paying;
   onRegenerate(image: GeneratedImage): void;
   onExport(how: 'save' | 'share'): void;
@@ -99,7 +102,7 @@ function AnotherTry({ image, generation, onRegenerate, onEdit }: ImageProps): Re
 
 function Result(props: ImageProps): ReactElement {
   const { t } = useTranslation();
-  const { image, file, thumbnailUri, original, generation, onChange, onExport } = props;
+  const { image, file, thumbnailUri, original, generation, onChange, onAnimate, onExport } = props;
   const { prompt, style, size, state, transparent } = image;
   // A change can only be made again from its original.
   const canRemake = original?.image.state !== 'missing';
@@ -134,7 +137,27 @@ function Result(props: ImageProps): ReactElement {
             />
           </View>
         )}
-        {state === 'done' && <Button look="tinted" icon={wand} label={t('imageChange.open')} onPress={onChange} />}
+        {state === 'done' && (
+          <View className="flex-row flex-wrap gap-2.5">
+            <Button
+              look="tinted"
+              icon={wand}
+              label={t('imageChange.open')}
+              onPress={onChange}
+              className="max-w-full grow-[2]"
+            />
+            {onAnimate && (
+              <Button
+                look="tinted"
+                icon={clapperboard}
+                label={t('video.animate')}
+                disabled={!file.value}
+                onPress={onAnimate}
+                className="grow"
+              />
+            )}
+          </View>
+        )}
         <RefusalNotice action={generation} buyLabel={t('image.buyMore')} />
         {canRemake && state !== 'pending' && <AnotherTry {...props} />}
       </View>

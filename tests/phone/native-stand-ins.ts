@@ -28,6 +28,7 @@ jest.mock('expo-apple-authentication', () => ({
   formatFullName: ({ givenName, familyName }) => [givenName, familyName].filter(Boolean).join(' '),
   signInAsync: jest.fn(),
 }));
+jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn(), VideoView: () => null }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },

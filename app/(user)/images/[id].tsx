@@ -7,6 +7,7 @@ import { useDeleteImage, useImage } from '@/contexts/images/gallery';
 import { useRemaking } from '@/contexts/images/remaking';
 import { go } from '@/contexts/navigation';
 import { useReport } from '@/contexts/report';
+import { useAnimate } from '@/contexts/video/animate';
 
 export default function Result(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -28,6 +29,7 @@ export default function Result(): ReactElement {
           : undefined
       }
       onChange={() => go.to(`/images/change/${id}`)}
+      onAnimate={useAnimate(file.value)}
       generation={remaking.action}
       onRegenerate={remaking.makeAgain}
       onExport={(how) => file.value && exportFile(how, file.value)}

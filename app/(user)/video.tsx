@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { VideoForm } from '@/components/video/video-form';
+import { VideosView } from '@/components/video/videos-view';
+import { useWallet } from '@/contexts/credits/balance';
+import { go } from '@/contexts/navigation';
+import { useReport } from '@/contexts/report';
+import { useScope } from '@/contexts/session/scope';
+import { useVideoCard } from '@/contexts/video/card';
+import { VIDEO_DRAFTS } from '@/contexts/video/draft';
+import { useVideoForm } from '@/contexts/video/form';
+import { usePlayback } from '@/contexts/video/playback';
+import { useDeleteVideo, useVideos } from '@/contexts/video/videos';
+
+function Form({ onAccepted }: { onAccepted(): void }): ReactElement {
+  return <VideoForm {...useVideoForm()} onAccepted={onAccepted} />;
+}
+
+export default function Video(): ReactElement {
+  const scope = useScope();
+  return (
+    <VideosView
+      Form={Form}
+      videos={useVideos()}
+      cards={{ useVideoCard, usePlayback }}
+      shownId={useLocalSearchParams<{ show?: string }>().show}
+      readPrompt={() => VIDEO_DRAFTS.get(scope, 'form')?.prompt ?? ''}
+      balance={useWallet().balance}
+      onDelete={useDeleteVideo()}
+      onReport={useReport()}
+      onCredits={go.credits}
+      onBack={go.back}
+    />
+  );
+}

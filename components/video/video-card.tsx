@@ -1,0 +1,163 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Video } from '@/services/contract/videos';
+import { isActive } from '@/services/contract/videos.values';
+import { shortMoment } from '@/services/i18n/dates';
+import { OutcomeNotice } from '../paid/outcome';
+import { PaidButton, type Paying } from '../paid/paid-button';
+import { RefusalNotice } from '../paid/refusal-notice';
+import { Button, IconButton } from '../ui/button';
+import { Spinner } from '../ui/spinner';
+import { Text } from '../ui/text';
+import { Artwork, Player, Poster, type UsePlayback } from './video-frame';
+
+interface Card {
+  photoUri: string | undefined;
+  exporting: 'save' | 'share' | undefined;
+  exportAs(how: 'save' | 'share'): void;
+  generation: Paying;
+  makeAgain(onAccepted: () => void): void;
+  copyToForm(): void;
+}
+
+/** Each card loads what it shows, so the list is given the hooks. */
+export interface CardSource {
+  useVideoCard(video: Video): Card;
+  usePlayback: UsePlayback;
+}
+
+interface Props extends CardSource {
+  video: Video;
+  /** One card at a time has a player. */
+  playerState: 'none' | 'ready' | 'chosen';
+  onPlay(): void;
+  onOptions(copyToForm: () => void): void;
+  onEdit(copyToForm: () => void): void;
+  onAccepted(): void;
+}
+
+/** Minutes and seconds, as on a stopwatch. */
+function clock(seconds: number): string {
+  const whole = Math.max(0, Math.round(seconds));
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}
+
+function Waiting({ video: { state, createdAt } }: { video: Video }): ReactElement {
+  const { t } = useTranslation();
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const tick = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(tick);
+  }, []);
+  const stage = t(state === 'queued' ? 'video.state.queued' : 'video.state.running');
+  return (
+    <View className="flex-row items-center gap-3 rounded-group bg-wash px-3.5 py-2.5">
+      <Spinner colour="tint" label={stage} />
+      <View className="flex-1">
+        <Text role="status" size="detail" strong>
+          {stage}
+        </Text>
+        <Text size="footnote">{t('video.waitHint')}</Text>
+      </View>
+      <Text role="timer" size="detail" strong tone="tint">
+        {clock((now - Date.parse(createdAt)) / 1000)}
+      </Text>
+    </View>
+  );
+}
+
+function Failure({ video, card, onEdit, onAccepted }: Props & { card: Card }): ReactElement {
+  const { t } = useTranslation();
+  const { reason, refunded } = video;
+  return (
+    <>
+      <OutcomeNotice
+        outcome={reason === 'blocked' ? { state: reason, refunded } : { state: video.state, reason, refunded }}
+      />
+      <RefusalNotice action={card.generation} />
+      {reason === 'blocked' ? (
+        <Button small look="tinted" icon="edit" label={t('image.editPrompt')} onPress={() => onEdit(card.copyToForm)} />
+      ) : (
+        <PaidButton
+          small
+          look="tinted"
+          icon="retry"
+          action={card.generation}
+          label={t('common.retry')}
+          onPress={() => card.makeAgain(onAccepted)}
+        />
+      )}
+    </>
+  );
+}
+
+function Exports({ card: { exporting, exportAs } }: { card: Card }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        small
+        look="tinted"
+        icon="download"
+        label={t('file.save')}
+        busy={exporting === 'save'}
+        onPress={() => exportAs('save')}
+        className="max-w-full grow"
+      />
+      <Button
+        small
+        look="tinted"
+        icon="share"
+        label={t('file.share')}
+        busy={exporting === 'share'}
+        onPress={() => exportAs('share')}
+        className="grow"
+      />
+    </View>
+  );
+}
+
+export function VideoCard(props: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { video, useVideoCard, usePlayback, playerState, onPlay, onOptions } = props;
+  const card = useVideoCard(video);
+  const { state, prompt, style, seconds, createdAt } = video;
+  const isDone = state === 'done';
+  const active = isActive(state);
+  const facts = [
+    !active && t(isDone ? 'video.state.done' : 'video.state.failed'),
+    t(`video.styles.${style}`),
+    seconds !== null && clock(seconds),
+    shortMoment(createdAt, i18n.language),
+  ];
+  return (
+    <View className="mb-3 overflow-hidden rounded-group bg-surface">
+      {isDone && playerState === 'none' && <Poster video={video} photoUri={card.photoUri} onPlay={onPlay} />}
+      {isDone && playerState !== 'none' && (
+        <Player video={video} usePlayback={usePlayback} autoplay={playerState === 'chosen'} onPlay={onPlay} />
+      )}
+      <View className="gap-2.5 p-3">
+        <View className="flex-row items-center gap-3">
+          {!isDone && (
+            <View className="h-12 w-12 overflow-hidden rounded-small">
+              <Artwork video={video} photoUri={card.photoUri} />
+            </View>
+          )}
+          <View className="flex-1">
+            <Text typed numberOfLines={2}>
+              {prompt}
+            </Text>
+            <Text size="footnote" tone="muted">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+          {!active && (
+            <IconButton quiet icon="more" label={t('video.options')} onPress={() => onOptions(card.copyToForm)} />
+          )}
+        </View>
+        {active ? <Waiting video={video} /> : isDone ? <Exports card={card} /> : <Failure {...props} card={card} />}
+      </View>
+    </View>
+  );
+}

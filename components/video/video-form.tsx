@@ -1,0 +1,125 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { measureText } from '@/services/contract/limits';
+import { VIDEO_PROMPT, VIDEO_STYLES, type VideoStyle } from '@/services/contract/videos.values';
+import { PaidButton, type Paying } from '../paid/paid-button';
+import { RefusalNotice } from '../paid/refusal-notice';
+import { Touch } from '../ui/button';
+import { Chips } from '../ui/chips';
+import { Text } from '../ui/text';
+import { TextCard } from '../ui/text-card';
+import { type FormPhoto, PhotoWell } from './photo-well';
+import { StyleScene } from './style-scene';
+
+const MODES = ['text', 'photo'] as const;
+
+interface Choices {
+  mode: (typeof MODES)[number];
+  prompt: string;
+  style: VideoStyle;
+}
+
+export interface VideoFormProps {
+  draft: Choices;
+  change(changes: Partial<Choices & { photo: undefined }>): void;
+  photo: FormPhoto;
+  clipSeconds: number | undefined;
+  generation: Paying;
+  generate(onAccepted: () => void): void;
+  onAccepted(): void;
+}
+
+function StyleChoices({ draft, change }: Pick<VideoFormProps, 'draft' | 'change'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('video.style')} className="flex-row gap-1">
+      {VIDEO_STYLES.map((style) => {
+        const chosen = style === draft.style;
+        return (
+          <Touch
+            key={style}
+            role="radio"
+            aria-checked={chosen}
+            label={t(`video.styles.${style}`)}
+            onPress={() => change({ style })}
+            className="flex-1 gap-1"
+          >
+            <View className={`rounded-[18px] border-2 p-0.5 ${chosen ? 'border-tint' : 'border-transparent'}`}>
+              <View className="aspect-video overflow-hidden rounded-group">
+                <StyleScene style={style} />
+              </View>
+            </View>
+            <Text size="footnote" align="center" strong={chosen} tone={chosen ? 'tint' : 'ink'}>
+              {t(`video.styles.${style}`)}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+export function VideoForm({
+  draft,
+  change,
+  photo,
+  clipSeconds,
+  generation,
+  generate,
+  onAccepted,
+}: VideoFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [tried, setTried] = useState(false);
+  const { mode, prompt } = draft;
+  const { fit } = measureText(prompt, VIDEO_PROMPT);
+  const lacksPhoto = mode === 'photo' && !photo.uri;
+
+  function submit(): void {
+    const isComplete = fit === 'ok' && !lacksPhoto;
+    setTried(!isComplete);
+    if (isComplete) generate(onAccepted);
+  }
+
+  return (
+    <View className="gap-3">
+      <Chips
+        label={t('video.mode')}
+        values={MODES}
+        chosen={mode}
+        nameOf={(one) => t(`video.modes.${one}`)}
+        onChoose={(one) => change({ mode: one })}
+      />
+      {mode === 'photo' && (
+        <PhotoWell
+          photo={photo}
+          locked={generation.busy}
+          error={tried && lacksPhoto && t('video.photoNeeded')}
+          onRemove={() => change({ photo: undefined })}
+        />
+      )}
+      <TextCard
+        label={t(`video.prompt.${mode}`)}
+        placeholder={t(`video.example.${mode}`)}
+        value={prompt}
+        onChange={(typed) => change({ prompt: typed })}
+        limit={VIDEO_PROMPT}
+        error={tried && fit === 'short' && t('image.tooShort', { min: VIDEO_PROMPT.min })}
+      />
+      <StyleChoices draft={draft} change={change} />
+      <RefusalNotice action={generation} />
+      <PaidButton
+        action={generation}
+        icon="sparkles"
+        label={t('image.generate')}
+        onPress={submit}
+        disabled={fit === 'long' || photo.preparing}
+      />
+      {clipSeconds !== undefined && (
+        <Text size="footnote" tone="muted" align="center">
+          {t('video.length', { seconds: clipSeconds })}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,124 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import clapperboard from 'lucide-react-native/icons/clapperboard';
+import { type ComponentType, type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import type { ReportRequest } from '@/services/contract/reports';
+import type { Video } from '@/services/contract/videos';
+import { BalanceChip } from '../credits/balance-chip';
+import { UnreachableNotice } from '../paid/refusal-notice';
+import { reportSheet } from '../paid/report-sheet';
+import { SectionTitle } from '../ui/group';
+import { List } from '../ui/list';
+import type { Listing } from '../ui/loading';
+import { Placeholder } from '../ui/placeholder';
+import { Screen } from '../ui/screen';
+import { type SheetOption, useSheet } from '../ui/sheet';
+import { type CardSource, VideoCard } from './video-card';
+
+interface Props {
+  /** A component of its own, so that typing in it draws no card again. */
+  Form: ComponentType<{ onAccepted(): void }>;
+  videos: Listing<Video> & { unreachable: boolean };
+  cards: CardSource;
+  /** The video that a link led to. */
+  shownId: string | undefined;
+  /** What the form holds now. */
+  readPrompt(): string;
+  balance: number | undefined;
+  onDelete(id: string): void;
+  onReport(report: ReportRequest): void;
+  onCredits(): void;
+  onBack(): void;
+}
+
+export function VideosView(props: Props): ReactElement {
+  const { Form, videos, cards, shownId, readPrompt, balance, onDelete, onReport, onCredits, onBack } = props;
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const list = useRef<LegendListRef>(null);
+  const [chosenId, setChosenId] = useState<string>();
+  const done = videos.items.filter(({ state }) => state === 'done');
+  const playerId = (done.find(({ id }) => id === (chosenId ?? shownId)) ?? done[0])?.id;
+
+  const shownAt = videos.items.findIndex(({ id }) => id === shownId);
+  const [isLaidOut, setLaidOut] = useState(false);
+  const revealed = useRef<string>(undefined);
+  useEffect(() => {
+    if (!isLaidOut || shownAt < 0 || revealed.current === shownId) return;
+    revealed.current = shownId;
+    void list.current?.scrollToIndex({ index: shownAt, animated: false });
+  }, [isLaidOut, shownAt, shownId]);
+
+  function showNewest(): void {
+    Keyboard.dismiss();
+    void list.current?.scrollToIndex({ index: 0, viewPosition: 1 });
+  }
+
+  function edit(copyToForm: () => void): void {
+    const run = (): void => {
+      copyToForm();
+      void list.current?.scrollToOffset({ offset: 0 });
+    };
+    const typed = readPrompt().trim();
+    if (!typed || videos.items.some(({ prompt }) => prompt === typed)) return run();
+    openSheet({ title: t('image.replaceTitle'), options: [{ label: t('image.replace'), icon: 'edit', run }] });
+  }
+
+  function showOptions({ id, state }: Video, copyToForm: () => void): void {
+    const remove: SheetOption = {
+      label: t('common.delete'),
+      icon: 'remove',
+      destructive: true,
+      run: () => onDelete(id),
+    };
+    const confirmation = { title: t('video.deleteTitle'), hint: t('image.deleteHint'), options: [remove] };
+    const reasons = reportSheet(t, (reason) => onReport({ kind: 'video', targetId: id, reason }));
+    const report: SheetOption = { label: t('report.action'), icon: 'report', run: () => openSheet(reasons) };
+    openSheet({
+      title: t('video.options'),
+      options: [
+        { label: t('image.editPrompt'), icon: 'edit', run: () => edit(copyToForm) },
+        ...(state === 'done' ? [report] : []),
+        { ...remove, run: () => openSheet(confirmation) },
+      ],
+    });
+  }
+
+  return (
+    <Screen title={t('video.title')} onBack={onBack} action={<BalanceChip balance={balance} onPress={onCredits} />}>
+      <List
+        ref={list}
+        listing={videos}
+        keyOf={({ id }) => id}
+        extraData={`${playerId} ${chosenId} ${videos.items.length}`}
+        estimatedItemSize={300}
+        onLoad={() => setLaidOut(true)}
+        draw={(video) => (
+          <VideoCard
+            video={video}
+            playerState={video.id === chosenId ? 'chosen' : video.id === playerId ? 'ready' : 'none'}
+            onPlay={() => setChosenId(video.id)}
+            onOptions={(copyToForm) => showOptions(video, copyToForm)}
+            onEdit={edit}
+            onAccepted={showNewest}
+            {...cards}
+          />
+        )}
+        header={
+          <View>
+            <Form onAccepted={showNewest} />
+            <SectionTitle title={t('video.yours')} />
+            {videos.unreachable && (
+              <View className="pb-3">
+                <UnreachableNotice />
+              </View>
+            )}
+          </View>
+        }
+        empty={<Placeholder icon={clapperboard} title={t('video.empty')} hint={t('video.emptyHint')} />}
+      />
+      {sheet}
+    </Screen>
+  );
+}

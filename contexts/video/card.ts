@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Video } from '@/services/contract/videos';
+import { VIDEO_TYPE } from '@/services/contract/videos.values';
+import type { LocalFile } from '@/services/device/adapters';
+import { fileStore } from '@/services/device/file-store';
+import { orElse } from '@/services/device/storage';
+import { type PaidAction, usePaidAction } from '../actions/paid-action';
+import { exportFile } from '../files/export';
+import { loadFile, type RemoteFile, useStoredFile } from '../files/stored-file';
+import { useScope } from '../session/scope';
+import type { UserScope } from '../session/user-scope';
+import { showFailure } from '../toasts';
+import { fillVideoForm, startFromPicture } from './draft';
+import { freshLinkOf, VIDEO, type VideoOrder } from './videos';
+
+type Export = 'save' | 'share';
+
+export interface VideoCard {
+  photoUri: string | undefined;
+  /** While the file is fetched for it. */
+  exporting: Export | undefined;
+  exportAs(how: Export): void;
+  generation: PaidAction<VideoOrder>;
+  makeAgain(onAccepted: () => void): void;
+  copyToForm(): void;
+}
+
+const nameOf = (id: string): string => `${id}.mp4`;
+
+/** A video is on the device once it has been saved or shared, until the cache needs the room. */
+export const storedCopyOf = (id: string): Promise<string | null> => orElse(null, () => fileStore.open(nameOf(id)));
+
+async function fileOf(scope: UserScope, id: string): Promise<LocalFile> {
+  const file = { name: nameOf(id), mediaType: VIDEO_TYPE };
+  const uri = await storedCopyOf(id);
+  return uri ? { ...file, uri } : loadFile(scope, { ...file, path: await freshLinkOf(scope, id) });
+}
+
+function photoOf({ id, photoUrl }: Video): RemoteFile | undefined {
+  return photoUrl ? { path: photoUrl, name: `${id}.photo.jpeg`, mediaType: 'image/jpeg' } : undefined;
+}
+
+async function copyToForm(scope: UserScope, video: Video): Promise<void> {
+  const photo = photoOf(video);
+  if (photo && !(await startFromPicture(scope, await loadFile(scope, photo)))) return;
+  fillVideoForm(scope, { mode: photo ? 'photo' : 'text', prompt: video.prompt, style: video.style });
+}
+
+export function useVideoCard(video: Video): VideoCard {
+  const scope = useScope();
+  const { id, prompt, style, photoId } = video;
+  const generation = usePaidAction(VIDEO, id);
+  const exports = useMutation({
+    mutationFn: async (how: Export) => exportFile(how, await fileOf(scope, id)),
+    onError: showFailure,
+  });
+  return {
+    photoUri: useStoredFile(photoOf(video)).value?.uri,
+    exporting: exports.isPending ? exports.variables : undefined,
+    exportAs: (how) => !exports.isPending && exports.mutate(how),
+    generation,
+    makeAgain: (onAccepted) => generation.start({ prompt, style, photoId }, onAccepted),
+    copyToForm: () => void copyToForm(scope, video).catch(showFailure),
+  };
+}

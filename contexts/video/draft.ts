@@ -1,0 +1,31 @@
+import type { VideoStyle } from '@/services/contract/videos.values';
+import type { OriginalPhoto } from '@/services/device/upload-adapters';
+import { SavedValues } from '../cache/saved-values';
+import type { UserScope } from '../session/user-scope';
+import { type DraftPhoto, draftPhotoOf, forgetPhoto } from '../uploads/photos';
+
+export interface VideoDraft {
+  mode: 'text' | 'photo';
+  prompt: string;
+  style: VideoStyle;
+  /** It stays while the mode is `text`, but is not sent. */
+  photo?: DraftPhoto;
+}
+
+export const VIDEO_DRAFTS = new SavedValues<VideoDraft>('video-draft');
+export const BLANK_DRAFT: VideoDraft = { mode: 'text', prompt: '', style: 'cinematic' };
+
+/** Also for another screen that leads to the form. A photo that is replaced is removed from the device. */
+export function fillVideoForm(scope: UserScope, changes: Partial<VideoDraft>): void {
+  const earlier = VIDEO_DRAFTS.get(scope, 'form');
+  const draft = { ...BLANK_DRAFT, ...earlier, ...changes };
+  VIDEO_DRAFTS.set(scope, 'form', draft);
+  if (earlier?.photo && earlier.photo.id !== draft.photo?.id) forgetPhoto(earlier.photo);
+}
+
+/** Puts a picture that is on the device into the form. False if it cannot be used, which the user has been told. */
+export async function startFromPicture(scope: UserScope, picture: OriginalPhoto): Promise<boolean> {
+  const photo = await draftPhotoOf(scope, picture);
+  if (photo) fillVideoForm(scope, { mode: 'photo', photo });
+  return photo !== undefined;
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { type PaidAction, usePaidAction } from '../actions/paid-action';
+import { useSaved } from '../cache/saved-values';
+import { useServerConfig } from '../server-config';
+import { useScope } from '../session/scope';
+import { pickPhotos, usePhotoUri } from '../uploads/photos';
+import { useUploadProgress } from '../uploads/upload';
+import { BLANK_DRAFT, fillVideoForm, VIDEO_DRAFTS, type VideoDraft } from './draft';
+import { VIDEO, type VideoOrder } from './videos';
+
+export interface VideoForm {
+  draft: VideoDraft;
+  change(changes: Partial<VideoDraft>): void;
+  photo: {
+    /** Missing also when the system has cleared the photo away. */
+    uri: string | undefined;
+    preparing: boolean;
+    /** From 0 to 1, during the upload. */
+    progress: number | undefined;
+    pick(): void;
+  };
+  clipSeconds: number | undefined;
+  generation: PaidAction<VideoOrder>;
+  generate(onAccepted: () => void): void;
+}
+
+export function useVideoForm(): VideoForm {
+  const scope = useScope();
+  const draft = useSaved(VIDEO_DRAFTS, 'form') ?? BLANK_DRAFT;
+  const generation = usePaidAction(VIDEO, 'form');
+  const [preparing, setPreparing] = useState(false);
+
+  async function pick(): Promise<void> {
+    const [photo] = await pickPhotos(scope, 'library', { onChosen: () => setPreparing(true) });
+    if (photo) fillVideoForm(scope, { photo });
+    setPreparing(false);
+  }
+
+  const { mode, prompt, style, photo } = draft;
+  const order = mode === 'photo' ? { prompt, style, photoId: photo?.id, toUpload: photo } : { prompt, style };
+  return {
+    draft,
+    change: (changes) => fillVideoForm(scope, changes),
+    photo: {
+      uri: usePhotoUri(photo) ?? undefined,
+      preparing,
+      progress: useUploadProgress(photo?.id),
+      pick: () => void pick(),
+    },
+    clipSeconds: useServerConfig().value?.videoSeconds,
+    generation,
+    generate: (onAccepted) => generation.start(order, onAccepted),
+  };
+}

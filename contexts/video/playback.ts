@@ -1,0 +1,68 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { API_URL } from '@/services/api/http';
+import { fileStore } from '@/services/device/file-store';
+import { openPlayer, type Place, type VideoPlayer } from '@/services/device/video-player';
+import { useScope } from '../session/scope';
+import { storedCopyOf } from './card';
+import { freshLinkOf } from './videos';
+
+/** A second failure this soon after a new link has another cause than the link's age. */
+const RENEWAL_GAP_MS = 20_000;
+
+export interface Playback {
+  /** Missing while it loads, and after a failure. */
+  player: VideoPlayer | undefined;
+  failed: boolean;
+  retry(): void;
+}
+
+interface Attempt extends Place {
+  renewedAt: number;
+}
+
+interface Outcome {
+  attempt: Attempt;
+  player?: VideoPlayer;
+  failedAt?: Place;
+}
+
+/** Plays a video from the device or through a signed link. When the link expires, it goes on with a new one. */
+export function usePlayback(id: string, { autoplay, onPlay }: { autoplay: boolean; onPlay(): void }): Playback {
+  const scope = useScope();
+  const [attempt, setAttempt] = useState<Attempt>({ seconds: 0, playing: autoplay, renewedAt: 0 });
+  const [latest, setLatest] = useState<Outcome>();
+  const tellOfPlay = useEffectEvent(onPlay);
+
+  useEffect(() => {
+    let isWanted = true;
+    const giveUp = (failedAt: Place): void => void (isWanted && setLatest({ attempt, failedAt }));
+    const onError = (place: Place): void =>
+      Date.now() - attempt.renewedAt > RENEWAL_GAP_MS ? setAttempt({ ...place, renewedAt: Date.now() }) : giveUp(place);
+
+    async function open(): Promise<() => void> {
+      const stored = await storedCopyOf(id);
+      const uri = stored ?? API_URL + (await freshLinkOf(scope, id));
+      const { player, close } = openPlayer(uri, attempt, { onPlay: () => tellOfPlay(), onError });
+      if (isWanted) setLatest({ attempt, player });
+      return () => {
+        close();
+        if (stored) fileStore.release(stored);
+      };
+    }
+    const opening = open().catch(() => giveUp(attempt));
+    return () => {
+      isWanted = false;
+      void opening.then((close) => close?.());
+    };
+  }, [scope, id, attempt]);
+
+  const { player, failedAt } = latest?.attempt === attempt ? latest : ({} as Partial<Outcome>);
+  const isInFront = useIsFocused();
+  useEffect(() => void (isInFront || player?.pause()), [isInFront, player]);
+  return {
+    player,
+    failed: failedAt !== undefined,
+    retry: () => setAttempt({ seconds: failedAt?.seconds ?? 0, playing: true, renewedAt: 0 }),
+  };
+}
