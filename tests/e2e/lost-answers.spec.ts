@@ -68,7 +68,7 @@ test('a pending image says when the server is down, and its refund is announced 
 
 test('a screen that cannot be drawn says so, and the rest of the app carries on', async ({ app, page }) => {
   const image = { id: 'odd', prompt: 'A fox', style: 'none', size: '1024x1024', state: 'archived', refunded: 0 };
-  await page.route('**/api/images/odd', (route) => route.fulfill({ json: { ...image, size: null } }));
+  await page.route('**/api/images/odd', (route) => route.fulfill({ json: { ...image, prompt: { not: 'text' } } }));
   await app.open('/images/odd');
   await expect(app.text("This screen couldn't be shown")).toBeVisible();
   await page.route('**/api/images/odd', (route) => route.fulfill({ json: image }));
