@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import clapperboard from 'lucide-react-native/icons/clapperboard';
+import compass from 'lucide-react-native/icons/compass';
 import type { ActionKind } from '@/services/contract/choices';
 import type { BadgeColour, IconName } from '../ui/icon';
 
@@ -28,4 +29,13 @@ export const toolsFor = (newChatId: string): Tool[] => [
   { kind: 'image', title: 'tabs.image', hint: 'home.imageHint', icon: 'image', colour: 'violet', href: '/image' },
   { kind: 'video', title: 'video.title', hint: 'video.hint', icon: clapperboard, colour: 'rose', href: '/video' },
   { kind: 'writing', title: 'writing.title', hint: 'writing.hint', icon: 'edit', colour: 'green', href: '/writing' },
+  {
+    kind: 'roadmap',
+    free: true,
+    title: 'career.title',
+    hint: 'career.hint',
+    icon: compass,
+    colour: 'violet',
+    href: '/career',
+  },
 ];

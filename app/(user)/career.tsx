@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { CareerView } from '@/components/career/career-view';
+import { useInterestsForm, useMatches, useWording } from '@/contexts/career/matches';
+import { useRoadmapOrder, useRoadmaps } from '@/contexts/career/roadmaps';
+import { go } from '@/contexts/navigation';
+import { useAnsweredCount } from '@/contexts/personality/test-taking';
+import { useReport } from '@/contexts/report';
+import { useResumeChoices } from '@/contexts/resume/choices';
+
+const openRoadmap = (id: string): void => go.to(`/roadmaps/${id}`);
+
+export default function Career(): ReactElement {
+  const matches = useMatches();
+  const order = useRoadmapOrder('matches');
+  return (
+    <CareerView
+      matches={matches}
+      wording={useWording(matches.value)}
+      interests={useInterestsForm(matches.value?.interests)}
+      roadmaps={useRoadmaps().items}
+      resumes={useResumeChoices()}
+      answered={useAnsweredCount()}
+      order={order}
+      onOrder={(wanted) => order.start(wanted, ({ id }) => openRoadmap(id))}
+      onOpenRoadmap={openRoadmap}
+      onAllRoadmaps={() => go.to('/roadmaps')}
+      onOpenResult={(id) => go.to(`/personality/${id}`)}
+      onTest={() => go.to('/personality')}
+      onReport={useReport()}
+      onBack={go.back}
+    />
+  );
+}

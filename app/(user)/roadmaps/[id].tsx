@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { RoadmapView } from '@/components/career/roadmap-view';
+import { useDeleteRoadmap, useRoadmap, useRoadmapOrder } from '@/contexts/career/roadmaps';
+import { go } from '@/contexts/navigation';
+import { useReport } from '@/contexts/report';
+import { useResumeChoices } from '@/contexts/resume/choices';
+
+export default function Roadmap(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const roadmap = useRoadmap(id);
+  const order = useRoadmapOrder(id);
+  return (
+    <RoadmapView
+      roadmap={roadmap}
+      unreachable={roadmap.unreachable}
+      order={order}
+      resumes={useResumeChoices()}
+      onOrder={(wanted) => order.start(wanted, (next) => go.toSibling(next.id))}
+      onCheck={roadmap.check}
+      onDelete={useDeleteRoadmap(id, go.back)}
+      onReport={useReport()}
+      onBack={go.back}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import compass from 'lucide-react-native/icons/compass';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { CareerMatches, Roadmap } from '@/services/contract/career';
+import { STATEMENTS } from '@/services/contract/personality.values';
+import type { ReportRequest } from '@/services/contract/reports';
+import { reportSheet } from '../paid/report-sheet';
+import { ResultRow } from '../personality/result-row';
+import { Button, IconButton } from '../ui/button';
+import { Group, Row, SectionTitle } from '../ui/group';
+import type { Loaded } from '../ui/loading';
+import { NotLoaded, Placeholder } from '../ui/placeholder';
+import { Screen, Scrolling } from '../ui/screen';
+import { useSheet } from '../ui/sheet';
+import { type Interests, InterestsForm } from './interests-form';
+import { type MatchActions, Matches } from './matches';
+import { OnetCredit } from './onet-credit';
+import { RoadmapRow } from './roadmap-row';
+
+const ROADMAPS_SHOWN = 2;
+
+interface Props extends MatchActions {
+  /** Null until the test has been taken. */
+  matches: Loaded<CareerMatches | null>;
+  interests: Interests;
+  roadmaps: Roadmap[];
+  /** Of a test that was left unfinished. */
+  answered: number;
+  onTest(): void;
+  onOpenResult(id: string): void;
+  onAllRoadmaps(): void;
+  onReport(report: ReportRequest): void;
+  onBack(): void;
+}
+
+function RecentRoadmaps({ roadmaps, onOpenRoadmap, onAllRoadmaps }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (roadmaps.length === 0) return null;
+  const seeAll = roadmaps.length > ROADMAPS_SHOWN && (
+    <Button small look="plain" label={t('common.seeAll')} onPress={onAllRoadmaps} className="-me-4" />
+  );
+  return (
+    <>
+      <SectionTitle title={t('roadmap.yours')} action={seeAll} />
+      <Group>
+        {roadmaps.slice(0, ROADMAPS_SHOWN).map((roadmap) => (
+          <RoadmapRow key={roadmap.id} roadmap={roadmap} onOpen={onOpenRoadmap} />
+        ))}
+      </Group>
+    </>
+  );
+}
+
+export function CareerView(props: Props): ReactElement {
+  const { matches, interests, order, answered, onTest, onOpenResult, onReport, onBack } = props;
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const { value, state } = matches;
+
+  const targetId = value?.wordingId;
+  const report = targetId && (
+    <IconButton
+      icon="report"
+      label={t('report.action')}
+      onPress={() => openSheet(reportSheet(t, (reason) => onReport({ kind: 'matches', targetId, reason })))}
+    />
+  );
+  const continueLabel = answered > 0 && t('test.continue', { answered, total: STATEMENTS.length });
+  const toTest = <Button label={continueLabel || t('test.take')} onPress={onTest} />;
+
+  return (
+    <Screen title={t('career.title')} onBack={onBack} action={report}>
+      <Scrolling>
+        {value ? (
+          <>
+            <Group>
+              <ResultRow
+                result={value.result}
+                title={t('career.yourResult', { type: value.result.type })}
+                onOpen={onOpenResult}
+              />
+              {continueLabel && <Row title={continueLabel} tone="tint" onPress={onTest} />}
+            </Group>
+            <RecentRoadmaps {...props} />
+            <View className="pt-4">
+              <InterestsForm form={interests} matches={value} online={order.online} />
+            </View>
+            <Matches {...props} matches={value} />
+            <OnetCredit />
+          </>
+        ) : value === null ? (
+          <Placeholder icon={compass} title={t('failure.test_needed')} hint={t('career.testHint')}>
+            {toTest}
+          </Placeholder>
+        ) : (
+          <>
+            <NotLoaded {...matches} />
+            {/* The test itself needs no connection. */}
+            {state !== 'loading' && toTest}
+          </>
+        )}
+      </Scrolling>
+      {sheet}
+    </Screen>
+  );
+}

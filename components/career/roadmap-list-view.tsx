@@ -1,0 +1,35 @@
+import route from 'lucide-react-native/icons/route';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Roadmap } from '@/services/contract/career';
+import { GroupSlice } from '../ui/group';
+import { List } from '../ui/list';
+import type { Listing } from '../ui/loading';
+import { Placeholder } from '../ui/placeholder';
+import { Screen } from '../ui/screen';
+import { RoadmapRow } from './roadmap-row';
+
+interface Props {
+  roadmaps: Listing<Roadmap>;
+  onOpen(id: string): void;
+  onBack(): void;
+}
+
+export function RoadmapListView({ roadmaps, onOpen, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('roadmap.yours')} onBack={onBack}>
+      <List
+        listing={roadmaps}
+        keyOf={({ id }) => id}
+        estimatedItemSize={63}
+        empty={<Placeholder icon={route} title={t('roadmap.none')} hint={t('roadmap.noneHint')} />}
+        draw={(roadmap, index) => (
+          <GroupSlice index={index} count={roadmaps.items.length}>
+            <RoadmapRow roadmap={roadmap} onOpen={onOpen} />
+          </GroupSlice>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { TFunction } from 'i18next';
+import type { SheetContent } from '../ui/sheet';
+
+export interface ResumeChoice {
+  id: string;
+  title: string;
+}
+
+interface Offer {
+  career: string;
+  /** In words. */
+  cost: string;
+  resumes: ResumeChoice[];
+  onOrder(resumeId?: string): void;
+}
+
+/** The last step before a roadmap is paid for. A resume is sent only if the user picks it here. */
+export function roadmapOffer(t: TFunction, { career, cost, resumes, onOrder }: Offer): SheetContent {
+  const option = (action: string, resumeId?: string): SheetContent['options'][number] => ({
+    label: t('paid.price', { action, cost }),
+    guarded: true,
+    run: () => onOrder(resumeId),
+  });
+  const hasResume = resumes.length > 0;
+  return {
+    title: career,
+    hint: t(hasResume ? 'roadmap.offerWithResume' : 'roadmap.offer'),
+    options: [
+      ...resumes.map(({ id, title }) =>
+        option(title ? t('roadmap.fromNamedResume', { title }) : t('roadmap.fromResume'), id),
+      ),
+      option(t(hasResume ? 'roadmap.withoutResume' : 'roadmap.confirm')),
+    ],
+  };
+}

@@ -1,0 +1,34 @@
+import compass from 'lucide-react-native/icons/compass';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PersonalityResult } from '@/services/contract/personality';
+import { AXES, type AxisScores, isClose, poleOf } from '@/services/contract/personality.values';
+import { Row } from '../ui/group';
+import { Badge } from '../ui/icon';
+
+/** Names the clear leanings only, so that a row of ties never reads as a type. */
+export function useLeanings(): (axes: AxisScores) => string {
+  const { t } = useTranslation();
+  return (axes) =>
+    AXES.filter((axis) => !isClose(axes[axis]))
+      .map((axis) => t(`pole.${poleOf(axis, axes[axis])}.name`))
+      .join(' · ') || t('personality.noLeaning');
+}
+
+interface Props {
+  result: PersonalityResult;
+  title: string;
+  onOpen(id: string): void;
+}
+
+export function ResultRow({ result, title, onOpen }: Props): ReactElement {
+  return (
+    <Row
+      leading={<Badge name={compass} colour="violet" />}
+      title={title}
+      detail={useLeanings()(result.axes)}
+      value=""
+      onPress={() => onOpen(result.id)}
+    />
+  );
+}

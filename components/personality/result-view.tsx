@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { PersonalityResult, TypeDescription } from '@/services/contract/personality';
+import { AXES, isClose, poleOf } from '@/services/contract/personality.values';
+import type { ReportRequest } from '@/services/contract/reports';
+import { fullMoment, shortMoment } from '@/services/i18n/dates';
+import { reportSheet } from '../paid/report-sheet';
+import { Button, IconButton } from '../ui/button';
+import { Footnote, Group, GroupSlice, SectionTitle } from '../ui/group';
+import { List } from '../ui/list';
+import type { Listing, Loaded } from '../ui/loading';
+import { Notice } from '../ui/notice';
+import { NotLoaded } from '../ui/placeholder';
+import { COLUMN, Screen } from '../ui/screen';
+import { useSheet } from '../ui/sheet';
+import { Run, Text } from '../ui/text';
+import { ResultRow, useLeanings } from './result-row';
+import { Scale } from './scale';
+
+function TypeCard({ result: { axes, createdAt } }: { result: PersonalityResult }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const closeCount = AXES.filter((axis) => isClose(axes[axis])).length;
+  return (
+    <View className="mb-4 gap-1 rounded-group bg-surface p-5">
+      <Text size="footnote" tone="muted" align="center">
+        {fullMoment(createdAt, i18n.language)}
+      </Text>
+      <Text level={2} size="title" align="center" className="tracking-widest">
+        {AXES.map((axis) => (
+          <Run
+            key={axis}
+            tone={isClose(axes[axis]) ? 'muted' : 'ink'}
+            className={isClose(axes[axis]) ? 'font-normal' : 'font-bold'}
+          >
+            {poleOf(axis, axes[axis])}
+          </Run>
+        ))}
+      </Text>
+      <Text strong align="center">
+        {useLeanings()(axes)}
+      </Text>
+      {closeCount > 0 && (
+        <Text size="detail" tone="muted" align="center">
+          {t(closeCount === AXES.length ? 'personality.allClose' : 'personality.someClose')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Description({ description: { value, state, retry } }: { description: Loaded<TypeDescription> }): ReactElement {
+  const { t } = useTranslation();
+  if (value)
+    return (
+      <Text typed selectable className="rounded-group bg-surface p-4">
+        {value.text}
+      </Text>
+    );
+  if (state === 'loading') return <NotLoaded state={state} retry={retry} />;
+  const action = state !== 'offline' && <Button small label={t('common.retry')} onPress={retry} />;
+  return <Notice calm title={t('personality.noDescription')} action={action} />;
+}
+
+interface Props {
+  result: Loaded<PersonalityResult>;
+  description: Loaded<TypeDescription>;
+  results: Listing<PersonalityResult>;
+  onOpen(id: string): void;
+  onCareer(): void;
+  onRetake(): void;
+  onReport(report: ReportRequest): void;
+  onBack(): void;
+}
+
+export function ResultView(props: Props): ReactElement {
+  const { result, description, results, onOpen, onCareer, onRetake, onReport, onBack } = props;
+  const { t, i18n } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const shown = result.state === 'ready' ? result.value : undefined;
+  const others = results.items.filter(({ id }) => id !== shown?.id);
+  const isOld = results.items.length > 0 && results.items[0]?.id !== shown?.id;
+  const targetId = description.value?.id;
+  const report = targetId && (
+    <IconButton
+      icon="report"
+      label={t('report.action')}
+      onPress={() => openSheet(reportSheet(t, (reason) => onReport({ kind: 'personality', targetId, reason })))}
+    />
+  );
+
+  const header = shown && (
+    <View>
+      <TypeCard result={shown} />
+      <Group>
+        {AXES.map((axis) => (
+          <Scale key={axis} axis={axis} score={shown.axes[axis]} />
+        ))}
+      </Group>
+      <Footnote>{t('personality.disclaimer')}</Footnote>
+      <SectionTitle
+        title={t(AXES.some((axis) => isClose(shown.axes[axis])) ? 'personality.aboutNearest' : 'personality.about')}
+      />
+      <Description description={description} />
+      <Button look="tinted" label={t('personality.retake')} onPress={onRetake} className="mt-4" />
+      {others.length > 0 && <SectionTitle title={t('personality.others')} />}
+    </View>
+  );
+
+  return (
+    <Screen title={t(isOld ? 'personality.earlier' : 'personality.title')} onBack={onBack} action={report}>
+      {header ? (
+        <List
+          key={shown.id}
+          // The result stands by itself, so a list that is late or failed says nothing.
+          listing={{ ...results, items: others, state: 'ready' }}
+          keyOf={({ id }) => id}
+          header={header}
+          draw={(other, index) => (
+            <GroupSlice index={index} count={others.length}>
+              <ResultRow
+                result={other}
+                title={`${shortMoment(other.createdAt, i18n.language)} · ${other.type}`}
+                onOpen={onOpen}
+              />
+            </GroupSlice>
+          )}
+        />
+      ) : (
+        <NotLoaded {...result} />
+      )}
+      {shown && !isOld && (
+        <View className={`${COLUMN} px-4 pb-3 pt-2`}>
+          <Button label={t('personality.seeCareers')} onPress={onCareer} />
+        </View>
+      )}
+      {sheet}
+    </Screen>
+  );
+}

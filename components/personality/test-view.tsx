@@ -1,0 +1,130 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Failure } from '@/services/contract/errors';
+import { STATEMENTS } from '@/services/contract/personality.values';
+import { Button, IconButton } from '../ui/button';
+import { Notice } from '../ui/notice';
+import { Placeholder } from '../ui/placeholder';
+import { ProgressBar } from '../ui/progress-bar';
+import { Screen, Scrolling } from '../ui/screen';
+import { useSheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+import { Statement } from './statement';
+
+/** An answered statement stays this long, so that the choice is seen and a double tap cannot answer the next one. */
+const HOLD_MS = 250;
+
+interface Test {
+  answers: number[];
+  position: number;
+  online: boolean;
+  sending: boolean;
+  failure: Failure | undefined;
+  answer(position: number, value: number): void;
+  moveTo(position: number): void;
+  startOver(): void;
+  send(): void;
+}
+
+function Finished({ test: { sending, online, failure, send } }: { test: Test }): ReactElement {
+  const { t } = useTranslation();
+  if (sending) return <Placeholder title={t('test.scoring')} />;
+  return (
+    <>
+      <Placeholder icon="check" title={t('test.finished')} hint={t(online ? 'test.saved' : 'test.savedOffline')} />
+      <View className="gap-3">
+        {failure && online && <Notice title={t(`failure.${failure}`)} />}
+        <Button label={t('test.seeResult')} disabled={!online} onPress={send} />
+      </View>
+    </>
+  );
+}
+
+export function TestView({ test, onBack }: { test: Test; onBack(): void }): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, openSheet] = useSheet();
+  const [held, setHeld] = useState<{ position: number; value: number }>();
+  // On a busy phone, both taps can arrive before the answers are drawn as disabled.
+  const holding = useRef(false);
+
+  useEffect(() => {
+    holding.current = held !== undefined;
+    const release = held && setTimeout(() => setHeld(undefined), HOLD_MS);
+    return () => clearTimeout(release);
+  }, [held]);
+
+  const position = held?.position ?? test.position;
+  const statement = STATEMENTS[position];
+  const total = STATEMENTS.length;
+  const progress = t('test.progress', { number: Math.min(position + 1, total), total });
+
+  function answer(value: number): void {
+    if (holding.current) return;
+    holding.current = true;
+    setHeld({ position, value });
+    test.answer(position, value);
+  }
+
+  function moveTo(wanted: number): void {
+    setHeld(undefined);
+    test.moveTo(wanted);
+  }
+
+  const confirmStartOver = (): void =>
+    openSheet({
+      title: t('test.startOverTitle'),
+      hint: t('test.startOverHint'),
+      options: [{ label: t('test.startOver'), icon: 'retry', destructive: true, run: test.startOver }],
+    });
+  const startOver = test.answers.length > 0 && !test.sending && (
+    <IconButton icon="retry" label={t('test.startOver')} onPress={confirmStartOver} />
+  );
+
+  return (
+    <Screen title={t('test.title')} onBack={onBack} action={startOver}>
+      <Scrolling>
+        <View className="gap-2 pt-1">
+          <ProgressBar label={t('test.title')} value={position} max={total} />
+          <Text size="footnote" tone="muted" align="center">
+            {progress}
+          </Text>
+        </View>
+        {statement ? (
+          <Statement
+            id={statement.id}
+            chosen={held?.value ?? test.answers[position]}
+            disabled={held !== undefined}
+            onAnswer={answer}
+          />
+        ) : (
+          <Finished test={test} />
+        )}
+        <View className="mt-2 min-h-11 flex-row items-center justify-between">
+          {position === 0 && test.answers.length === 0 ? (
+            <Text size="footnote" tone="muted" align="center" className="flex-1 px-4">
+              {t('test.hint')}
+            </Text>
+          ) : (
+            <View>
+              {position > 0 && !test.sending && (
+                <Button
+                  small
+                  look="plain"
+                  icon="back"
+                  label={t('common.back')}
+                  spoken={t('test.previous')}
+                  onPress={() => moveTo(position - 1)}
+                />
+              )}
+            </View>
+          )}
+          {!held && position < test.answers.length && (
+            <Button small look="plain" label={t('test.next')} onPress={() => moveTo(position + 1)} />
+          )}
+        </View>
+      </Scrolling>
+      {sheet}
+    </Screen>
+  );
+}

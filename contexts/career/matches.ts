@@ -1,0 +1,96 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { failureOf } from '@/services/api/http';
+import type { CareerMatch, CareerMatches } from '@/services/contract/career';
+import type { Failure } from '@/services/contract/errors';
+import { mayAskModel } from '../actions/model-gate';
+import { type Loaded, loadedOf, useKept } from '../cache/queries';
+import { SavedValues, useSaved } from '../cache/saved-values';
+import { FROM_LATEST_RESULT, MODEL_SILENCE_MS } from '../personality/results';
+import { useScope } from '../session/scope';
+import type { UserScope } from '../session/user-scope';
+
+export const MATCHES_KEY = [FROM_LATEST_RESULT, 'matches'];
+
+/** Null until the user has taken the test. It is wrapped so that this too is known offline. */
+interface KeptMatches {
+  matches: CareerMatches | null;
+}
+
+const INTERESTS_DRAFTS = new SavedValues<string>('career-interests');
+const DRAFT = 'form';
+
+export function useMatches(): Loaded<CareerMatches | null> {
+  const { api } = useScope();
+  const { language } = useTranslation().i18n;
+  const kept = useKept<KeptMatches>(MATCHES_KEY, async () => ({
+    matches: await api.call('GET /careers/matches', { query: { language } }).catch((error: unknown) => {
+      if (failureOf(error) === 'test_needed') return null;
+      throw error;
+    }),
+  }));
+  return { ...kept, value: kept.value?.matches };
+}
+
+/** Shows at once that a job has a roadmap, or no longer has one. */
+export function editMatches({ queries }: UserScope, change: (match: CareerMatch) => CareerMatch): void {
+  queries.setQueryData<KeptMatches>(MATCHES_KEY, (kept) =>
+    kept?.matches ? { matches: { ...kept.matches, items: kept.matches.items.map(change) } } : kept,
+  );
+}
+
+/** Has the model word the matches while they already show. */
+export function useWording(matches: CareerMatches | null | undefined): Loaded<boolean> {
+  const scope = useScope();
+  const { language } = useTranslation().i18n;
+  return loadedOf(
+    useQuery({
+      queryKey: ['match-wording', matches?.basis],
+      async queryFn() {
+        // Without interests, the model is told nothing that the user wrote, nor who they are.
+        if (matches?.interestsState === 'used' && !(await mayAskModel(scope))) return false;
+        await scope.api.call('POST /careers/matches/wording', { body: { language }, silenceMs: MODEL_SILENCE_MS });
+        await scope.queries.invalidateQueries({ queryKey: MATCHES_KEY });
+        return true;
+      },
+      enabled: matches?.wordingId === null,
+      staleTime: Infinity,
+      gcTime: 0,
+      retry: false,
+    }),
+  );
+}
+
+export interface InterestsForm {
+  text: string;
+  busy: boolean;
+  failure: Failure | undefined;
+  change(text: string): void;
+  send(): void;
+}
+
+/** `kept` is the text that the server has. */
+export function useInterestsForm(kept = ''): InterestsForm {
+  const scope = useScope();
+  const { language } = useTranslation().i18n;
+  const text = useSaved(INTERESTS_DRAFTS, DRAFT) ?? kept;
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn(interests: string) {
+      if (interests.trim() !== '' && !(await mayAskModel(scope))) return;
+      const body = { interests, language };
+      const matches = await scope.api.call('POST /careers/matches', { body, silenceMs: MODEL_SILENCE_MS });
+      await scope.queries.cancelQueries({ queryKey: MATCHES_KEY });
+      scope.queries.setQueryData<KeptMatches>(MATCHES_KEY, { matches });
+      if (INTERESTS_DRAFTS.get(scope, DRAFT) === interests) INTERESTS_DRAFTS.set(scope, DRAFT, undefined);
+    },
+    // A retake or a roadmap may have come while the model was reading, and a lost answer may have been kept.
+    onSettled: () => void scope.queries.invalidateQueries({ queryKey: MATCHES_KEY }),
+  });
+  return {
+    text,
+    busy: isPending,
+    failure: error ? failureOf(error) : undefined,
+    change: (typed) => INTERESTS_DRAFTS.set(scope, DRAFT, typed),
+    send: () => mutate(text),
+  };
+}

@@ -1,0 +1,63 @@
+import { type QueryKey, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { PersonalityResult, TypeDescription } from '@/services/contract/personality';
+import { addItem, findItem, type Listing, useList } from '../cache/lists';
+import { type Loaded, loadedOf } from '../cache/queries';
+import { useAccount } from '../credits/balance';
+import { useScope } from '../session/scope';
+import type { UserScope } from '../session/user-scope';
+
+const RESULTS_KEY = ['personality-results'];
+const resultKey = (id: string): QueryKey => ['personality-result', id];
+
+/** Begins the key of whatever is computed from the latest result, so that a retake drops it. */
+export const FROM_LATEST_RESULT = 'from-latest-result';
+
+/** Longer than the server waits for a model. */
+export const MODEL_SILENCE_MS = 40_000;
+
+export function showNewResult({ queries }: UserScope, result: PersonalityResult): void {
+  queries.setQueryData(resultKey(result.id), result);
+  addItem(queries, RESULTS_KEY, result);
+  void queries.resetQueries({ queryKey: [FROM_LATEST_RESULT] });
+}
+
+export function useResults(): Listing<PersonalityResult> {
+  const { api } = useScope();
+  return useList(RESULTS_KEY, (cursor) => api.call('GET /personality', { query: { cursor } }));
+}
+
+/** A result never changes, so any copy of it will do. */
+export function useResult(id: string): Loaded<PersonalityResult> {
+  const { api, queries } = useScope();
+  return loadedOf(
+    useQuery({
+      queryKey: resultKey(id),
+      queryFn: () => api.call('GET /personality/:id', { params: { id } }),
+      initialData: () => findItem<PersonalityResult>(queries, RESULTS_KEY, id),
+      staleTime: Infinity,
+    }),
+  );
+}
+
+/** It needs no consent: the model is told only a type, and not whose it is. */
+export function useDescription(result: PersonalityResult | undefined): Loaded<TypeDescription> {
+  const { api } = useScope();
+  const { language } = useTranslation().i18n;
+  const replyLanguage = useAccount().value?.replyLanguage;
+  return loadedOf(
+    useQuery({
+      queryKey: ['type-description', result?.type, language, replyLanguage],
+      queryFn: () =>
+        api.call('POST /personality/:id/description', {
+          params: { id: result?.id ?? '' },
+          body: { language },
+          silenceMs: MODEL_SILENCE_MS,
+        }),
+      enabled: result !== undefined,
+      staleTime: Infinity,
+      retry: false,
+      meta: { keep: true },
+    }),
+  );
+}
