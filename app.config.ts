@@ -54,7 +54,6 @@ const config: ExpoConfig = {
     // A backup would carry the cached chats off the phone.
     allowBackup: false,
     blockedPermissions: [
-      'CAMERA',
       'SYSTEM_ALERT_WINDOW',
       'VIBRATE',
       'READ_EXTERNAL_STORAGE',

@@ -102,7 +102,7 @@ export function useChatMenu(changes: ChatChanges): [ReactElement, (chat: Convers
           icon: pinned ? unpin : pin,
           run: () => changes.pin(id, !pinned),
         },
-        { label: t('chats.rename'), icon: 'edit', run: () => setRenamed(chat) },
+        { label: t('chats.rename'), icon: 'edit', presents: true, run: () => setRenamed(chat) },
         ...more,
       ],
     });

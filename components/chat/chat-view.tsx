@@ -101,7 +101,9 @@ export function ChatView(props: Props): ReactElement {
         <IconButton
           icon="more"
           label={t('chats.menu')}
-          onPress={() => openChatMenu(conversation, [{ label: t('chats.share'), icon: 'share', run: shareChat }])}
+          onPress={() =>
+            openChatMenu(conversation, [{ label: t('chats.share'), icon: 'share', presents: true, run: shareChat }])
+          }
         />
       )}
     </>

@@ -95,8 +95,8 @@ export function Composer({ composing, chat: { activity, asking, stop }, availabl
       title: t('chat.addPhotos'),
       hint: t('chat.photoLimit', { most: PHOTOS_PER_QUESTION }),
       options: [
-        { label: t('chat.takePhoto'), icon: camera, run: () => photos.add('camera') },
-        { label: t('chat.choosePhotos'), icon: 'image', run: () => photos.add('library') },
+        { label: t('chat.takePhoto'), icon: camera, presents: true, run: () => photos.add('camera') },
+        { label: t('chat.choosePhotos'), icon: 'image', presents: true, run: () => photos.add('library') },
       ],
     });
   }

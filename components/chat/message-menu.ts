@@ -28,7 +28,7 @@ export function messageOptions(t: TFunction, message: ShownMessage, actions: Mes
   if (text && role === 'assistant') {
     const report = reportSheet(t, (reason) => actions.report({ kind: 'reply', targetId: id, reason }));
     options.push(
-      { label: t('file.share'), icon: 'share', run: () => actions.share(clean()) },
+      { label: t('file.share'), icon: 'share', presents: true, run: () => actions.share(clean()) },
       { label: t('report.action'), icon: 'report', run: () => actions.openSheet(report) },
     );
   }

@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AUTO_LANGUAGE, REPLY_LANGUAGES } from '@/services/contract/languages';
-import { Field } from '../ui/field';
 import { GroupSlice, Row } from '../ui/group';
-import { Icon } from '../ui/icon';
 import { List } from '../ui/list';
 import { Placeholder } from '../ui/placeholder';
-import { COLUMN, Screen } from '../ui/screen';
+import { Screen } from '../ui/screen';
+import { SearchBox } from '../ui/search-box';
 
 const WHOLE_LIST = { state: 'ready', nextState: 'ready', loadMore() {}, retry() {} } as const;
 
@@ -37,20 +35,7 @@ export function ReplyLanguageView({ title, autoHint, chosen, onChoose, onBack }:
   );
   return (
     <Screen title={title ?? t('settings.replyLanguage')} onBack={onBack}>
-      <View className={`${COLUMN} px-4 pb-2`}>
-        <View className="flex-row items-center gap-2 rounded-group border border-fill bg-fill px-3 web:focus-within:border-tint">
-          <Icon name="search" size={18} colour="muted" />
-          <Field
-            label={t('settings.search')}
-            placeholder={t('settings.search')}
-            value={search}
-            onChangeText={setSearch}
-            autoCorrect={false}
-            inputMode="search"
-            className="min-h-11 min-w-0 flex-1"
-          />
-        </View>
-      </View>
+      <SearchBox label={t('settings.search')} value={search} onChange={setSearch} />
       <List
         listing={{ ...WHOLE_LIST, items }}
         keyOf={({ code }) => code}

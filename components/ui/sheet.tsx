@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Touch } from './button';
 import { pauseGuardedButtons } from './double-tap';
@@ -17,6 +17,8 @@ export interface SheetOption {
   chosen?: boolean;
   /** For an option that spends. */
   guarded?: boolean;
+  /** For an option that opens a picker, the share sheet or a dialog. iOS shows none while this sheet is leaving. */
+  presents?: boolean;
   run(): void;
 }
 
@@ -30,10 +32,12 @@ interface FrameProps {
   label: string;
   children: ReactNode;
   onClose(): void;
+  /** Hides the sheet, and is called once iOS has taken it off the screen. */
+  onceGone?(): void;
 }
 
 /** Rises over the screen, with Cancel at its foot. */
-export function SheetFrame({ label, children, onClose }: FrameProps): ReactElement {
+export function SheetFrame({ label, children, onClose, onceGone }: FrameProps): ReactElement {
   const { t } = useTranslation();
   const direction = useDirection();
   const { top, bottom } = useSafeAreaInsets();
@@ -46,6 +50,8 @@ export function SheetFrame({ label, children, onClose }: FrameProps): ReactEleme
       animationType="fade"
       aria-label={label}
       onRequestClose={onClose}
+      visible={!onceGone}
+      onDismiss={onceGone}
     >
       <Flow direction={direction} className="flex-1 justify-end bg-scrim" style={{ paddingTop: top }}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="absolute inset-0" />
@@ -72,8 +78,15 @@ export function SheetFrame({ label, children, onClose }: FrameProps): ReactEleme
 
 export function Sheet({ content, onClose }: { content: SheetContent; onClose(): void }): ReactElement {
   const { title, hint, options } = content;
+  const [waiting, setWaiting] = useState<Pick<SheetOption, 'run'>>();
+  function choose({ run }: Pick<SheetOption, 'run'>): void {
+    setWaiting(undefined);
+    onClose();
+    run();
+  }
+
   return (
-    <SheetFrame label={title} onClose={onClose}>
+    <SheetFrame label={title} onClose={onClose} onceGone={waiting && (() => choose(waiting))}>
       <Group>
         <View className="gap-1 p-4">
           <Text level={2} strong typed align="center" numberOfLines={2}>
@@ -85,7 +98,7 @@ export function Sheet({ content, onClose }: { content: SheetContent; onClose(): 
             </Text>
           )}
         </View>
-        {options.map(({ label, icon, destructive, chosen, guarded, run }, index) => (
+        {options.map(({ label, icon, destructive, chosen, guarded, ...option }, index) => (
           <Row
             key={index}
             title={label}
@@ -93,10 +106,7 @@ export function Sheet({ content, onClose }: { content: SheetContent; onClose(): 
             leading={icon && <Icon name={icon} size={20} colour={destructive ? 'danger' : 'tint'} />}
             chosen={chosen}
             guarded={guarded}
-            onPress={() => {
-              onClose();
-              run();
-            }}
+            onPress={() => (option.presents && Platform.OS === 'ios' ? setWaiting(option) : choose(option))}
           />
         ))}
       </Group>

@@ -28,6 +28,11 @@ test('Android is asked for the network, billing, adding photos and sound, and no
   ]);
 });
 
+test("the camera's permission, which the picker's own manifest brings, is not taken out", () => {
+  const named = android.manifest.manifest['uses-permission'].map(({ $ }) => $['android:name']);
+  expect(named).not.toContain('android.permission.CAMERA');
+});
+
 test('iOS gets a reason in our own words for each private API that is linked, and no background mode', () => {
   const reasons = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
   expect(reasons.map(([key]) => key).sort()).toEqual([
