@@ -1,10 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Account, ServerConfig } from '@/services/contract/account';
-import type { Conversation } from '@/services/contract/chat';
 import type { GeneratedImage } from '@/services/contract/images';
-import { ChatRow } from '../chat/chat-row';
 import { BalanceChip } from '../credits/balance-chip';
 import { GalleryTile, type TileSource } from '../images/gallery-tile';
 import { Button } from '../ui/button';
@@ -14,47 +12,44 @@ import type { Listing } from '../ui/loading';
 import { Notice } from '../ui/notice';
 import { NotLoaded } from '../ui/placeholder';
 import { Screen, Scrolling } from '../ui/screen';
+import { type Recent, RecentRow } from './recent-row';
 import { ToolTile } from './tool-tile';
 import type { Tool } from './tools';
 
-export const RECENT = 3;
+const RECENT_IMAGES = 4;
 
 interface Props {
   account: Account | undefined;
   costs: ServerConfig['costs'] | undefined;
+  askBox: ReactNode;
   tools: Tool[];
-  /** The most recent. */
-  chats: Listing<Conversation>;
+  recent: Listing<Recent>;
   images: GeneratedImage[];
   tiles: TileSource;
   onOpen(href: string): void;
   onCredits(): void;
 }
 
-export function HomeView({ account, costs, tools, chats, images, tiles, onOpen, onCredits }: Props): ReactElement {
+export function HomeView({
+  account,
+  costs,
+  askBox,
+  tools,
+  recent,
+  images,
+  tiles,
+  onOpen,
+  onCredits,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const balance = account?.balance;
   const offered = tools.filter(({ kind }) => !costs || kind in costs);
-  const isBlank = chats.items.length + images.length === 0;
-  const section = (title: string, href: string): ReactElement => (
-    <SectionTitle
-      title={title}
-      action={
-        <Button
-          small
-          look="plain"
-          label={t('common.seeAll')}
-          spoken={`${title}: ${t('common.seeAll')}`}
-          onPress={() => onOpen(href)}
-          className="-mx-4"
-        />
-      }
-    />
-  );
+  const pictures = images.filter(({ refunded }) => refunded === 0).slice(0, RECENT_IMAGES);
+  const isBlank = recent.items.length + pictures.length === 0;
   return (
     <Screen title={t('tabs.home')} action={<BalanceChip balance={balance} onPress={onCredits} />}>
       <Scrolling>
-        <View className="gap-4">
+        <View className="gap-3">
           {account?.welcomeWithheld && balance === 0 && isBlank && (
             <Notice
               calm
@@ -62,12 +57,13 @@ export function HomeView({ account, costs, tools, chats, images, tiles, onOpen, 
               action={<Button small label={t('credits.get')} onPress={onCredits} />}
             />
           )}
+          {askBox}
           <View className="flex-row flex-wrap gap-3">
             {offered.map((tool) => (
               <ToolTile key={tool.title} tool={tool} cost={costs?.[tool.kind]} onPress={() => onOpen(tool.href)} />
             ))}
           </View>
-          {isBlank && chats.state === 'ready' && (
+          {isBlank && recent.state === 'ready' && (
             <Group>
               <Row
                 title={t('home.promise')}
@@ -77,21 +73,21 @@ export function HomeView({ account, costs, tools, chats, images, tiles, onOpen, 
             </Group>
           )}
         </View>
-        <NotLoaded {...chats} />
-        {chats.items.length > 0 && section(t('home.recentChats'), '/chats')}
+        {isBlank ? <NotLoaded {...recent} /> : <SectionTitle title={t('home.recent')} />}
+        {pictures.length > 0 && (
+          <View className="-mx-0.5 flex-row pb-2">
+            {pictures.map((image) => (
+              <View key={image.id} className="w-1/4">
+                <GalleryTile image={image} {...tiles} />
+              </View>
+            ))}
+          </View>
+        )}
         <Group>
-          {chats.items.map((chat) => (
-            <ChatRow key={chat.id} chat={chat} onOpen={(id) => onOpen(`/chat/${id}`)} />
+          {recent.items.map((work) => (
+            <RecentRow key={work.id} work={work} onOpen={onOpen} />
           ))}
         </Group>
-        {images.length > 0 && section(t('home.recentImages'), '/image')}
-        <View className="flex-row">
-          {images.slice(0, RECENT).map((image) => (
-            <View key={image.id} className="w-1/3">
-              <GalleryTile image={image} {...tiles} />
-            </View>
-          ))}
-        </View>
       </Scrolling>
     </Screen>
   );

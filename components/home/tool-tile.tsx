@@ -10,7 +10,7 @@ import { Text } from '../ui/text';
 import type { Tool } from './tools';
 
 const CHAT_ART = (
-  <View className="h-28 justify-center gap-2 bg-solid px-4">
+  <View className="h-24 justify-center gap-2 bg-solid px-4">
     <View className="h-7 w-3/5 max-w-28 self-end rounded-full bg-white opacity-40" />
     <View className="w-4/5 max-w-40 flex-row items-center gap-2 rounded-group bg-white p-2.5">
       <Icon name="sparkles" size={20} colour="solid" />
@@ -23,7 +23,7 @@ const CHAT_ART = (
 );
 
 const IMAGE_ART = (
-  <View className="h-28 flex-row items-center justify-center bg-violet">
+  <View className="h-24 flex-row items-center justify-center bg-violet">
     <View className="-mx-1.5 h-16 w-16 -rotate-6 overflow-hidden rounded-group border-2 border-white">
       <StyleArt style="art" />
     </View>
@@ -33,6 +33,7 @@ const IMAGE_ART = (
   </View>
 );
 
+/** These tools get a wide tile. */
 const ART: Partial<Record<ActionKind, ReactElement>> = { chat: CHAT_ART, image: IMAGE_ART };
 
 interface Props {
@@ -45,25 +46,28 @@ export function ToolTile({ tool, cost, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const amountOf = useAmount();
   const [title, hint, price] = [t(tool.title), t(tool.hint), tool.free ? t('paid.free') : amountOf(cost)];
+  const art = ART[tool.kind];
   return (
     <Touch
       label={`${title}, ${hint}, ${price}`}
       onPress={onPress}
-      className="grow basis-2/5 overflow-hidden rounded-large bg-surface"
+      className={`grow overflow-hidden rounded-large bg-surface ${art ? 'min-w-32 basis-2/5' : 'min-w-24 basis-1/4'}`}
     >
-      {ART[tool.kind] ?? (
-        <View className={`h-28 items-center justify-center ${BADGES[tool.colour]}`}>
-          <Icon name={tool.icon} size={44} colour="white" />
+      {art ?? (
+        <View className={`h-16 items-center justify-center ${BADGES[tool.colour]}`}>
+          <Icon name={tool.icon} size={28} colour="white" />
         </View>
       )}
-      <View className="grow gap-0.5 p-3.5">
-        <Text size="heading" strong>
+      <View className="grow px-3 py-2.5">
+        <Text strong size={art ? 'body' : 'detail'}>
           {title}
         </Text>
-        <Text size="detail" tone="muted" className="grow">
-          {hint}
-        </Text>
-        <Text size="footnote" strong tone="tint" className="pt-1">
+        {art && (
+          <Text size="footnote" tone="muted">
+            {hint}
+          </Text>
+        )}
+        <Text size="footnote" strong tone="tint" className="mt-auto pt-0.5">
           {price}
         </Text>
       </View>

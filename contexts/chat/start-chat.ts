@@ -11,8 +11,11 @@ interface Opening {
   mode?: ChatMode | null;
 }
 
-/** Opens a new chat with a question. Whatever the user had typed there stays in the box, after it. */
-export function useStartChat(): (question: string, opening?: Opening) => void {
+/**
+ * Opens a new chat with a question. Whatever the user had typed there stays in the box, after it. False if the chat
+ * could not take the question, since its first one is still on its way.
+ */
+export function useStartChat(): (question: string, opening?: Opening) => boolean {
   const scope = useScope();
   const chatId = useNewChatId();
   const asking = usePaidAction(REPLY, chatId);
@@ -25,5 +28,6 @@ export function useStartChat(): (question: string, opening?: Opening) => void {
       if (send) asking.start({ chatId, text: question, mode });
     }
     go.to(`/chat/${chatId}`);
+    return !asking.busy;
   };
 }

@@ -107,7 +107,7 @@ for (const [look, { use = {}, textSize, language = 'en' }] of Object.entries(LOO
       await app.button('Misty hills at dawn').scrollIntoViewIfNeeded();
       await check('gallery', app.button('Misty hills at dawn'));
       await app.tab(words.tabs.home);
-      await check('home', app.text(words.home.recentImages));
+      await check('home', app.text(words.home.recent));
 
       const held = [];
       await page.route('**/api/ledger', (route) => held.push(route));

@@ -1,20 +1,28 @@
 import type { ReactElement } from 'react';
-import { HomeView, RECENT } from '@/components/home/home-view';
+import { AskBox } from '@/components/home/ask-box';
+import { HomeView } from '@/components/home/home-view';
 import { toolsFor } from '@/components/home/tools';
-import { useRecentChats } from '@/contexts/chat/conversations';
 import { useNewChatId } from '@/contexts/chat/drafts';
 import { useAccount, useWallet } from '@/contexts/credits/balance';
+import { useHomeQuestion } from '@/contexts/home/question';
+import { useRecentWork } from '@/contexts/home/recent-work';
 import { useThumbnail } from '@/contexts/images/files';
 import { useGallery } from '@/contexts/images/gallery';
 import { go } from '@/contexts/navigation';
+
+function Ask(): ReactElement {
+  const { costs, online } = useWallet();
+  return <AskBox {...useHomeQuestion()} asking={{ cost: costs?.chat, online, busy: false }} microphone={null} />;
+}
 
 export default function Home(): ReactElement {
   return (
     <HomeView
       account={useAccount().value}
       costs={useWallet().costs}
+      askBox={<Ask />}
       tools={toolsFor(useNewChatId())}
-      chats={useRecentChats(RECENT)}
+      recent={useRecentWork()}
       images={useGallery().items}
       tiles={{ useThumbnail, onOpen: (id) => go.to(`/images/${id}`) }}
       onOpen={go.to}

@@ -2,10 +2,17 @@ export const en = {
   home: {
     chatHint: 'Ask, draft or translate',
     imageHint: 'Make a picture from words',
-    recentChats: 'Recent chats',
-    recentImages: 'Recent images',
+    ask: 'Ask anything',
+    send: 'Ask',
+    example: {
+      explain: 'Explain how vaccines work',
+      email: 'Write an email to move a meeting',
+      plan: 'Plan three days in Lisbon',
+      maths: 'Solve x² − 5x + 6 = 0',
+    },
+    recent: 'Recent',
     promise: 'You only pay for results',
-    promiseHint: 'If a reply or an image fails, its credits come straight back. Credits never expire.',
+    promiseHint: 'If something fails, its credits come straight back. Credits never expire.',
   },
 } as const;
 
@@ -13,10 +20,17 @@ export const es = {
   home: {
     chatHint: 'Pregunta, redacta o traduce',
     imageHint: 'Crea una imagen con palabras',
-    recentChats: 'Chats recientes',
-    recentImages: 'Imágenes recientes',
+    ask: 'Pregunta lo que quieras',
+    send: 'Preguntar',
+    example: {
+      explain: 'Explica cómo funcionan las vacunas',
+      email: 'Escribe un correo para mover una reunión',
+      plan: 'Planea tres días en Lisboa',
+      maths: 'Resuelve x² − 5x + 6 = 0',
+    },
+    recent: 'Recientes',
     promise: 'Solo pagas por los resultados',
-    promiseHint: 'Si una respuesta o una imagen falla, sus créditos vuelven al instante. Los créditos no caducan.',
+    promiseHint: 'Si algo falla, sus créditos vuelven al instante. Los créditos no caducan.',
   },
 };
 
@@ -24,9 +38,16 @@ export const ar = {
   home: {
     chatHint: 'اسأل أو اكتب أو ترجم',
     imageHint: 'اصنع صورة من كلمات',
-    recentChats: 'أحدث المحادثات',
-    recentImages: 'أحدث الصور',
+    ask: 'اسأل عن أي شيء',
+    send: 'اسأل',
+    example: {
+      explain: 'اشرح كيف تعمل اللقاحات',
+      email: 'اكتب رسالة لتأجيل اجتماع',
+      plan: 'خطّط لثلاثة أيام في لشبونة',
+      maths: 'اشرح كيف أحل معادلة تربيعية',
+    },
+    recent: 'الأحدث',
     promise: 'تدفع مقابل النتائج فقط',
-    promiseHint: 'إذا فشل رد أو صورة عادت نقاطه فورًا. ولا تنتهي صلاحية النقاط.',
+    promiseHint: 'إذا فشل شيء عادت نقاطه فورًا. ولا تنتهي صلاحية النقاط.',
   },
 };

@@ -1,0 +1,16 @@
+import { SavedValues, useSavedDraft } from '../cache/saved-values';
+import { useStartChat } from '../chat/start-chat';
+
+const HOME_QUESTION = new SavedValues<{ text: string }>('home-question');
+const BLANK = { text: '' };
+
+/** The box on Home. Asking hands its text to a new chat, whose own draft keeps it until the server has taken it. */
+export function useHomeQuestion(): { text: string; onChange(text: string): void; onAsk(): void } {
+  const { draft, change } = useSavedDraft(HOME_QUESTION, 'box', BLANK);
+  const startChat = useStartChat();
+  return {
+    text: draft.text,
+    onChange: (text) => change({ text }),
+    onAsk: () => startChat(draft.text, { send: true }) && change(BLANK),
+  };
+}
