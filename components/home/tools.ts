@@ -35,7 +35,7 @@ export const toolsFor = (newChatId: string): Tool[] => [
     title: 'career.title',
     hint: 'career.hint',
     icon: compass,
-    colour: 'violet',
+    colour: 'amber',
     href: '/career',
   },
 ];
