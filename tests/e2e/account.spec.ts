@@ -1,9 +1,11 @@
+import { Client } from '../support/client';
 import { expect, test } from './fixtures';
 
-const withConfig = (page, changes) =>
-  page.route('**/api/config', async (route) =>
-    route.fulfill({ json: { ...(await (await route.fetch()).json()), ...changes } }),
-  );
+/** Ends the browser's session behind its back. */
+async function expireSession({ page, url }) {
+  const { token } = JSON.parse(await page.evaluate(() => localStorage.getItem('session')));
+  await new Client(url, token).call('POST', '/auth/sign-out');
+}
 
 test('cancelled, unreachable and awaiting approval each have their message, and an approved purchase arrives', async ({
   app,
@@ -36,7 +38,7 @@ test('a purchase that was paid but not verified is granted at the next launch', 
 });
 
 test("outside a demo, the web build signs in through Google's button and sells nothing", async ({ app, page }) => {
-  await withConfig(page, { standIns: [], googleWebClientId: 'our-client', modelProvider: 'OpenAI' });
+  await app.withConfig({ standIns: [], googleWebClientId: 'our-client', modelProvider: 'OpenAI' });
   // A stand-in for Google Identity Services, served without leaving this machine.
   const script = `let options; window.google = { accounts: { id: { disableAutoSelect() {}, initialize(given) { options = given; },
     renderButton(host) { host.innerHTML = '<button>Google for ' + options.client_id + '</button>';
@@ -94,6 +96,135 @@ test('the reply language is found however it is typed, and saved', async ({ app,
   await app.choose('Tiếng Việt');
   await expect(app.button('Reply language, Tiếng Việt')).toBeVisible();
   expect((await (await app.api()).get('/me')).replyLanguage).toBe('vi');
+});
+
+test('a purchase that awaits approval shows after a restart, and its approval is noticed unasked', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.signIn();
+  await app.press(/^Balance/);
+  await app.setDemoStore('Waits for approval');
+  await app.press(/^Buy 300 credits/);
+  await expect(app.text('Awaiting approval')).toBeVisible();
+  await page.reload();
+  await expect(app.text('Awaiting approval')).toBeVisible();
+  await page.screenshot({ path: test.info().outputPath('approval.png') });
+  await (await app.api()).call('PUT', '/demo/store', { behaviour: 'sell' });
+  await page.clock.fastForward(10_000);
+  await expect(app.text('330 credits')).toBeVisible();
+  await expect(app.text(/^Awaiting approval/)).toBeHidden();
+});
+
+test('a purchase whose check loses its answer shows its credits', async ({ app }) => {
+  await app.signIn();
+  await app.press(/^Balance/);
+  await app.loseAnswer('POST', '**/purchases/verify');
+  await app.press(/^Buy 100 credits/);
+  await expect(app.text('+100 credits')).toBeVisible();
+  await expect(app.text('130 credits')).toBeVisible();
+  await expect(app.text(/keep trying/)).toBeHidden();
+});
+
+test('a double tap on Buy buys once, even when the first purchase is already through', async ({ app, page }) => {
+  let orders = 0;
+  page.on('request', (request) => request.url().endsWith('/demo/store/purchases') && orders++);
+  await app.signIn();
+  await app.press(/^Balance/);
+  await app.doubleTap(/^Buy 100 credits/, app.text('130 credits'));
+  await expect(app.button(/^Buy 100 credits/)).toBeEnabled();
+  expect([orders, await (await app.api()).balance()]).toEqual([1, 130]);
+});
+
+test('the deletion warning quotes the balance of now, and a deletion whose answer is lost is confirmed', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await app.tab('Settings');
+  await expect(app.button('Credits, 30 credits')).toBeVisible();
+  const release = await app.holdBack('**/api/me');
+  await app.spendDownTo(28);
+  await app.press('Delete account and all data');
+  await expect(app.text(/^You will lose all your credits/)).toBeVisible();
+  release();
+  await expect(app.text(/^You will lose 28 credits/)).toBeVisible();
+  await app.loseAnswer('DELETE', '**/api/me');
+  await app.press('Delete everything');
+  await expect(app.text('Your account was deleted')).toBeVisible();
+  await page.screenshot({ path: test.info().outputPath('deleted.png') });
+});
+
+test('a deletion that does not get through never looks like one, whatever ends the session', async ({ app, page }) => {
+  await app.signIn();
+  await app.tab('Settings');
+  await app.press('Delete account and all data');
+  await expect(app.text(/^You will lose 30 credits/)).toBeVisible();
+  await expireSession(app);
+  await app.press('Delete everything');
+  await expect(app.text('Your account was not deleted')).toBeVisible();
+
+  await app.signIn();
+  await app.tab('Settings');
+  const reconnect = await app.cutOff('**/api/me');
+  const release = await app.holdBack('**/api/me');
+  await app.press('Delete account and all data');
+  await app.press('Delete everything');
+  await expect(app.text('Deleting your account…')).toBeVisible();
+  await expect(app.button('Sign out')).toBeHidden();
+  release();
+  await expect(app.text("The deletion wasn't confirmed")).toBeVisible();
+  await page.screenshot({ path: test.info().outputPath('unconfirmed.png') });
+  await app.press('Sign out');
+  await expect(app.text("You are signed out, but the deletion wasn't confirmed")).toBeVisible();
+  await reconnect();
+  expect(await (await app.api()).balance()).toBe(30);
+});
+
+test('an expired session says why, and the question that met it is back after signing in', async ({ app }) => {
+  await app.signIn();
+  await app.newChat();
+  await app.box.fill('A long question');
+  await expireSession(app);
+  await app.press('Send');
+  await expect(app.text('Your session has ended')).toBeVisible();
+  await app.signIn();
+  await app.newChat();
+  await expect(app.box).toHaveValue('A long question');
+});
+
+test('of two quick picks of a reply language, the later one wins', async ({ app, page }) => {
+  await app.signIn();
+  await app.tab('Settings');
+  await app.press('Reply language, Auto');
+  const held = [];
+  await page.route('**/api/me', (route) => {
+    const isFirstPick = route.request().method() === 'PATCH' && held.length === 0;
+    return isFirstPick ? void held.push(route) : route.fallback();
+  });
+  for (const language of ['Español', 'Deutsch']) {
+    await page.getByLabel('Search languages').fill(language);
+    await app.choose(language);
+  }
+  const api = await app.api();
+  await held[0].fulfill({ response: await held[0].fetch() });
+  await expect(app.button('Reply language, Deutsch')).toBeVisible();
+  expect((await api.get('/me')).replyLanguage).toBe('de');
+});
+
+test("Settings shows the account's id, the support contact, and where our data and fonts are from", async ({
+  app,
+  page,
+}) => {
+  await app.withConfig({ supportContact: 'help@example.com' });
+  await app.signIn();
+  await app.tab('Settings');
+  await expect(app.text((await app.api()).id)).toBeVisible();
+  await expect(page.getByRole('link', { name: /^Contact support/ })).toHaveAttribute('href', 'mailto:help@example.com');
+  await app.press('Acknowledgements');
+  for (const source of [/O\*NET 29\.3/, /Personality Item Pool/, /Open Font License/, /MathJax/, /CLDR/])
+    await expect(app.text(source)).toBeVisible();
 });
 
 test.describe('on a device set to Spanish', () => {

@@ -1,43 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { Asset } from 'expo-media-library';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { Linking, Platform } from 'react-native';
+import { SILENCE_MS } from '@/services/api/http';
+import { ACCOUNT, CONFIG, layOut, press } from './whole-app';
 import { endEvent, wire } from './wire';
 
-const ACCOUNT = {
-  id: 'user',
-  displayName: 'Tester',
-  email: null,
-  balance: 30,
-  replyLanguage: 'auto',
-  welcomeWithheld: false,
-  consentedTo: ['OpenAI'],
-};
-const CONFIG = {
-  costs: { chat: 1, image: 4 },
-  welcomeCredits: 30,
-  packs: [],
-  standIns: [],
-  modelProvider: 'OpenAI',
-  googleWebClientId: 'web-client',
-  privacyPolicyUrl: null,
-};
-
-async function press(name, role = 'button') {
-  const target = await screen.findByRole(role, { name });
-  // A button that spends takes no press for a moment after another.
-  await waitFor(() => expect(target).toBeEnabled());
-  await act(async () => fireEvent.press(target));
-}
-
-/** Jest lays nothing out, and a virtualised list waits for its size. */
-function layOut() {
-  const layout = { x: 0, y: 0, width: 390, height: 700 };
-  for (const list of screen.UNSAFE_root.findAll(({ type, props }) => type === 'RCTScrollView' && props.onLayout))
-    fireEvent(list, 'layout', { nativeEvent: { layout } });
-}
-
-test("the whole app, with the phone's modules: sign in, chat, make an image and save it", async () => {
+test("the whole app, with the phone's modules: sign in, chat over a cut stream, make an image, be refused and save it", async () => {
   const images = [];
   const net = wire({
     'GET /config': (exchange) => exchange.json(CONFIG),
@@ -86,10 +56,18 @@ test("the whole app, with the phone's modules: sign in, chat, make an image and 
     net
       .last(/POST .*messages/)
       .open()
-      .event('delta', { offset: 0, text: '# Hi there' }),
+      .event('delta', { offset: 0, text: '# Hi' }),
   );
+  expect(await screen.findByRole('heading', { name: 'Hi' })).toBeTruthy();
+  // On iOS a body that is cut just falls silent. On Android it ends, here in the middle of an event.
+  net.last(/POST .*messages/).bytes(Buffer.from('event: delta\ndata: {"off'));
+  if (Platform.OS === 'android') net.last(/POST .*messages/).close();
+  const resumed = /GET \/actions\/.*\/text\?offset=4$/;
+  await waitFor(() => expect(net.last(resumed)).toBeTruthy(), { timeout: 2 * SILENCE_MS, interval: 1000 });
+  await act(async () => net.last(resumed).open().event('delta', { offset: 4, text: ' there' }));
   expect(await screen.findByRole('heading', { name: 'Hi there' })).toBeTruthy();
-  await act(async () => net.last(/POST .*messages/).event('end', endEvent(10)));
+  await act(async () => net.last(resumed).event('end', endEvent(10)));
+  expect(net.exchanges.filter(({ name }) => /POST .*messages/.test(name))).toHaveLength(1);
   await screen.findByRole('button', { name: 'Message options' });
   fireEvent(screen.getByText('Hi there'), 'longPress');
   expect(screen.getByRole('button', { name: 'Delete' })).toBeTruthy();
@@ -99,7 +77,13 @@ test("the whole app, with the phone's modules: sign in, chat, make an image and 
   await press('Image', 'tab');
   fireEvent.changeText(await screen.findByLabelText('Describe your image'), 'A red fox');
   await press('Generate · 4 credits');
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Save to gallery' })).toBeEnabled());
+  // Android asks for a permission only up to version 10.
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(29);
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await press('Save to gallery');
+  await press('Open Settings');
+  expect([openSettings.mock.calls.length, Asset.create.mock.calls]).toEqual([1, []]);
   await press('Save to gallery');
   expect(Asset.create).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\.jpeg$/));
 });
