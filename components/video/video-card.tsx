@@ -30,7 +30,7 @@ export interface CardSource {
 interface Props extends CardSource {
   video: Video;
   /** One card at a time has a player. */
-  playerState: 'none' | 'ready' | 'chosen';
+  hasPlayer: boolean;
   onPlay(): void;
   onOptions(copyToForm: () => void): void;
   onEdit(copyToForm: () => void): void;
@@ -120,8 +120,14 @@ function Exports({ card: { exporting, exportAs } }: { card: Card }): ReactElemen
 
 export function VideoCard(props: Props): ReactElement {
   const { t, i18n } = useTranslation();
-  const { video, useVideoCard, usePlayback, playerState, onPlay, onOptions } = props;
+  const { video, useVideoCard, usePlayback, hasPlayer, onPlay, onOptions } = props;
   const card = useVideoCard(video);
+  // Only a tap on the poster starts a video, not its card's return into view.
+  const [autoplay, setAutoplay] = useState(false);
+  function choose(byPoster: boolean): void {
+    setAutoplay(byPoster);
+    onPlay();
+  }
   const { state, prompt, style, seconds, createdAt } = video;
   const isDone = state === 'done';
   const active = isActive(state);
@@ -133,9 +139,9 @@ export function VideoCard(props: Props): ReactElement {
   ];
   return (
     <View className="mb-3 overflow-hidden rounded-group bg-surface">
-      {isDone && playerState === 'none' && <Poster video={video} photoUri={card.photoUri} onPlay={onPlay} />}
-      {isDone && playerState !== 'none' && (
-        <Player video={video} usePlayback={usePlayback} autoplay={playerState === 'chosen'} onPlay={onPlay} />
+      {isDone && !hasPlayer && <Poster video={video} photoUri={card.photoUri} onPlay={() => choose(true)} />}
+      {isDone && hasPlayer && (
+        <Player video={video} usePlayback={usePlayback} autoplay={autoplay} onPlay={() => choose(false)} />
       )}
       <View className="gap-2.5 p-3">
         <View className="flex-row items-center gap-3">

@@ -91,13 +91,13 @@ export function VideosView(props: Props): ReactElement {
         ref={list}
         listing={videos}
         keyOf={({ id }) => id}
-        extraData={`${playerId} ${chosenId} ${videos.items.length}`}
+        extraData={`${playerId} ${videos.items.length}`}
         estimatedItemSize={300}
         onLoad={() => setLaidOut(true)}
         draw={(video) => (
           <VideoCard
             video={video}
-            playerState={video.id === chosenId ? 'chosen' : video.id === playerId ? 'ready' : 'none'}
+            hasPlayer={video.id === playerId}
             onPlay={() => setChosenId(video.id)}
             onOptions={(copyToForm) => showOptions(video, copyToForm)}
             onEdit={edit}
