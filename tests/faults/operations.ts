@@ -4,11 +4,13 @@ import { smallPicture } from '../support/pictures';
 import { CAREER_OPERATIONS } from './career-operations';
 import { RESUME_OPERATIONS } from './resume-operations';
 import { VOICE_OPERATIONS } from './voice-operations';
+import { VIDEO_OPERATIONS } from './video-operations';
 
 /** All that one user has asked for and been told. The checker holds the server to it. */
 export class Person {
   turns = [];
   images = [];
+  videos = [];
   resumeWork = [];
   roadmaps = [];
   voiceTurns = [];
@@ -165,5 +167,6 @@ export const OPERATIONS = {
   ...RESUME_OPERATIONS,
   ...CAREER_OPERATIONS,
   ...VOICE_OPERATIONS,
+  ...VIDEO_OPERATIONS,
   deleteAccount: [1, (user) => remove(user, user.person.client.id, '/me')],
 };

@@ -9,6 +9,7 @@ import { checkPerson, PACK_CREDITS } from './checker';
 import { OPERATIONS, Person } from './operations';
 import { MODEL_FATES, startShakyModel } from './shaky-model';
 import { checkStoreRefunds, refundSomePurchase } from './store-refunds';
+import { startShakyReplicate, VIDEO_SETTINGS } from './video-operations';
 
 const WORKERS = 24;
 const SEATS = 30;
@@ -33,11 +34,13 @@ function plan(seed, count) {
  */
 export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER }) {
   const [cluster, model, play] = await Promise.all([startPostgres(), startShakyModel(), startPlayStandIn()]);
+  const replicate = await startShakyReplicate(someUrl);
   const folder = temporaryFolder();
   const env = {
     ...{ DATABASE_URL: cluster.url, DATA_DIR: folder.path, OPENAI_BASE_URL: model.url, DEMO_PLAY_URL: play.url },
     ...{ PACKS: `pack:${PACK_CREDITS}`, LEASE_SECONDS: '3', CHAT_IDLE_SECONDS: '1', DEADLINE_SECONDS: '2' },
     GOOGLE_PLAY_POLL_SECONDS: '1',
+    ...{ ...VIDEO_SETTINGS, REPLICATE_BASE_URL: replicate.url },
     // The machine may be busy, and slowness is not what this run is about.
     DATABASE_TIMEOUT_SECONDS: '30',
   };
@@ -116,14 +119,24 @@ export async function storm({ seed, steps, crashes = true, server = BUILT_SERVER
     for (const person of people)
       faults.push(...(await checkPerson({ ...person, client: person.client.on(someUrl()) }, sql)));
     for (const [id, calls] of model.calls) if (calls > 1) faults.push(`the model was called twice: ${id}`);
+    faults.push(...replicate.check());
     for (const { child, output } of instances)
       if (child.exitCode !== null) faults.push(`a server died by itself: ${output()}`);
     for (const { reason, rows } of await sql('select reason, count(*)::int as rows from ledger group by 1'))
       tally[`${reason} rows`] = rows;
+    for (const { state, rows } of await sql(
+      `select state, count(*)::int as rows from actions where kind = 'video' group by 1`,
+    ))
+      tally[`videos ${state}`] = rows;
     return { faults, tally };
   } finally {
     await crashing;
-    await Promise.all([...instances.map(({ stop }) => stop('SIGKILL')), model.close(), play.close()]);
+    await Promise.all([
+      ...instances.map(({ stop }) => stop('SIGKILL')),
+      model.close(),
+      replicate.close(),
+      play.close(),
+    ]);
     await cluster.stop();
     folder.remove();
   }
