@@ -1,6 +1,10 @@
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
 import { version } from './package.json';
+
+const LANGUAGES = readdirSync('services/i18n/catalogues').map((file) => basename(file, '.json'));
 
 const {
   APP_ID = 'com.example.aichatmedia',
@@ -67,7 +71,7 @@ const config: ExpoConfig = {
     'expo-iap',
     'expo-apple-authentication',
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'es', 'ar'] }],
+    ['expo-localization', { supportsRTL: true, supportedLocales: LANGUAGES }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: '#0A66E4' }],
     ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],

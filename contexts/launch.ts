@@ -10,7 +10,7 @@ let restoring: Promise<unknown> | undefined;
 /** True once the device's own storage is read. The network is not waited for. */
 export function useLaunch(): boolean {
   const [ready, setReady] = useState(false);
-  useAppliedLanguage();
+  useAppliedLanguage(ready);
   useEffect(() => {
     if (!restoring) fetchScreensAhead();
     restoring ??= Promise.all([restoreLanguage(), restoreServerConfig(), restoreSession()]);

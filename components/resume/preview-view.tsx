@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AUTO_LANGUAGE, REPLY_LANGUAGES } from '@/services/contract/languages';
+import { AUTO_LANGUAGE } from '@/services/contract/languages';
+import { ownNameOf } from '@/services/i18n/language-names';
 import type { ResumePages } from '@/services/contract/resume';
 import {
   nameCharacters,
@@ -77,7 +78,7 @@ function PageOptions({ editor: { content, stored, set }, places }: { editor: Edi
   const [sheet, openSheet] = useSheet();
   const isAuto = content.language === AUTO_LANGUAGE;
   const printedIn = isAuto ? (stored?.printedIn ?? content.likelyLanguage) : content.language;
-  const language = REPLY_LANGUAGES.find(({ code }) => code === printedIn)?.own ?? printedIn;
+  const language = ownNameOf(printedIn) ?? printedIn;
   const papers = PAPER_SIZES.map((paper) => ({
     label: t(`resume.paper.${paper}`),
     chosen: paper === content.paper,

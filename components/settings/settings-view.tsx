@@ -2,26 +2,24 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Account, ServerConfig } from '@/services/contract/account';
-import { REPLY_LANGUAGES } from '@/services/contract/languages';
-import { APP_LANGUAGES, type LanguageChoice } from '@/services/i18n';
+import { ownNameOf } from '@/services/i18n/language-names';
 import { useAmount } from '../credits/amount';
 import { Footnote, Group, Row } from '../ui/group';
 import { Badge, Icon } from '../ui/icon';
 import type { Loaded } from '../ui/loading';
 import { NotLoaded } from '../ui/placeholder';
 import { Screen, Scrolling } from '../ui/screen';
-import { useSheet } from '../ui/sheet';
 import { type Consent, ConsentSheet } from './consent-sheet';
 import { type Leaving, LeavingRows } from './leaving-rows';
 import { SupportRows } from './support-rows';
 
 interface Props {
   account: Loaded<Account>;
-  language: LanguageChoice;
+  language: string;
   config: ServerConfig | undefined;
   consent: Consent | undefined;
   leaving: Leaving;
-  onLanguage(choice: LanguageChoice): void;
+  onLanguage(): void;
   onReplyLanguage(): void;
   onCredits(): void;
   onAcknowledgements(): void;
@@ -41,23 +39,10 @@ export function SettingsView({
   onCopy,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [sheet, openSheet] = useSheet();
   const [showsConsent, setShowsConsent] = useState(false);
   const closeConsent = (): void => setShowsConsent(false);
   const { value: user } = account;
   const amount = useAmount()(user?.balance);
-  const names = { device: t('settings.device'), ...APP_LANGUAGES };
-  const replyLanguage = REPLY_LANGUAGES.find(({ code }) => code === user?.replyLanguage)?.own ?? t('settings.auto');
-
-  const chooseLanguage = (): void =>
-    openSheet({
-      title: t('settings.appLanguage'),
-      options: Object.entries(names).map(([choice, label]) => ({
-        label,
-        chosen: choice === language,
-        run: () => onLanguage(choice as LanguageChoice),
-      })),
-    });
 
   return (
     <Screen title={t('tabs.settings')}>
@@ -88,14 +73,14 @@ export function SettingsView({
             <Group>
               <Row
                 title={t('settings.appLanguage')}
-                value={names[language]}
+                value={ownNameOf(language) ?? t('settings.device')}
                 leading={<Badge name="globe" colour="solid" />}
-                onPress={chooseLanguage}
+                onPress={onLanguage}
               />
               {user && (
                 <Row
                   title={t('settings.replyLanguage')}
-                  value={replyLanguage}
+                  value={ownNameOf(user.replyLanguage) ?? t('settings.auto')}
                   leading={<Badge name="languages" colour="violet" />}
                   onPress={onReplyLanguage}
                 />
@@ -131,7 +116,6 @@ export function SettingsView({
           <LeavingRows leaving={leaving} />
         </View>
       </Scrolling>
-      {sheet}
       {showsConsent && consent && <ConsentSheet consent={consent} onSaved={closeConsent} onClose={closeConsent} />}
     </Screen>
   );

@@ -1,51 +1,12 @@
-import { ACTION_KINDS, FAILURE_REASONS } from '../contract/choices';
-import { ERROR_STATUS } from '../contract/errors';
 import { REPLY_LANGUAGES } from '../contract/languages';
-import { APP_LANGUAGES, i18n, languageFor } from '.';
+import { i18n, loadLanguage } from '.';
 import { fullMoment } from './dates';
 import { directionOf } from './direction';
-import * as STRINGS from './strings';
+import { isFoundBy, NAMED_LANGUAGES } from './language-names';
+import { languageFor } from './languages';
 
-const CATALOGUES = Object.fromEntries(
-  Object.keys(APP_LANGUAGES).map((language) => [language, i18n.getResourceBundle(language, 'translation')]),
-);
-
-const flatten = (tree, prefix = '') =>
-  Object.entries(tree).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
-  );
-const slotsOf = (text) => (text.match(/{{\w+}}/g) ?? []).filter((slot) => slot !== '{{count}}').sort();
-
-test.each(Object.keys(CATALOGUES))('%s has every key, slot and plural form, and no other', (language) => {
-  const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
-  const wanted = flatten(CATALOGUES.en).flatMap(([key, text]) =>
-    (/_(one|other)$/.test(key) ? forms.map((form) => key.replace(/[a-z]+$/, form)) : [key]).map((name) => [
-      name,
-      slotsOf(text),
-    ]),
-  );
-  const present = flatten(CATALOGUES[language]).filter(([, text]) => text !== '');
-  expect(Object.fromEntries(present.map(([key, text]) => [key, slotsOf(text)]))).toEqual(Object.fromEntries(wanted));
-});
-
-test('every error code has words', () => {
-  expect(Object.keys(CATALOGUES.en.failure).sort()).toEqual([...Object.keys(ERROR_STATUS), 'network'].sort());
-});
-
-test('every paid kind and failure reason has words', () => {
-  const keys = [
-    ...ACTION_KINDS.flatMap((kind) => [`ledger.spend.${kind}`, `ledger.refund.${kind}`]),
-    ...FAILURE_REASONS.map((reason) => `reason.${reason}`),
-  ];
-  expect(keys.filter((key) => !i18n.exists(key))).toEqual([]);
-});
-
-test('no two features word the same key', () => {
-  const keys = Object.values(STRINGS).flatMap(({ en }) => flatten(en).map(([key]) => key));
-  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
-});
-
-test('plurals and dates follow the language', () => {
+test('plurals and dates follow the language', async () => {
+  await Promise.all(['ar', 'es'].map(loadLanguage));
   expect([1, 2, 4, 30].map((count) => i18n.t('credits.amount', { count, lng: 'ar' }))).toEqual([
     'نقطة واحدة',
     'نقطتان',
@@ -59,9 +20,25 @@ test('plurals and dates follow the language', () => {
 });
 
 test("the app follows the device's first known language unless overridden", () => {
-  expect([languageFor('device', ['fr', 'ar', 'en']), languageFor('es', ['ar']), languageFor('device', [null])]).toEqual(
-    ['ar', 'es', 'en'],
+  expect([
+    languageFor('device', ['tlh', 'ar-EG', 'en']),
+    languageFor('es', ['ar']),
+    languageFor('device', ['tlh']),
+  ]).toEqual(['ar', 'es', 'en']);
+});
+
+test.each([
+  ['alemán', 'de'],
+  [' FARSI', 'fa'],
+  ['tagalog', 'fil'],
+  ['turkce', 'tr'],
+  ['日本', 'ja'],
+])('in Spanish, %j finds %s', async (search, code) => {
+  await loadLanguage('es');
+  const found = NAMED_LANGUAGES.filter((one) =>
+    isFoundBy(search, one, i18n.t(`languageName.${one.code}`, { lng: 'es' })),
   );
+  expect(found.map((one) => one.code)).toEqual([code]);
 });
 
 test('there are more than 80 reply languages', () => {

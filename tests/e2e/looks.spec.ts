@@ -1,5 +1,5 @@
+import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
-import { i18n } from '../../services/i18n';
 import { expect, test } from './fixtures';
 
 const LOOKS = {
@@ -35,7 +35,7 @@ for (const [look, { use = {}, textSize, language = 'en' }] of Object.entries(LOO
       outputDir,
     }) => {
       test.setTimeout(240_000);
-      const words = i18n.getResourceBundle(language, 'translation');
+      const words = JSON.parse(readFileSync(`services/i18n/catalogues/${language}.json`, 'utf8'));
       const starting = (text) => new RegExp(`^${text.split('{{')[0]}`);
       let count = 10;
       async function check(state, sign) {

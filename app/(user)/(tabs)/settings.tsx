@@ -3,7 +3,7 @@ import { SettingsView } from '@/components/settings/settings-view';
 import { useLeaving } from '@/contexts/account';
 import { useConsent } from '@/contexts/consent';
 import { useAccount } from '@/contexts/credits/balance';
-import { chooseLanguage, useLanguageChoice } from '@/contexts/language';
+import { useLanguageChoice } from '@/contexts/language';
 import { go } from '@/contexts/navigation';
 import { useServerConfig } from '@/contexts/server-config';
 import { copyText } from '@/contexts/toasts';
@@ -16,7 +16,7 @@ export default function Settings(): ReactElement {
       config={useServerConfig().value}
       consent={useConsent()}
       leaving={useLeaving()}
-      onLanguage={chooseLanguage}
+      onLanguage={() => go.to('/app-language')}
       onReplyLanguage={() => go.to('/reply-language')}
       onCredits={go.credits}
       onAcknowledgements={() => go.to('/acknowledgements')}

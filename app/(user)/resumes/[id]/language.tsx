@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReplyLanguageView } from '@/components/settings/reply-language-view';
+import { ReplyLanguageView } from '@/components/settings/language-list-view';
 import { go } from '@/contexts/navigation';
 import { useResumeEditor } from '@/contexts/resume/editor';
 

@@ -1,0 +1,58 @@
+import { REPLY_LANGUAGES, type ReplyLanguage } from '../contract/languages';
+
+/** Every language that a list can show. Each catalogue names them all, under `languageName`. */
+export const NAMED_LANGUAGES: readonly ReplyLanguage[] = REPLY_LANGUAGES.flatMap((language) =>
+  language.code === 'pt'
+    ? [language, { code: 'pt-BR', english: 'Brazilian Portuguese', own: 'Português (Brasil)' }]
+    : [language],
+);
+
+/** What people also call them. */
+const OTHER_NAMES: Partial<Record<string, string[]>> = {
+  az: ['Azeri'],
+  bn: ['Bengali'],
+  ca: ['Valencian', 'Valencià'],
+  es: ['Castilian', 'Castellano'],
+  fa: ['Farsi', 'Dari', 'دری'],
+  fil: ['Tagalog', 'Pilipino'],
+  ga: ['Gaelic'],
+  he: ['Ivrit'],
+  id: ['Bahasa Indonesia'],
+  ja: ['Nihongo'],
+  km: ['Cambodian'],
+  ku: ['Kurmanji'],
+  ky: ['Kirghiz'],
+  lo: ['Laotian'],
+  mi: ['Te Reo'],
+  ms: ['Bahasa Melayu', 'Bahasa Malaysia'],
+  my: ['Myanmar'],
+  nl: ['Flemish', 'Vlaams'],
+  no: ['Bokmål', 'Nynorsk'],
+  or: ['Oriya'],
+  pa: ['Panjabi'],
+  ps: ['Pushto'],
+  pt: ['Brazilian Portuguese', 'Brasileiro'],
+  ro: ['Moldovan'],
+  si: ['Sinhalese'],
+  sl: ['Slovene'],
+  'zh-Hans': ['Mandarin', '普通话', '汉语'],
+  'zh-Hant': ['Mandarin', 'Taiwanese', '國語', '正體中文'],
+};
+
+/** Case, accents, width and spacing do not count in a search. */
+const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(/[\p{M}\s]/gu, '')
+    .toLowerCase()
+    .replaceAll('ı', 'i');
+
+export function ownNameOf(code: string | undefined): string | undefined {
+  return NAMED_LANGUAGES.find((language) => language.code === code)?.own;
+}
+
+/** `shownName` is the language's name in the app's language. */
+export function isFoundBy(search: string, { code, own, english }: ReplyLanguage, shownName: string): boolean {
+  const wanted = fold(search);
+  return [own, english, shownName, ...(OTHER_NAMES[code] ?? [])].some((name) => fold(name).includes(wanted));
+}

@@ -1,0 +1,29 @@
+type Loading = [catalogue: Promise<{ default: object }>, dates: Promise<{ default: ILocale }>];
+
+/** A line for each language besides English. Its files load only when it is chosen. */
+export const TRANSLATIONS = {
+  es: (): Loading => [import('./catalogues/es.json'), import('dayjs/locale/es')],
+  ar: (): Loading => [import('./catalogues/ar.json'), import('dayjs/locale/ar')],
+};
+
+export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
+export type LanguageChoice = AppLanguage | 'device';
+
+export const APP_LANGUAGES = ['en', ...Object.keys(TRANSLATIONS)] as AppLanguage[];
+
+/** Android still reports Hebrew and Indonesian by their old codes. */
+const OLD_CODES: Partial<Record<string, string>> = { iw: 'he', in: 'id' };
+const TRADITIONAL_CHINESE = /^zh-(hant|tw|hk|mo)\b/;
+
+function matchOf(deviceTag: string): AppLanguage | undefined {
+  const tag = deviceTag.toLowerCase().replaceAll('_', '-');
+  const [code = ''] = tag.split('-');
+  const wanted = code === 'zh' ? (TRADITIONAL_CHINESE.test(tag) ? 'zh-Hant' : 'zh-Hans') : (OLD_CODES[code] ?? code);
+  // Portuguese of any country gets that of Brazil, rather than English.
+  return APP_LANGUAGES.find((language) => language === wanted || language.startsWith(`${wanted}-`));
+}
+
+/** `preferred` is the device's list of language tags, best first. */
+export function languageFor(choice: LanguageChoice, preferred: string[]): AppLanguage {
+  return APP_LANGUAGES.find((language) => language === choice) ?? preferred.map(matchOf).find(Boolean) ?? 'en';
+}
