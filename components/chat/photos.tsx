@@ -19,7 +19,15 @@ export interface PhotoSource {
 
 function Picture({ photo, usePhoto, whole }: PhotoSource & { photo: Photo; whole?: boolean }): ReactElement {
   const { value: uri, state } = usePhoto(photo, whole ? 'file' : 'thumbnail');
-  if (uri) return <Image source={{ uri }} resizeMode={whole ? 'contain' : 'cover'} className="flex-1" />;
+  // The model gets a transparent photo on white.
+  if (uri)
+    return (
+      <Image
+        source={{ uri }}
+        resizeMode={whole ? 'contain' : 'cover'}
+        className={`flex-1 ${whole ? '' : 'bg-white'}`}
+      />
+    );
   return (
     <View className="flex-1 items-center justify-center">
       {state === 'loading' ? <Spinner /> : <Icon name={state === 'offline' ? 'offline' : 'alert'} colour="muted" />}

@@ -11,7 +11,7 @@ import type { UserScope } from '../session/user-scope';
 import { showFailure } from '../toasts';
 import { DELETED_CHATS } from './deletion';
 import { useNewChatId } from './drafts';
-import { conversationKey, CONVERSATIONS_KEY, messagePagesOf, messagesKey, PINNED_KEY } from './keys';
+import { conversationKey, CONVERSATIONS_KEY, messagePagesOf, messagesKey, PINNED_KEY, SEARCH_KEY } from './keys';
 
 export function useConversations(): Listing<Conversation> {
   const { api } = useScope();
@@ -57,7 +57,7 @@ async function changeChat({ api, queries }: UserScope, id: string, body: Convers
   const chat = await api.call('PATCH /conversations/:id', { params: { id }, body });
   replaceItem(queries, CONVERSATIONS_KEY, id, chat);
   replaceItem(queries, PINNED_KEY, id, chat.pinned ? chat : null);
-  void queries.invalidateQueries({ queryKey: CONVERSATIONS_KEY });
+  for (const queryKey of [CONVERSATIONS_KEY, SEARCH_KEY]) void queries.invalidateQueries({ queryKey });
 }
 
 export interface ChatChanges {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { uuid } from './client';
 
 const REPLY = "E'## Point ' || n || E'\\n\\nSome **bold** words, and a list:\\n\\n- one thing\\n- another thing'";
@@ -29,4 +30,9 @@ export async function seedHistory(sql, userId, { messages = 0, images = 0, chats
   await sql(`${spend('image', 4, images)} insert into images (id, user_id, prompt, style, size, file_id, format)
     select id, '${userId}', 'Picture ' || n, 'none', '1024x1024', gen_random_uuid(), 'jpeg' from made order by n`);
   return { chat };
+}
+
+/** Waits until the server has indexed every message for search. */
+export async function untilIndexed(sql) {
+  while ((await sql('select from messages where not indexed limit 1')).length > 0) await sleep(200);
 }

@@ -1,4 +1,6 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, inject, test } from 'vitest';
+import { Client, uuid } from '../../../../tests/support/client';
+import { query } from '../../../../tests/support/postgres';
 import { seedHistory } from '../../../../tests/support/seed';
 import { startWorld } from '../../../../tests/support/world';
 import { SearchHit } from '../../../contract/chat';
@@ -122,4 +124,14 @@ describe.each(Object.entries(WORLDS))('on %s', (_, world) => {
     for (const q of ['%20', 'x'.repeat(201)])
       expect((await user.get(`/search?q=${q}`)).error.message).toMatch(/^q: must be 1 to 200/);
   });
+});
+
+test('a database owner who is no superuser can migrate and search', async () => {
+  const name = `owner_${uuid().slice(0, 8)}`;
+  for (const text of [`create role ${name} login`, `create database ${name} owner ${name}`])
+    await query(inject('postgres'), text);
+  const DATABASE_URL = Object.assign(new URL(name, inject('postgres')), { username: name }).href;
+  const user = await Client.signIn((await WORLDS.PostgreSQL.addInstance({ DATABASE_URL })).url);
+  await user.chat('Teapot');
+  expect((await user.get('/search?q=teapot')).items).toHaveLength(2);
 });
