@@ -4,6 +4,7 @@ type Loading = [catalogue: Promise<{ default: object }>, dates: Promise<{ defaul
 export const TRANSLATIONS = {
   es: (): Loading => [import('./catalogues/es.json'), import('dayjs/locale/es')],
   ar: (): Loading => [import('./catalogues/ar.json'), import('dayjs/locale/ar')],
+  de: (): Loading => [import('./catalogues/de.json'), import('dayjs/locale/de')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
