@@ -5,6 +5,7 @@ export const TRANSLATIONS = {
   es: (): Loading => [import('./catalogues/es.json'), import('dayjs/locale/es')],
   ar: (): Loading => [import('./catalogues/ar.json'), import('dayjs/locale/ar')],
   de: (): Loading => [import('./catalogues/de.json'), import('dayjs/locale/de')],
+  'zh-Hans': (): Loading => [import('./catalogues/zh-Hans.json'), import('dayjs/locale/zh-cn')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
