@@ -6,6 +6,7 @@ export const TRANSLATIONS = {
   ar: (): Loading => [import('./catalogues/ar.json'), import('dayjs/locale/ar')],
   de: (): Loading => [import('./catalogues/de.json'), import('dayjs/locale/de')],
   'zh-Hans': (): Loading => [import('./catalogues/zh-Hans.json'), import('dayjs/locale/zh-cn')],
+  'zh-Hant': (): Loading => [import('./catalogues/zh-Hant.json'), import('dayjs/locale/zh-tw')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
