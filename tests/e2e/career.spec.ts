@@ -13,10 +13,10 @@ async function answer(app, label, from, to) {
   }
 }
 
-async function openCareerAs(app, type) {
+async function openCareerAs(app, type, options?) {
   const api = await app.api();
   await api.call('POST', '/personality', { id: uuid(), answers: answersFor(type) });
-  await app.signIn();
+  await app.signIn(options);
   await app.press(/^Career/);
   return api;
 }
@@ -170,4 +170,28 @@ test('with too few credits, the match says so and nothing is charged', async ({ 
   await orderFirstRoadmap(app);
   await expect(cards(page).first()).toContainText('Not enough credits');
   expect([await api.balance(), await api.all('/roadmaps')]).toEqual([1, []]);
+});
+
+test('matches need no consent, and interests are not sent until it is given', async ({ app, page }) => {
+  const api = await openCareerAs(app, 'ENTJ', { consented: false });
+  await expect(cards(page)).toHaveCount(5);
+  await app.box.fill('I love animals');
+  await app.press('Update matches');
+  await app.press('Cancel');
+  await expect(app.button('Update matches')).toBeEnabled();
+  expect((await api.get('/careers/matches')).interests).toBe('');
+
+  await app.press('Update matches');
+  await app.press('Allow');
+  await expect(cards(page).getByRole('heading', { name: /Animal|Veterinar|Zoolog/ })).toHaveCount(3);
+});
+
+test('a roadmap whose answer is lost is found, and charged once', async ({ app, page }) => {
+  const api = await openCareerAs(app, 'INTJ');
+  await app.loseAnswer('POST', '**/api/roadmaps');
+  await orderFirstRoadmap(app);
+  await expect(steps(page)).toHaveCount(6);
+  await app.press('Back');
+  await expect(app.button('Open roadmap')).toBeVisible();
+  expect(await api.balance()).toBe(28);
 });

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
+import { answersFor } from '../support/career';
+import { uuid } from '../support/client';
 import { expect, test } from './fixtures';
 
 const LOOKS = {
@@ -108,6 +110,23 @@ for (const [look, { use = {}, textSize, language = 'en' }] of Object.entries(LOO
       await check('gallery', app.button('Misty hills at dawn'));
       await app.tab(words.tabs.home);
       await check('home', app.text(words.home.recent));
+
+      await app.press(starting(words.career.title));
+      await app.press(words.test.take);
+      await check('test', page.getByRole('radio').first());
+      await (await app.api()).call('POST', '/personality', { id: uuid(), answers: answersFor('INFJ') });
+      await app.open('/career');
+      if (textSize) await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
+      await check('career', app.text(words.career.matches));
+      await app.press(starting(words.career.yourResult));
+      await check('personality', app.text(/This is demo text/));
+      await back();
+      await app.press(starting(words.roadmap.make));
+      await app.press(starting(words.roadmap.confirm));
+      await page.getByRole('checkbox').first().click();
+      await check('roadmap', page.getByRole('checkbox', { checked: true }));
+      await back();
+      await back();
 
       const held = [];
       await page.route('**/api/ledger', (route) => held.push(route));
