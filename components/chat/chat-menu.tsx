@@ -12,7 +12,7 @@ import { Button } from '../ui/button';
 import { Counter, Field } from '../ui/field';
 import { Flow, useDirection } from '../ui/flow';
 import { Notice } from '../ui/notice';
-import { type SheetOption, useSheet } from '../ui/sheet';
+import { type SheetOption, useSheet, WHOLE_SCREEN } from '../ui/sheet';
 import { Text } from '../ui/text';
 
 export interface ChatChanges {
@@ -44,15 +44,7 @@ function RenameDialog({ chat, rename, onClose }: RenameProps): ReactElement {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      animationType="fade"
-      aria-label={t('chats.rename')}
-      onRequestClose={onClose}
-    >
+    <Modal transparent {...WHOLE_SCREEN} aria-label={t('chats.rename')} onRequestClose={onClose}>
       <Flow direction={direction} className="flex-1 items-center bg-scrim px-4" style={{ paddingTop: top }}>
         <View className="mt-[12%] w-full max-w-md gap-3 rounded-large border border-line bg-surface p-4">
           <Text level={2} strong align="center">

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Touch } from '../ui/button';
 import { Icon } from '../ui/icon';
 import type { LoadState } from '../ui/loading';
+import { WHOLE_SCREEN } from '../ui/sheet';
 import { Spinner } from '../ui/spinner';
 
 /** One that waits on this device, or one that the server has. */
@@ -43,14 +44,7 @@ function Viewer({
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Modal {...WHOLE_SCREEN} aria-label={label} onRequestClose={onClose}>
       <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
         <View className="items-end p-2">
           <IconButton icon={close} label={t('chat.closePhoto')} onPress={onClose} />

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Modal, type ModalProps, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Touch } from './button';
 import { pauseGuardedButtons } from './double-tap';
@@ -28,6 +28,14 @@ export interface SheetContent {
   options: SheetOption[];
 }
 
+/** For every Modal: it lies under the system bars, and turns with the device. */
+export const WHOLE_SCREEN: ModalProps = {
+  statusBarTranslucent: true,
+  navigationBarTranslucent: true,
+  supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'],
+  animationType: 'fade',
+};
+
 interface FrameProps {
   label: string;
   children: ReactNode;
@@ -44,10 +52,7 @@ export function SheetFrame({ label, children, onClose, onceGone }: FrameProps): 
   return (
     <Modal
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      animationType="fade"
+      {...WHOLE_SCREEN}
       aria-label={label}
       onRequestClose={onClose}
       visible={!onceGone}

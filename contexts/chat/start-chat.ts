@@ -29,6 +29,5 @@ export function useStartChat(): (question: string, opening?: Opening) => boolean
     }
     go.to(`/chat/${chatId}`);
     return !asking.busy;
-    return !asking.busy;
   };
 }
