@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Flow } from '../ui/flow';
-import { Group, SectionTitle } from '../ui/group';
+import { Group, Row, SectionTitle } from '../ui/group';
 import { Screen, Scrolling, useBottomInset } from '../ui/screen';
 import { Text } from '../ui/text';
 import { SOURCES } from './sources';
@@ -13,7 +13,7 @@ export function AcknowledgementsView({ onBack }: { onBack(): void }): ReactEleme
     <Screen title={t('acknowledgements.title')} onBack={onBack}>
       <Scrolling>
         <View style={{ paddingBottom: useBottomInset() }}>
-          {SOURCES.map(({ topic, credits }) => (
+          {SOURCES.map(({ topic, credits, url }) => (
             <View key={topic}>
               <SectionTitle title={t(`acknowledgements.${topic}`)} />
               <Group>
@@ -24,6 +24,7 @@ export function AcknowledgementsView({ onBack }: { onBack(): void }): ReactEleme
                     </Text>
                   ))}
                 </Flow>
+                <Row title={new URL(url).hostname} tone="tint" value="" href={url} />
               </Group>
             </View>
           ))}

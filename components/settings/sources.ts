@@ -6,18 +6,24 @@ export const ONET_CREDIT =
   "The app's makers have modified all or some of this information. USDOL/ETA has not approved, endorsed, or tested " +
   'these modifications.';
 
-/** The data and fonts that the product uses, a paragraph each. */
+/** The data and fonts that the product uses, with where to read their terms. */
 export const SOURCES = [
-  { topic: 'careers', credits: [ONET_CREDIT] },
+  {
+    topic: 'careers',
+    url: 'https://www.onetcenter.org/license_db.html',
+    credits: [ONET_CREDIT],
+  },
   {
     topic: 'personality',
+    url: 'https://ipip.ori.org',
     credits: [
-      'The ten statements on extraversion are from the International Personality Item Pool (ipip.ori.org), which is ' +
+      'The ten statements on extraversion are from the International Personality Item Pool, which is ' +
         'in the public domain.',
     ],
   },
   {
     topic: 'fonts',
+    url: 'https://openfontlicense.org',
     credits: [
       'Battambang © 2019 The Battambang Project Authors',
       'Inter © 2016–2020 The Inter Project Authors',
@@ -31,10 +37,12 @@ export const SOURCES = [
   },
   {
     topic: 'maths',
+    url: 'https://www.mathjax.org',
     credits: ['Formulas are set by MathJax in its TeX font, © The MathJax Consortium, under the Apache License 2.0.'],
   },
   {
     topic: 'languages',
+    url: 'https://cldr.unicode.org',
     credits: [
       'Language names and plural rules are from the Unicode Common Locale Data Repository (CLDR), © Unicode, Inc., ' +
         'under the Unicode License.',
