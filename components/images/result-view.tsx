@@ -140,6 +140,7 @@ function Result(props: ImageProps): ReactElement {
         {state === 'done' && (
           <View className="flex-row flex-wrap gap-2.5">
             <Button
+              small
               look="tinted"
               icon={wand}
               label={t('imageChange.open')}
@@ -148,6 +149,7 @@ function Result(props: ImageProps): ReactElement {
             />
             {onAnimate && (
               <Button
+                small
                 look="tinted"
                 icon={clapperboard}
                 label={t('video.animate')}
