@@ -7,6 +7,7 @@ export const TRANSLATIONS = {
   de: (): Loading => [import('./catalogues/de.json'), import('dayjs/locale/de')],
   'zh-Hans': (): Loading => [import('./catalogues/zh-Hans.json'), import('dayjs/locale/zh-cn')],
   'zh-Hant': (): Loading => [import('./catalogues/zh-Hant.json'), import('dayjs/locale/zh-tw')],
+  fr: (): Loading => [import('./catalogues/fr.json'), import('dayjs/locale/fr')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
