@@ -8,6 +8,7 @@ export const TRANSLATIONS = {
   'zh-Hans': (): Loading => [import('./catalogues/zh-Hans.json'), import('dayjs/locale/zh-cn')],
   'zh-Hant': (): Loading => [import('./catalogues/zh-Hant.json'), import('dayjs/locale/zh-tw')],
   fr: (): Loading => [import('./catalogues/fr.json'), import('dayjs/locale/fr')],
+  ko: (): Loading => [import('./catalogues/ko.json'), import('dayjs/locale/ko')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
