@@ -9,6 +9,7 @@ export const TRANSLATIONS = {
   'zh-Hant': (): Loading => [import('./catalogues/zh-Hant.json'), import('dayjs/locale/zh-tw')],
   fr: (): Loading => [import('./catalogues/fr.json'), import('dayjs/locale/fr')],
   ko: (): Loading => [import('./catalogues/ko.json'), import('dayjs/locale/ko')],
+  th: (): Loading => [import('./catalogues/th.json'), import('dayjs/locale/th')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
