@@ -10,6 +10,7 @@ export const TRANSLATIONS = {
   fr: (): Loading => [import('./catalogues/fr.json'), import('dayjs/locale/fr')],
   ko: (): Loading => [import('./catalogues/ko.json'), import('dayjs/locale/ko')],
   th: (): Loading => [import('./catalogues/th.json'), import('dayjs/locale/th')],
+  hi: (): Loading => [import('./catalogues/hi.json'), import('dayjs/locale/hi')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
