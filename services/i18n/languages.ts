@@ -11,6 +11,7 @@ export const TRANSLATIONS = {
   ko: (): Loading => [import('./catalogues/ko.json'), import('dayjs/locale/ko')],
   th: (): Loading => [import('./catalogues/th.json'), import('dayjs/locale/th')],
   hi: (): Loading => [import('./catalogues/hi.json'), import('dayjs/locale/hi')],
+  ja: (): Loading => [import('./catalogues/ja.json'), import('dayjs/locale/ja')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
