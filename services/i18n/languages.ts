@@ -12,6 +12,7 @@ export const TRANSLATIONS = {
   th: (): Loading => [import('./catalogues/th.json'), import('dayjs/locale/th')],
   hi: (): Loading => [import('./catalogues/hi.json'), import('dayjs/locale/hi')],
   ja: (): Loading => [import('./catalogues/ja.json'), import('dayjs/locale/ja')],
+  it: (): Loading => [import('./catalogues/it.json'), import('dayjs/locale/it')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
