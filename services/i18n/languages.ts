@@ -13,6 +13,7 @@ export const TRANSLATIONS = {
   hi: (): Loading => [import('./catalogues/hi.json'), import('dayjs/locale/hi')],
   ja: (): Loading => [import('./catalogues/ja.json'), import('dayjs/locale/ja')],
   it: (): Loading => [import('./catalogues/it.json'), import('dayjs/locale/it')],
+  'pt-BR': (): Loading => [import('./catalogues/pt-BR.json'), import('dayjs/locale/pt-br')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
