@@ -7,6 +7,7 @@ export default defineConfig({
     ...base.test,
     include: [
       'services/backend/{core/media,core/uploads,features/images,features/video}/*.test.ts',
+      'services/backend/features/account/every-tool.test.ts',
       'tests/s3/*.test.ts',
     ],
     globalSetup: ['tests/support/global-setup.ts', 'tests/support/seaweed.ts'],

@@ -12,7 +12,9 @@ export const isForAJob = (tool: WritingTool): boolean => tool === 'cover_letter'
 const TITLE_SAMPLE = 120;
 
 export function titleOfWriting({ input, options }: { input: string; options: { targetJob?: string } }): string {
-  return Array.from(options.targetJob ?? input.replace(/\s+/g, ' ')).slice(0, TITLE_SAMPLE).join('');
+  return Array.from(options.targetJob ?? input.replace(/\s+/g, ' '))
+    .slice(0, TITLE_SAMPLE)
+    .join('');
 }
 
 export const PLATFORMS = ['linkedin', 'x', 'instagram', 'threads'] as const;

@@ -3,6 +3,7 @@ import { checkChats } from './chat-checker';
 import { checkResumes } from './resume-operations';
 import { checkVoiceTurns } from './voice-operations';
 import { checkVideos } from './video-operations';
+import { checkWritings } from './writing-operations';
 
 export const PACK_CREDITS = 15;
 
@@ -20,10 +21,9 @@ export async function checkPerson(person, sql) {
 
   const spent = new Set(rows.filter(({ reason }) => reason === 'spend').map(({ action_id }) => action_id));
   const asked = new Map(
-    [...turns, ...images, ...person.videos, ...resumeWork, ...roadmaps, ...person.voiceTurns].map((intent) => [
-      intent.id,
-      intent,
-    ]),
+    [...turns, ...images, ...person.videos, ...person.writings, ...resumeWork, ...roadmaps, ...person.voiceTurns].map(
+      (intent) => [intent.id, intent],
+    ),
   );
   for (const id of spent) if (!asked.has(id)) faults.push(`a charge that nobody asked for: ${id}`);
   for (const { id, accepted } of asked.values())
@@ -57,6 +57,7 @@ export async function checkPerson(person, sql) {
   faults.push(...(await checkChats(person, sql)));
   faults.push(...(await checkVideos(person, spent)));
   faults.push(...(await checkResumes(person, sql)));
+  faults.push(...(await checkWritings(person)));
   faults.push(...(await checkRoadmaps(person)));
   faults.push(...checkVoiceTurns(person));
 

@@ -5,12 +5,14 @@ import { CAREER_OPERATIONS } from './career-operations';
 import { RESUME_OPERATIONS } from './resume-operations';
 import { VOICE_OPERATIONS } from './voice-operations';
 import { VIDEO_OPERATIONS } from './video-operations';
+import { WRITING_OPERATIONS } from './writing-operations';
 
 /** All that one user has asked for and been told. The checker holds the server to it. */
 export class Person {
   turns = [];
   images = [];
   videos = [];
+  writings = [];
   resumeWork = [];
   roadmaps = [];
   voiceTurns = [];
@@ -168,5 +170,6 @@ export const OPERATIONS = {
   ...CAREER_OPERATIONS,
   ...VOICE_OPERATIONS,
   ...VIDEO_OPERATIONS,
+  ...WRITING_OPERATIONS,
   deleteAccount: [1, (user) => remove(user, user.person.client.id, '/me')],
 };

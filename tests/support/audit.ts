@@ -30,6 +30,7 @@ const MONEY_RULES = {
     where (state = 'done') <> (p->>'after' <> '')`,
   'an import that was not charged left a resume': `select id from resumes join actions using (id)
     where kind = 'resume_import' and state <> 'done'`,
+  'a charged text is empty': `select id from writings join actions using (id) where state <> 'pending' and refunded = 0 and output = ''`,
   'a roadmap and its charge disagree': `select id from roadmaps join actions using (id)
     where case when state = 'done' then jsonb_array_length(steps) not between 5 and 8 else steps <> '[]' end`,
   'a voice answer and its charge disagree': `select id from voice_turns join actions using (id)

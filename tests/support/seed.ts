@@ -32,6 +32,34 @@ export async function seedHistory(sql, userId, { messages = 0, images = 0, chats
   return { chat };
 }
 
+/** For benchmarks: many copies of what `useEveryTool` made. They have no ledger rows, and a video's has no file. */
+export async function copyResults(sql, made, count) {
+  const tables = {
+    videos: made.video,
+    writings: made.writing,
+    roadmaps: made.roadmap,
+    resume_rewrites: made.rewrite,
+    personality_results: made.personality,
+  };
+  const ownValues = {
+    id: 'copy',
+    file_id: 'gen_random_uuid()',
+    photo_file_id: 'null',
+    saved: 'false',
+    created_at: "now() - interval '1 day'",
+  };
+  for (const [table, id] of Object.entries(tables)) {
+    const copyOf = async (source) => {
+      const columns = await sql(`select column_name as name from information_schema.columns
+        where table_name = '${source}' and column_name not in ('position', 'serial')`);
+      return `insert into ${source} (${columns.map(({ name }) => name)})
+        select ${columns.map(({ name }) => ownValues[name] ?? name)} from ${source}, copies where id = '${id}'`;
+    };
+    await sql(`with copies as (select gen_random_uuid() as copy from generate_series(1, ${count})),
+      acted as (${await copyOf('actions')}) ${await copyOf(table)}`);
+  }
+}
+
 /** Waits until the server has indexed every message for search. */
 export async function untilIndexed(sql) {
   while ((await sql('select from messages where not indexed limit 1')).length > 0) await sleep(200);
