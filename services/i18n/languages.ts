@@ -14,6 +14,7 @@ export const TRANSLATIONS = {
   ja: (): Loading => [import('./catalogues/ja.json'), import('dayjs/locale/ja')],
   it: (): Loading => [import('./catalogues/it.json'), import('dayjs/locale/it')],
   'pt-BR': (): Loading => [import('./catalogues/pt-BR.json'), import('dayjs/locale/pt-br')],
+  he: (): Loading => [import('./catalogues/he.json'), import('dayjs/locale/he')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
