@@ -15,6 +15,7 @@ export const TRANSLATIONS = {
   it: (): Loading => [import('./catalogues/it.json'), import('dayjs/locale/it')],
   'pt-BR': (): Loading => [import('./catalogues/pt-BR.json'), import('dayjs/locale/pt-br')],
   he: (): Loading => [import('./catalogues/he.json'), import('dayjs/locale/he')],
+  nl: (): Loading => [import('./catalogues/nl.json'), import('dayjs/locale/nl')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
