@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { Roadmap } from '../../../contract/career';
 import type { Page } from '../../../contract/fields';
 import { OUTCOME_COLUMNS } from '../../core/actions/read';
@@ -36,12 +36,25 @@ export function listRoadmaps(db: Db, userId: string, cursor: number | undefined)
 
 /** By occupation code: the newest roadmap that is finished or under way, which the user need not pay for again. */
 export async function openRoadmapIds(db: Db, userId: string, codes: string[]): Promise<Map<string, string>> {
-  const rows = await db
-    .selectDistinctOn([roadmaps.code], { code: roadmaps.code, id: roadmaps.id })
+  // One lookup for each code, since DISTINCT ON would read every roadmap of these jobs.
+  const newest = db
+    .select({ id: roadmaps.id })
     .from(roadmaps)
     .innerJoin(actions, ofItsAction)
-    .where(and(eq(roadmaps.userId, userId), inArray(roadmaps.code, codes), inArray(actions.state, ['pending', 'done'])))
-    .orderBy(roadmaps.code, desc(roadmaps.position));
+    .where(
+      and(
+        eq(roadmaps.userId, userId),
+        eq(roadmaps.code, sql`wanted.code`),
+        inArray(actions.state, ['pending', 'done']),
+      ),
+    )
+    .orderBy(desc(roadmaps.position))
+    .limit(1)
+    .as('newest');
+  const rows = await db
+    .select({ code: sql<string>`wanted.code`, id: newest.id })
+    .from(sql`unnest(${sql.param(codes)}::text[]) as wanted(code)`)
+    .crossJoinLateral(newest);
   return new Map(rows.map(({ code, id }) => [code, id]));
 }
 
