@@ -1,17 +1,33 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { speechOf } from '@/components/markdown/plain-text';
 import { usePreloadedTypesetter } from '@/components/markdown/typesetter';
 import { BannedView } from '@/components/settings/banned-view';
 import { ConsentSheet } from '@/components/settings/consent-sheet';
+import { AnswerBar } from '@/components/voice/answer-bar';
 import { useLeaving } from '@/contexts/account';
 import { BackgroundWork } from '@/contexts/background-work';
 import { useConsentGate } from '@/contexts/consent';
 import { useAccount } from '@/contexts/credits/balance';
 import { PurchasesProvider } from '@/contexts/credits/purchases';
+import { go } from '@/contexts/navigation';
 import { useServerConfig } from '@/contexts/server-config';
 import { ScopeProvider } from '@/contexts/session/scope';
 import { useCurrentScope } from '@/contexts/session/session';
 import { copyText } from '@/contexts/toasts';
+import { useAnswers } from '@/contexts/voice/answer';
+
+/** It stays inside the app's frame, so the keyboard lifts it and toasts show above it. */
+const SHEET = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+function VoiceAnswer(): ReactElement | undefined {
+  const pinned = useAnswers(speechOf);
+  return pinned && <AnswerBar {...pinned} onExpand={() => go.to('/voice')} />;
+}
 
 function ConsentGate(): ReactElement | undefined {
   const question = useConsentGate();
@@ -27,9 +43,11 @@ function SignedIn(): ReactElement {
     <>
       <ConsentGate />
       <BackgroundWork />
+      <VoiceAnswer />
       <PurchasesProvider>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="voice" options={SHEET} />
         </Stack>
       </PurchasesProvider>
     </>

@@ -1,6 +1,6 @@
 import attach from 'lucide-react-native/icons/plus';
 import camera from 'lucide-react-native/icons/camera';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type TextInputKeyPressEvent, View } from 'react-native';
 import { PHOTOS_PER_QUESTION } from '@/services/contract/chat.values';
@@ -46,6 +46,8 @@ interface Props extends PhotoSource {
   chat: { activity: Activity; asking: { cost: number | undefined }; stop(): void };
   /** Online, and the chat is loaded. */
   available: boolean;
+  microphone?: ReactNode;
+  onCursor?(at: number): void;
 }
 
 function ModeChips({ mode, onChoose }: { mode: ChatMode | null; onChoose(mode: ChatMode | null): void }): ReactElement {
@@ -72,7 +74,14 @@ function ModeChips({ mode, onChoose }: { mode: ChatMode | null; onChoose(mode: C
   );
 }
 
-export function Composer({ composing, chat: { activity, asking, stop }, available, usePhoto }: Props): ReactElement {
+export function Composer({
+  composing,
+  chat: { activity, asking, stop },
+  available,
+  usePhoto,
+  microphone,
+  onCursor,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [sheet, openSheet] = useSheet();
   const cost = useAmount()(asking.cost);
@@ -132,8 +141,10 @@ export function Composer({ composing, chat: { activity, asking, stop }, availabl
             value={text}
             onChangeText={(typed) => change({ text: typed })}
             onKeyPress={onKeyPress}
+            onSelectionChange={({ nativeEvent }) => onCursor?.(nativeEvent.selection.end)}
             className="max-h-36 min-h-11 min-w-0 flex-1 py-2.5 pe-1"
           />
+          {microphone}
           {activity === 'replying' ? (
             <IconButton prominent guarded icon="stop" label={t('chat.stop')} onPress={stop} disabled={!available} />
           ) : (

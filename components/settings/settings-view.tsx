@@ -10,6 +10,7 @@ import type { Loaded } from '../ui/loading';
 import { NotLoaded } from '../ui/placeholder';
 import { Screen, Scrolling } from '../ui/screen';
 import { type Consent, ConsentSheet } from './consent-sheet';
+import { RepliesRow, type VoiceReplies } from '../voice/replies-row';
 import { type Leaving, LeavingRows } from './leaving-rows';
 import { SupportRows } from './support-rows';
 
@@ -18,6 +19,7 @@ interface Props {
   language: string;
   config: ServerConfig | undefined;
   consent: Consent | undefined;
+  voiceReplies: VoiceReplies;
   leaving: Leaving;
   onLanguage(): void;
   onReplyLanguage(): void;
@@ -31,6 +33,7 @@ export function SettingsView({
   language,
   config,
   consent,
+  voiceReplies,
   leaving,
   onLanguage,
   onReplyLanguage,
@@ -88,6 +91,9 @@ export function SettingsView({
             </Group>
             <Footnote>{t('settings.replyHint')}</Footnote>
           </View>
+          <Group>
+            <RepliesRow {...voiceReplies} />
+          </Group>
           <Group>
             {user && consent && (
               <Row

@@ -5,10 +5,11 @@ import type { CareerMatch, CareerMatches } from '@/services/contract/career';
 import type { Failure } from '@/services/contract/errors';
 import { mayAskModel } from '../actions/model-gate';
 import { type Loaded, loadedOf, useKept } from '../cache/queries';
-import { SavedValues, useSaved } from '../cache/saved-values';
+import { useSaved } from '../cache/saved-values';
 import { FROM_LATEST_RESULT, MODEL_SILENCE_MS } from '../personality/results';
 import { useScope } from '../session/scope';
 import type { UserScope } from '../session/user-scope';
+import { INTERESTS_DRAFT, INTERESTS_DRAFTS } from './interests-draft';
 
 export const MATCHES_KEY = [FROM_LATEST_RESULT, 'matches'];
 
@@ -16,9 +17,6 @@ export const MATCHES_KEY = [FROM_LATEST_RESULT, 'matches'];
 interface KeptMatches {
   matches: CareerMatches | null;
 }
-
-const INTERESTS_DRAFTS = new SavedValues<string>('career-interests');
-const DRAFT = 'form';
 
 export function useMatches(): Loaded<CareerMatches | null> {
   const { api } = useScope();
@@ -73,7 +71,7 @@ export interface InterestsForm {
 export function useInterestsForm(kept = ''): InterestsForm {
   const scope = useScope();
   const { language } = useTranslation().i18n;
-  const text = useSaved(INTERESTS_DRAFTS, DRAFT) ?? kept;
+  const text = useSaved(INTERESTS_DRAFTS, INTERESTS_DRAFT) ?? kept;
   const { mutate, isPending, error } = useMutation({
     async mutationFn(interests: string) {
       if (interests.trim() !== '' && !(await mayAskModel(scope))) return;
@@ -81,7 +79,8 @@ export function useInterestsForm(kept = ''): InterestsForm {
       const matches = await scope.api.call('POST /careers/matches', { body, silenceMs: MODEL_SILENCE_MS });
       await scope.queries.cancelQueries({ queryKey: MATCHES_KEY });
       scope.queries.setQueryData<KeptMatches>(MATCHES_KEY, { matches });
-      if (INTERESTS_DRAFTS.get(scope, DRAFT) === interests) INTERESTS_DRAFTS.set(scope, DRAFT, undefined);
+      if (INTERESTS_DRAFTS.get(scope, INTERESTS_DRAFT) === interests)
+        INTERESTS_DRAFTS.set(scope, INTERESTS_DRAFT, undefined);
     },
     // A retake or a roadmap may have come while the model was reading, and a lost answer may have been kept.
     onSettled: () => void scope.queries.invalidateQueries({ queryKey: MATCHES_KEY }),
@@ -90,7 +89,7 @@ export function useInterestsForm(kept = ''): InterestsForm {
     text,
     busy: isPending,
     failure: error ? failureOf(error) : undefined,
-    change: (typed) => INTERESTS_DRAFTS.set(scope, DRAFT, typed),
+    change: (typed) => INTERESTS_DRAFTS.set(scope, INTERESTS_DRAFT, typed),
     send: () => mutate(text),
   };
 }

@@ -20,8 +20,6 @@ import { isFromDraft } from './replies';
 export interface Composing {
   draft: Question & { photos: ChatPhoto[] };
   change(changes: Partial<Pick<Question, 'text' | 'mode'>>): void;
-  /** Adds to what is in the box by then, for text that arrives later. */
-  append(text: string): void;
   photos: Attaching;
   send(): void;
   /** Only while a question is edited. */
@@ -44,12 +42,6 @@ export function useComposing(chatId: string, { asking }: Chat): Composing {
       const typed = changes.text === undefined ? {} : { text: joinTexts(sent?.text ?? '', changes.text) };
       changeDraft(scope, name, { ...changes, ...typed });
       asking.clearRefusal();
-    },
-    append(more) {
-      const typed = draftOf(scope, name).text;
-      changeDraft(scope, name, {
-        text: typed === sent?.text ? joinTexts(typed, more) : `${typed} ${more}`.trimStart(),
-      });
     },
     photos: useAttaching(name, draft.photos),
     send() {

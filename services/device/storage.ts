@@ -23,7 +23,9 @@ export const storage = {
     const all = await orElse([], () => keysUnder(prefix));
     const keys = except ? all.filter((key) => !key.startsWith(prefix + except)) : all;
     const values = await Promise.all(keys.map((key) => storage.read<Value>(key)));
-    return keys.flatMap((key, index) => (values[index] ? [[key.slice(prefix.length), values[index]]] : []));
+    return keys.flatMap((key, index) =>
+      values[index] !== null ? [[key.slice(prefix.length), values[index] as Value]] : [],
+    );
   },
 
   write: (key: string, value: unknown): Promise<void> =>

@@ -47,6 +47,13 @@ jest.mock('expo-iap', () => ({
   getAvailablePurchases: jest.fn(async () => []),
   getPendingTransactionsIOS: jest.fn(async () => []),
 }));
+jest.mock('expo-audio', () => ({
+  ...jest.requireActual('expo-audio/build/RecordingConstants'),
+  AudioModule: { AudioRecorder: jest.fn() },
+  requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  setAudioModeAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}), maxSpeechInputLength: 4000 }));
 jest.mock('expo-secure-store', () => {
   const kept = new Map();
   return {

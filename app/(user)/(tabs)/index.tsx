@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AskBox } from '@/components/home/ask-box';
 import { HomeView } from '@/components/home/home-view';
 import { toolsFor } from '@/components/home/tools';
+import { AssistantButton } from '@/components/voice/assistant-button';
 import { useNewChatId } from '@/contexts/chat/drafts';
 import { useAccount, useWallet } from '@/contexts/credits/balance';
 import { useHomeQuestion } from '@/contexts/home/question';
@@ -9,10 +10,13 @@ import { useRecentWork } from '@/contexts/home/recent-work';
 import { useThumbnail } from '@/contexts/images/files';
 import { useGallery } from '@/contexts/images/gallery';
 import { go } from '@/contexts/navigation';
+import { useAfterConsent } from '@/contexts/voice/voice-input';
 
 function Ask(): ReactElement {
   const { costs, online } = useWallet();
-  return <AskBox {...useHomeQuestion()} asking={{ cost: costs?.chat, online, busy: false }} microphone={null} />;
+  const afterConsent = useAfterConsent();
+  const microphone = <AssistantButton onPress={() => afterConsent(() => go.to('/voice'))} />;
+  return <AskBox {...useHomeQuestion()} asking={{ cost: costs?.chat, online, busy: false }} microphone={microphone} />;
 }
 
 export default function Home(): ReactElement {

@@ -7,6 +7,7 @@ import { useLanguageChoice } from '@/contexts/language';
 import { go } from '@/contexts/navigation';
 import { useServerConfig } from '@/contexts/server-config';
 import { copyText } from '@/contexts/toasts';
+import { useVoiceReplies } from '@/contexts/voice/speaking';
 
 export default function Settings(): ReactElement {
   return (
@@ -15,6 +16,7 @@ export default function Settings(): ReactElement {
       language={useLanguageChoice()}
       config={useServerConfig().value}
       consent={useConsent()}
+      voiceReplies={useVoiceReplies()}
       leaving={useLeaving()}
       onLanguage={() => go.to('/app-language')}
       onReplyLanguage={() => go.to('/reply-language')}

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ChatView } from '@/components/chat/chat-view';
 import { Composer } from '@/components/chat/composer';
+import { Dictation } from '@/components/voice/dictation';
 import { type Chat, useChat } from '@/contexts/chat/chat';
 import { useComposing } from '@/contexts/chat/composing';
 import { useChatChanges, useConversation } from '@/contexts/chat/conversations';
@@ -11,17 +12,26 @@ import { shareText } from '@/contexts/files/share-text';
 import { go } from '@/contexts/navigation';
 import { useReport } from '@/contexts/report';
 import { copyText } from '@/contexts/toasts';
+import { useDictation } from '@/contexts/voice/dictation';
 
 type Params = { id: string; at?: string };
 
 function ChatComposer({ id, chat }: { id: string; chat: Chat }): ReactElement {
+  const composing = useComposing(id, chat);
+  const dictation = useDictation(id, composing.draft.text, (text) => composing.change({ text }));
   return (
-    <Composer
-      composing={useComposing(id, chat)}
-      chat={chat}
-      usePhoto={useChatPhoto}
-      available={chat.asking.online && chat.messages.state === 'ready'}
-    />
+    <Dictation input={dictation}>
+      {(microphone) => (
+        <Composer
+          composing={composing}
+          chat={chat}
+          usePhoto={useChatPhoto}
+          available={chat.asking.online && chat.messages.state === 'ready'}
+          microphone={microphone}
+          onCursor={dictation.onCursor}
+        />
+      )}
+    </Dictation>
   );
 }
 

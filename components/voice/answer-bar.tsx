@@ -1,0 +1,68 @@
+import volumeOff from 'lucide-react-native/icons/volume-x';
+import close from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { plainTextOf } from '../markdown/plain-text';
+import { Button, IconButton, Touch } from '../ui/button';
+import { Icon } from '../ui/icon';
+import { useKeyboardOpen } from '../ui/keyboard';
+import { COLUMN } from '../ui/screen';
+import { Text } from '../ui/text';
+
+interface Props {
+  transcript: string;
+  answer: string;
+  silence: (() => void) | undefined;
+  replaceDraft: (() => void) | undefined;
+  close(): void;
+  onExpand(): void;
+}
+
+/** Keeps the assistant's answer above the screen that it opened, and covers none of that screen. */
+export function AnswerBar({
+  transcript,
+  answer,
+  silence,
+  replaceDraft,
+  close: onClose,
+  onExpand,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const text = plainTextOf(answer);
+  const lines = useKeyboardOpen() ? 1 : 4;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  return (
+    <View className={`${COLUMN} px-3 pt-2`}>
+      <View role="status" className="rounded-group bg-wash">
+        <View className="flex-row items-start">
+          <Touch
+            label={`${text} ${t('voice.showAnswer')}`}
+            onPress={onExpand}
+            className="flex-1 flex-row gap-2.5 px-3 py-3"
+          >
+            <Icon name="sparkles" size={20} />
+            <View className="flex-1">
+              <Text size="footnote" tone="muted" typed numberOfLines={1}>
+                {transcript}
+              </Text>
+              <Text size="detail" typed numberOfLines={lines}>
+                {text}
+              </Text>
+            </View>
+          </Touch>
+          {silence && <IconButton icon={volumeOff} label={t('voice.silence')} onPress={silence} />}
+          <IconButton quiet icon={close} label={t('voice.close')} onPress={onClose} />
+        </View>
+        {replaceDraft && (
+          <View className="-mt-2 flex-row flex-wrap items-center justify-end">
+            <Text size="footnote" className="grow px-3">
+              {t('voice.addedToDraft')}
+            </Text>
+            <Button small look="plain" label={t('voice.replaceDraft')} onPress={replaceDraft} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import mic from 'lucide-react-native/icons/mic';
+import close from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAmount } from '../credits/amount';
+import { PaidButton } from '../paid/paid-button';
+import { IconButton } from '../ui/button';
+import { COLUMN } from '../ui/screen';
+import { InputNotice } from './input-notice';
+import { LevelMeter, TimeLeft } from './level-meter';
+import { cannotAfford, type Meter, type VoiceInput } from './voice-input';
+
+function Recording({ input, meter }: { input: VoiceInput; meter: Meter }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 rounded-[28px] bg-well p-1">
+      <IconButton quiet icon={close} label={t('common.cancel')} onPress={input.cancel} />
+      <View className="flex-1">
+        <LevelMeter meter={meter} height={24} />
+        <TimeLeft meter={meter} />
+      </View>
+      <PaidButton small action={input.action} label={t('voice.insert')} onPress={input.finish} />
+    </View>
+  );
+}
+
+interface Props {
+  input: VoiceInput;
+  /** Draws the text box, with this microphone in it. */
+  children(microphone: ReactNode): ReactNode;
+}
+
+/** A text box's microphone. The recording, and whatever went wrong with it, show above the box. */
+export function Dictation({ input, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { meter, action, trouble, failed } = input;
+  const [wanted, setWanted] = useState(false);
+  const label = t('paid.price', { action: t('voice.dictate'), cost: useAmount()(action.cost) });
+  const hasNotice = !action.busy && Boolean(trouble ?? failed ?? action.refusal ?? (wanted && cannotAfford(action)));
+
+  function press(): void {
+    setWanted(cannotAfford(action));
+    if (!cannotAfford(action)) input.start();
+  }
+
+  function dismiss(): void {
+    setWanted(false);
+    input.dismiss();
+  }
+
+  return (
+    <>
+      {(meter || hasNotice) && (
+        <View className={`${COLUMN} px-3 pt-1`}>
+          {meter ? (
+            <Recording input={input} meter={meter} />
+          ) : (
+            <View className="flex-row items-start">
+              <View className="flex-1">
+                <InputNotice input={input} />
+              </View>
+              <IconButton quiet icon={close} label={t('voice.close')} onPress={dismiss} />
+            </View>
+          )}
+        </View>
+      )}
+      {children(
+        <IconButton
+          icon={mic}
+          label={label}
+          busy={action.busy}
+          disabled={!action.online || meter !== undefined}
+          onPress={press}
+        />,
+      )}
+    </>
+  );
+}

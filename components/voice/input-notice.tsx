@@ -1,0 +1,49 @@
+import mic from 'lucide-react-native/icons/mic';
+import micOff from 'lucide-react-native/icons/mic-off';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OutcomeNotice } from '../paid/outcome';
+import { PaidButton } from '../paid/paid-button';
+import { RefusalNotice } from '../paid/refusal-notice';
+import { Button } from '../ui/button';
+import { Notice } from '../ui/notice';
+import { cannotAfford, type VoiceInput } from './voice-input';
+
+interface Props {
+  input: VoiceInput;
+  /** Offered after a recording that was too short. */
+  afterTap?: ReactNode;
+}
+
+/** Why the last try gave no result, or why there can be no try. It draws nothing when there is nothing to say. */
+export function InputNotice({ input, afterTap }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { trouble, failed, action, retry, openSettings } = input;
+  const again = retry && <PaidButton small action={action} label={t('common.retry')} onPress={retry} />;
+
+  if (action.busy) return null;
+  if (trouble === 'denied')
+    return (
+      <Notice
+        icon={micOff}
+        title={t('voice.trouble.denied')}
+        detail={openSettings ? undefined : t('voice.browserSettings')}
+        action={openSettings && <Button small label={t('file.openSettings')} onPress={openSettings} />}
+      />
+    );
+  if (trouble === 'expired') return <Notice title={t('voice.trouble.expired')} />;
+  if (trouble) {
+    const words = { title: t(`voice.trouble.${trouble}`), detail: t('voice.notCharged') };
+    return <Notice calm icon={mic} {...words} action={trouble === 'short' && afterTap} />;
+  }
+  if (failed) return <OutcomeNotice outcome={failed} action={again} />;
+  if (cannotAfford(action)) return <RefusalNotice action={{ ...action, refusal: { failure: 'not_enough_credits' } }} />;
+  if (!action.refusal) return null;
+  return (
+    <View className="gap-2">
+      <RefusalNotice action={action} />
+      {again}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import volume from 'lucide-react-native/icons/volume-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Switch } from 'react-native';
+import { Row } from '../ui/group';
+import { Badge } from '../ui/icon';
+import { usePalette } from '../ui/palette';
+
+export interface VoiceReplies {
+  on: boolean;
+  onChange(on: boolean): void;
+}
+
+export function RepliesRow({ on, onChange }: VoiceReplies): ReactElement {
+  const { t } = useTranslation();
+  const { solid, muted, white } = usePalette();
+  return (
+    <Row
+      title={t('voice.replies')}
+      leading={<Badge name={volume} colour="green" />}
+      trailing={
+        <Switch
+          aria-label={t('voice.replies')}
+          value={on}
+          onValueChange={onChange}
+          trackColor={{ true: solid, false: muted }}
+          thumbColor={white}
+          {...{ activeThumbColor: white }}
+        />
+      }
+    />
+  );
+}

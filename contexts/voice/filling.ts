@@ -1,0 +1,48 @@
+import type { IntentParams } from '@/services/contract/voice';
+import type { VoiceIntent } from '@/services/contract/voice.values';
+import { INTERESTS_DRAFT, INTERESTS_DRAFTS } from '../career/interests-draft';
+import { changeDraft, draftOf } from '../chat/drafts';
+import { fillImageForm, IMAGE_DRAFTS } from '../images/draft';
+import type { UserScope } from '../session/user-scope';
+import { fillVideoForm, VIDEO_DRAFTS } from '../video/draft';
+import { BLANK_WRITING, WRITING_DRAFTS } from '../writing/drafts';
+import { withWords } from './with-words';
+
+export interface Wish {
+  intent: VoiceIntent;
+  params: IntentParams;
+}
+
+interface TextBox {
+  text: string | undefined;
+  write(text: string): void;
+}
+
+function boxOf(scope: UserScope, { intent, params: { tool } }: Wish, chatId: string): TextBox | undefined {
+  if (intent === 'chat')
+    return { text: draftOf(scope, chatId).text, write: (text) => changeDraft(scope, chatId, { text }) };
+  if (intent === 'image')
+    return { text: IMAGE_DRAFTS.get(scope, 'form')?.prompt, write: (prompt) => fillImageForm(scope, { prompt }) };
+  if (intent === 'video')
+    return { text: VIDEO_DRAFTS.get(scope, 'form')?.prompt, write: (prompt) => fillVideoForm(scope, { prompt }) };
+  if (intent === 'career')
+    return {
+      text: INTERESTS_DRAFTS.get(scope, INTERESTS_DRAFT),
+      write: (text) => INTERESTS_DRAFTS.set(scope, INTERESTS_DRAFT, text),
+    };
+  if (intent !== 'writing' || !tool) return undefined;
+  return {
+    text: WRITING_DRAFTS.get(scope, tool)?.input,
+    write: (input) => WRITING_DRAFTS.set(scope, tool, { ...BLANK_WRITING, ...WRITING_DRAFTS.get(scope, tool), input }),
+  };
+}
+
+/** Puts an intent's prompt in its screen's box. A draft stays above it; the function that is then given drops that draft. */
+export function fillScreen(scope: UserScope, wish: Wish, chatId: string): (() => void) | undefined {
+  const { prompt } = wish.params;
+  const box = boxOf(scope, wish, chatId);
+  if (!box || !prompt) return undefined;
+  const filled = withWords(box.text ?? '', prompt);
+  box.write(filled);
+  return filled.trim() === prompt ? undefined : () => box.write(prompt);
+}

@@ -1,0 +1,52 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { RECORDING_SECONDS } from '@/services/contract/uploads.values';
+import { onBackground } from '../connectivity';
+import { silence } from './speaking';
+import { type Meter, startTake, type Take } from './take';
+
+export interface Recording {
+  /** Set from the start of a recording until its end. It has no levels until the microphone is open. */
+  meter: Meter | undefined;
+  start(): void;
+  finish(): void;
+  cancel(): void;
+}
+
+/** The microphone is released, and nothing is passed on, when the screen or the app leaves the front. */
+export function useRecording(onEnded: (result: Awaited<Take['result']>) => void): Recording {
+  const [meter, setMeter] = useState<Meter>();
+  const take = useRef<Take>(undefined);
+  const isInFront = useRef(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      const cancel = (): void => take.current?.end('cancel');
+      const stopWatching = onBackground(cancel);
+      isInFront.current = true;
+      return () => {
+        isInFront.current = false;
+        stopWatching();
+        cancel();
+      };
+    }, []),
+  );
+
+  async function record(): Promise<void> {
+    if (take.current || !isInFront.current) return;
+    silence();
+    setMeter({ levels: [], secondsLeft: RECORDING_SECONDS });
+    take.current = startTake(setMeter);
+    const result = await take.current.result;
+    take.current = undefined;
+    setMeter(undefined);
+    onEnded(result);
+  }
+
+  return {
+    meter,
+    start: () => void record(),
+    finish: () => take.current?.end('finish'),
+    cancel: () => take.current?.end('cancel'),
+  };
+}

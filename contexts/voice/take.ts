@@ -1,0 +1,54 @@
+import { RECORDING_SECONDS } from '@/services/contract/uploads.values';
+import { holdsSpeech, LEVEL_STEP_MS, SHORTEST_RECORDING_MS } from '@/services/contract/voice.values';
+import { recorder } from '@/services/device/recorder';
+
+/** A microphone that takes this long to open was waiting for the user's permission. */
+const PROMPT_MS = 1000;
+
+export type TakeTrouble = 'denied' | 'unavailable' | 'short' | 'silent';
+export type TakeEnding = 'finish' | 'cancel';
+
+export interface Meter {
+  /** In dBFS, oldest first. */
+  levels: number[];
+  secondsLeft: number;
+}
+
+/** One use of the microphone. */
+export interface Take {
+  end(ending: TakeEnding): void;
+  /** It has a recording only if that is worth sending, and is empty after a cancel. It never rejects. */
+  result: Promise<{ uri?: string; trouble?: TakeTrouble }>;
+}
+
+export function startTake(onMeter: (meter: Meter) => void): Take {
+  let end!: Take['end'];
+  const ended = new Promise<TakeEnding>((resolve) => (end = resolve));
+
+  async function record(): Take['result'] {
+    const askedAt = Date.now();
+    const microphone = await recorder.start();
+    if (microphone === 'denied') return { trouble: 'denied' };
+
+    const startedAt = Date.now();
+    let levels: number[] = [];
+    const meter = setInterval(() => {
+      levels = [...levels, microphone.level()];
+      const secondsLeft = Math.max(0, Math.ceil(RECORDING_SECONDS - (Date.now() - startedAt) / 1000));
+      onMeter({ levels, secondsLeft });
+      if (secondsLeft === 0) end('finish');
+    }, LEVEL_STEP_MS);
+    const ending = await ended;
+    clearInterval(meter);
+    const isShort = Date.now() - startedAt < SHORTEST_RECORDING_MS;
+    const uri = await microphone.stop();
+    if (ending === 'finish' && !isShort && holdsSpeech(levels)) return { uri };
+
+    recorder.discard(uri);
+    // To answer the system's question, the user had to let go of the button.
+    if (ending === 'cancel' || (isShort && startedAt - askedAt > PROMPT_MS)) return {};
+    return { trouble: isShort ? 'short' : 'silent' };
+  }
+
+  return { end, result: record().catch(() => ({ trouble: 'unavailable' })) };
+}

@@ -1,0 +1,93 @@
+import { act, renderHook } from '@testing-library/react-native';
+import * as Speech from 'expo-speech';
+import { speechOf } from '@/components/markdown/plain-text';
+import { recorder } from '@/services/device/recorder';
+import { restart, signInAs, signOutIfIn, wireWithSignIn } from '@/tests/phone/signed-in';
+import { settle } from '@/tests/phone/wire';
+import { startAction } from '../actions/start';
+import { ScopeProvider } from '../session/scope';
+import { ASSISTANT, TYPED_REQUESTS, useAnswers } from './answer';
+import { insertWords } from './dictation';
+import { startTake } from './take';
+import { VOICE } from './turns';
+
+jest.mock('@/services/device/recorder', () => ({
+  recorder: { start: jest.fn(), discard: jest.fn() },
+  allowRecording: async () => {},
+}));
+
+beforeEach(() => jest.useFakeTimers().clearAllMocks());
+afterEach(signOutIfIn);
+
+/** `levelAt` gives the level at so many milliseconds. */
+function record(levelAt) {
+  const began = Date.now();
+  recorder.start.mockResolvedValue({ level: () => levelAt(Date.now() - began), stop: async () => 'file:///a.m4a' });
+  return startTake(() => {});
+}
+
+test.each([
+  ['a tap', 200, () => -20, 'finish', { trouble: 'short' }],
+  ['a quiet room', 2000, () => -55, 'finish', { trouble: 'silent' }],
+  ['a click in a quiet room', 2000, (ms) => (ms === 500 ? -10 : -55), 'finish', { trouble: 'silent' }],
+  ['a soft "thanks"', 2000, (ms) => (ms > 500 && ms < 800 ? -38 : -55), 'finish', { uri: 'file:///a.m4a' }],
+  ['cancelled speech', 2000, () => -20, 'cancel', {}],
+])('%s', async (_, ms, levelAt, ending, result) => {
+  const take = record(levelAt);
+  await settle(ms);
+  take.end(ending);
+  expect(await take.result).toEqual(result);
+  expect(recorder.discard).toHaveBeenCalledTimes(result.uri ? 0 : 1);
+});
+
+test('a recording ends by itself at 60 s', async () => {
+  const onEnd = jest.fn();
+  void record(() => -20).result.then(onEnd);
+  await settle(59_900);
+  expect(onEnd).not.toHaveBeenCalled();
+  await settle(200);
+  expect(onEnd).toHaveBeenCalledWith({ uri: 'file:///a.m4a' });
+});
+
+test.each([
+  ['|', 'Hi', 'Hi|'],
+  ['One|two', 'and', 'One and| two'],
+  ['One |, two', 'more', 'One more|, two'],
+  ['(|)\n', 'aside', '(aside|)\n'],
+  ['你好|世界', '美丽的', '你好美丽的|世界'],
+])('dictating into %j', (before, words, after) => {
+  const { text, cursor } = insertWords(before.replace('|', ''), before.indexOf('|'), words);
+  expect(`${text.slice(0, cursor)}|${text.slice(cursor)}`).toBe(after);
+});
+
+const showAnswers = (scope) =>
+  renderHook(() => useAnswers(speechOf), {
+    wrapper: ({ children }) => <ScopeProvider scope={scope}>{children}</ScopeProvider>,
+  });
+
+async function turnEndingAs(turn) {
+  wireWithSignIn({ 'POST /voice': (exchange) => exchange.json({ id: exchange.body.id, balance: 30, ...turn }) });
+  const scope = await signInAs('ada');
+  await startAction(scope, VOICE, ASSISTANT, { place: ASSISTANT, text: 'Hello' });
+  await settle();
+  return scope;
+}
+
+test('an answer that was never shown outlives a restart, and only its words are spoken, in its language', async () => {
+  const answer = 'Pack **two** coats, says [the guide](https://example.com).';
+  await turnEndingAs({ state: 'done', transcript: 'Hello', answer, language: 'en' });
+  const { result } = showAnswers(await restart());
+  await act(() => settle());
+  expect(result.current.answer).toBe(answer);
+  expect(Speech.speak.mock.calls).toEqual([
+    ['Pack two coats, says the guide.', expect.objectContaining({ language: 'en' })],
+  ]);
+});
+
+test('the transcript of a failed turn is offered below what was typed', async () => {
+  const scope = await turnEndingAs({ state: 'failed', transcript: 'What I said', answer: '' });
+  TYPED_REQUESTS.set(scope, ASSISTANT, 'What I typed');
+  showAnswers(scope);
+  await act(() => settle());
+  expect([TYPED_REQUESTS.get(scope, ASSISTANT), Speech.speak.mock.calls]).toEqual(['What I typed\n\nWhat I said', []]);
+});

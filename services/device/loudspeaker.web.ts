@@ -1,0 +1,3 @@
+import type { PrepareSpeech } from './voice-adapters';
+
+export const prepareSpeech: PrepareSpeech = (language) => Promise.resolve(language);

@@ -1,0 +1,248 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { launchOptions } from '../support/chromium';
+import { temporaryFolder } from '../support/server-process';
+import { quietRoom, talking } from '../support/sounds';
+import { test as base, expect } from './fixtures';
+
+const START = 'Start recording · 2 credits';
+const HEARD = '(The demo cannot hear, so this is a sample.) make an image of a lighthouse';
+const OPENING = 'Demo output: opening the image screen.';
+
+/** Chromium has no voices here, so this notes what it is asked to say. It also keeps the microphone's streams. */
+function watchDevices() {
+  Object.assign(window, { spoken: [], streams: [] });
+  let current;
+  speechSynthesis.speak = (utterance) => window.spoken.push([(current = utterance).text, utterance.lang]);
+  speechSynthesis.cancel = () => void (current &&= void window.spoken.push('stop'));
+  const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getUserMedia = (wanted) =>
+    open(wanted).then((stream) => (window.streams.push(stream), stream));
+}
+
+/** Chromium plays this sound into its fake microphone, over and over. */
+const hearing = (sound, answer = 'accept') =>
+  base.extend({
+    launchOptions: [
+      async ({}, provide) => {
+        const folder = temporaryFolder();
+        const file = join(folder.path, 'microphone.wav');
+        writeFileSync(file, sound);
+        const microphone = [
+          '--use-fake-device-for-media-stream',
+          `--use-fake-ui-for-media-stream=${answer}`,
+          `--use-file-for-fake-audio-capture=${file}`,
+        ];
+        await provide({ ...launchOptions, args: [...launchOptions.args, ...microphone] });
+        folder.remove();
+      },
+      { scope: 'worker' },
+    ],
+    async uploads({ app, page }, provide) {
+      const uploads = [];
+      page.on('request', (request) => request.url().includes('/api/uploads/') && uploads.push(request.url()));
+      await page.addInitScript(watchDevices);
+      await app.signIn();
+      await provide(uploads);
+    },
+  });
+
+const test = hearing(talking(4));
+const inQuiet = hearing(quietRoom(4));
+const whenDenied = hearing(talking(1), 'deny');
+
+const spoken = (page) => page.evaluate(() => window.spoken);
+const balanceOf = async (app) => (await app.api()).balance();
+const expectReleased = (page) =>
+  expect.poll(() => page.evaluate(() => window.streams.filter(({ active }) => active).length)).toBe(0);
+const twoSecondsIn = (page) => expect(page.getByText(/^0:(5[0-8]|4\d) left$/)).toBeVisible();
+
+async function hold(app) {
+  await app.button(START).hover();
+  await app.page.mouse.down();
+  await twoSecondsIn(app.page);
+}
+
+async function type(app, text) {
+  await app.page.getByRole('textbox', { name: 'Or type your request' }).fill(text);
+  await app.press('Ask · 2 credits');
+}
+
+async function ask(app, text) {
+  await app.open('/');
+  await app.press('Voice assistant');
+  await type(app, text);
+}
+
+async function look(page, name) {
+  await page.screenshot({ path: `test-results/voice/${name}.png` });
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+}
+
+test('7. Voice navigation: the answer is spoken, and Image opens with the prompt', async ({ app, page, uploads }) => {
+  await app.press('Voice assistant');
+  await expect(app.button(START)).toBeVisible();
+  await look(page, 'sheet');
+  await hold(app);
+  await page.screenshot({ path: 'test-results/voice/recording.png' });
+  await page.mouse.up();
+
+  await expect(page).toHaveURL(/\/image$/);
+  await expect(app.box).toHaveValue('a lighthouse');
+  await expect(app.text(OPENING)).toBeVisible();
+  expect([await spoken(page), uploads.length, await balanceOf(app)]).toEqual([[[OPENING, 'en']], 1, 28]);
+  await expectReleased(page);
+  await look(page, 'opened');
+
+  await app.press(/Show the whole answer$/);
+  await expect(app.text(HEARD)).toBeVisible();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await look(page, 'answer');
+  await app.press('Report');
+  await app.press('Inaccurate');
+  await expect(app.text('Reported. Thank you.')).toBeVisible();
+  await hold(app);
+  expect((await spoken(page)).at(-1)).toBe('stop');
+});
+
+test('a tap, a slide away, leaving the app and closing the sheet send nothing', async ({ app, page, uploads }) => {
+  await app.press('Voice assistant');
+  await app.button(START).tap();
+  await expect(app.text('That was too short.')).toBeVisible();
+
+  await hold(app);
+  await page.mouse.move(20, 200, { steps: 3 });
+  await expect(app.text('Release to cancel')).toBeVisible();
+  await page.mouse.up();
+  await expectReleased(page);
+
+  await app.button(START).press('Enter');
+  await twoSecondsIn(page);
+  await page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+  await expectReleased(page);
+
+  await app.button(START).press('Space');
+  await twoSecondsIn(page);
+  await page.keyboard.press('Escape');
+  await expectReleased(page);
+  await app.expectBalance(30);
+  expect(uploads).toEqual([]);
+});
+
+test('a recording ends by itself at 60 s, and is sent once', async ({ app, page, uploads }) => {
+  await page.clock.install();
+  await app.open('/');
+  await app.press('Voice assistant');
+  await hold(app);
+  await page.clock.fastForward(60_000);
+  await expect(page).toHaveURL(/\/image$/);
+  await page.mouse.up();
+  await expectReleased(page);
+  expect([uploads.length, await balanceOf(app)]).toEqual([1, 28]);
+});
+
+test('a recording outlives a failed upload, and a lost answer is read again for free', async ({
+  app,
+  page,
+  uploads,
+}) => {
+  const restore = await app.cutOff('**/api/uploads/*');
+  await app.press('Voice assistant');
+  await app.button(START).press('Enter');
+  await twoSecondsIn(page);
+  await app.button('Stop and send').press('Enter');
+  await expect(app.text("Can't reach the server. Try again.")).toBeVisible();
+  await restore();
+  await app.loseAnswer('POST', '**/api/voice');
+  await app.press('Retry · 2 credits');
+  await expect(app.box).toHaveValue('a lighthouse');
+  expect([new Set(uploads).size, await balanceOf(app)]).toEqual([1, 28]);
+});
+
+test('every intent opens its screen and spends nothing there', async ({ app, page, uploads }) => {
+  for (const [request, path, filled] of [
+    ['chat with me', /\/chat\/[\w-]+$/, 'chat with me'],
+    ['a video of waves', /\/video$/, 'waves'],
+    ['a post about our launch', /\/writing\/tool\/post$/, 'our launch'],
+    ['help me write', /\/writing$/],
+    ['my resume', /\/resumes$/],
+    ['take the test', /\/personality$/],
+    ['careers', /\/career$/],
+    ['buy credits', /\/credits$/],
+  ]) {
+    await ask(app, request);
+    await expect(page).toHaveURL(path);
+    if (filled) await expect(app.box).toHaveValue(filled);
+  }
+  await app.press('Back');
+  await app.expectBalance(14);
+  expect(uploads).toEqual([]);
+});
+
+test('a draft stays until the user replaces it, and Settings silences replies', async ({ app, page, uploads }) => {
+  await app.tab('Image');
+  await app.box.fill('my own idea');
+  await app.tab('Settings');
+  await page.getByRole('switch', { name: 'Voice replies' }).uncheck();
+  await look(page, 'settings');
+  await ask(app, 'make an image of a red fox');
+  await expect(app.box).toHaveValue('my own idea\n\na red fox');
+  await look(page, 'draft');
+  await app.press('Replace draft');
+  await expect(app.box).toHaveValue('a red fox');
+  expect([await spoken(page), uploads]).toEqual([[], []]);
+});
+
+test('an answer that comes after the sheet was closed shows, and opens nothing', async ({ app, page, uploads }) => {
+  const release = await app.holdBack('**/api/voice');
+  await ask(app, 'make an image of a red fox');
+  await app.press('Close');
+  release();
+  await app.press('Stop speaking');
+  await expect(app.text(OPENING)).toBeVisible();
+  expect([new URL(page.url()).pathname, await spoken(page), uploads]).toEqual(['/', [[OPENING, 'en'], 'stop'], []]);
+});
+
+test('dictation goes in at the cursor, for one credit', async ({ app, page, uploads }) => {
+  await app.newChat();
+  await app.box.fill('Before after');
+  for (let step = 0; step < ' after'.length; step++) await app.box.press('ArrowLeft');
+  await app.press('Dictate · 1 credit');
+  await twoSecondsIn(page);
+  await look(page, 'dictation');
+  await app.press('Insert · 1 credit');
+  await expect(app.box).toHaveValue(`Before ${HEARD} after`);
+  expect([uploads.length, await balanceOf(app), await spoken(page)]).toEqual([1, 29, []]);
+});
+
+inQuiet('a quiet room is not uploaded, and costs nothing', async ({ app, page, uploads }) => {
+  await app.press('Voice assistant');
+  await hold(app);
+  await page.mouse.up();
+  await expect(app.text('No speech heard')).toBeVisible();
+  expect([uploads, await balanceOf(app)]).toEqual([[], 30]);
+});
+
+whenDenied(
+  'without the microphone the sheet takes text, and keeps it if that fails',
+  async ({ app, page, uploads }) => {
+    await app.press('Voice assistant');
+    await app.press(START);
+    await expect(app.text('Microphone access is off. Enable it in Settings.')).toBeVisible();
+    await look(page, 'denied');
+    await type(app, '[demo:cut] Hello');
+    await expect(app.text('2 credits refunded')).toBeVisible();
+    await expect(app.box).toHaveValue('[demo:cut] Hello');
+    await look(page, 'failed');
+    await type(app, 'Hello');
+    await expect(page.getByText(/^Demo output: there is no model here/)).toBeVisible();
+    await expect(app.box).toHaveValue('');
+    expect([uploads, await balanceOf(app)]).toEqual([[], 28]);
+  },
+);
