@@ -16,6 +16,7 @@ export const TRANSLATIONS = {
   'pt-BR': (): Loading => [import('./catalogues/pt-BR.json'), import('dayjs/locale/pt-br')],
   he: (): Loading => [import('./catalogues/he.json'), import('dayjs/locale/he')],
   nl: (): Loading => [import('./catalogues/nl.json'), import('dayjs/locale/nl')],
+  ru: (): Loading => [import('./catalogues/ru.json'), import('dayjs/locale/ru')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
