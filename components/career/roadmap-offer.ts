@@ -19,6 +19,8 @@ export function roadmapOffer(t: TFunction, { career, cost, resumes, onOrder }: O
   const option = (action: string, resumeId?: string): SheetContent['options'][number] => ({
     label: t('paid.price', { action, cost }),
     guarded: true,
+    // The question for consent may follow.
+    presents: true,
     run: () => onOrder(resumeId),
   });
   const hasResume = resumes.length > 0;
