@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import '@/contexts/language';
 import { STATEMENTS } from '@/services/contract/personality.values';
-import { i18n } from '@/services/i18n';
+import { i18n, loadLanguage } from '@/services/i18n';
 import { TestView } from './test-view';
 
 beforeEach(() => jest.useFakeTimers());
@@ -56,6 +56,7 @@ test.each([
   ['es', 'Muy de acuerdo', 'En desacuerdo'],
   ['ar', 'أوافق بشدة', 'لا أوافق'],
 ])('in %s, the same opinions are the same answers to the same statements', async (language, strongly, disagree) => {
+  await loadLanguage(language);
   await i18n.changeLanguage(language);
   const answers = show();
   for (const [index, name] of [strongly, disagree].entries()) {
@@ -64,4 +65,8 @@ test.each([
     wait(300);
   }
   expect(answers).toEqual([5, 2]);
+});
+
+test('the English statements are those that the API serves', () => {
+  expect(STATEMENTS.map(({ id }) => i18n.t(`statement.${id}`))).toEqual(STATEMENTS.map(({ text }) => text));
 });
