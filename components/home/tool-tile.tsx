@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ActionKind } from '@/services/contract/choices';
 import { useAmount } from '../credits/amount';
 import { StyleArt } from '../images/style-art';
 import { Touch } from '../ui/button';
 import { BADGES, Icon } from '../ui/icon';
 import { Text } from '../ui/text';
+import { scaledWithText } from '../ui/text-scale';
 import type { Tool } from './tools';
 
 const CHAT_ART = (
@@ -36,6 +37,9 @@ const IMAGE_ART = (
 /** These tools get a wide tile. */
 const ART: Partial<Record<ActionKind, ReactElement>> = { chat: CHAT_ART, image: IMAGE_ART };
 
+/** At the default text size. Larger text puts fewer tiles in a row, so that no word is split. */
+const LEAST_WIDTH = { wide: 128, narrow: 92 };
+
 interface Props {
   tool: Tool;
   cost: number | undefined;
@@ -47,11 +51,13 @@ export function ToolTile({ tool, cost, onPress }: Props): ReactElement {
   const amountOf = useAmount();
   const [title, hint, price] = [t(tool.title), t(tool.hint), tool.free ? t('paid.free') : amountOf(cost)];
   const art = ART[tool.kind];
+  const { fontScale } = useWindowDimensions();
   return (
     <Touch
       label={`${title}, ${hint}, ${price}`}
       onPress={onPress}
-      className={`grow overflow-hidden rounded-large bg-surface ${art ? 'min-w-32 basis-2/5' : 'min-w-24 basis-1/4'}`}
+      className={`grow overflow-hidden rounded-large bg-surface ${art ? 'basis-2/5' : 'basis-1/4'}`}
+      style={{ minWidth: scaledWithText(art ? LEAST_WIDTH.wide : LEAST_WIDTH.narrow, fontScale) }}
     >
       {art ?? (
         <View className={`h-16 items-center justify-center ${BADGES[tool.colour]}`}>

@@ -1,5 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { GeneratedImage } from '@/services/contract/images';
@@ -23,19 +23,36 @@ interface Props {
   onCredits(): void;
 }
 
+/** The list's own columns always run from the left. A row of ours follows the language. */
+function rowsOf(images: GeneratedImage[], columns: number): { key: string; images: GeneratedImage[] }[] {
+  return Array.from({ length: Math.ceil(images.length / columns) }, (_, row) => ({
+    key: String(row),
+    images: images.slice(row * columns, (row + 1) * columns),
+  }));
+}
+
 export function ImageView({ form, showFormWhen, gallery, tiles, balance, onCredits }: Props): ReactElement {
   const { t } = useTranslation();
   const columns = useWindowDimensions().width < CONTENT_WIDTH ? 3 : 4;
+  const rows = useMemo(() => rowsOf(gallery.items, columns), [gallery.items, columns]);
   const list = useRef<LegendListRef>(null);
   useEffect(() => void (showFormWhen && list.current?.scrollToOffset({ offset: 0, animated: false })), [showFormWhen]);
   return (
     <Screen title={t('tabs.image')} action={<BalanceChip balance={balance} onPress={onCredits} />}>
       <List
         ref={list}
-        listing={gallery}
-        keyOf={({ id }) => id}
-        draw={(image) => <GalleryTile image={image} {...tiles} />}
-        numColumns={columns}
+        listing={{ ...gallery, items: rows }}
+        keyOf={({ key }) => key}
+        draw={({ images }) => (
+          <View className="flex-row">
+            {images.map((image) => (
+              <View key={image.id} style={{ width: `${100 / columns}%` }}>
+                <GalleryTile image={image} {...tiles} />
+              </View>
+            ))}
+          </View>
+        )}
+        extraData={rows}
         estimatedItemSize={120}
         header={
           <View>

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { usePalette } from '../ui/palette';
-import { scaledWithText } from './text-scale';
+import { scaledWithText } from '../ui/text-scale';
 import type { Drawing } from './typeset';
 
 interface Props {

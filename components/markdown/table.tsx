@@ -7,7 +7,7 @@ import type { Alignment, Row } from './blocks';
 import { drawParagraph } from './paragraph';
 import type { Rope } from './rope';
 import { RopeView } from './rope-view';
-import { scaledWithText } from './text-scale';
+import { scaledWithText } from '../ui/text-scale';
 
 const CELL_PADDING = 24;
 const ALIGNED = { left: 'start', center: 'center', right: 'end' } as const;

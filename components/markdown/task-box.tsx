@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../ui/icon';
 import { TYPE } from '../ui/tokens';
-import { scaledWithText } from './text-scale';
+import { scaledWithText } from '../ui/text-scale';
 
 /** Part of the reply's text, so it cannot be pressed. It is centred on the first line. */
 export function TaskBox({ done, label }: { done: boolean; label: string }): ReactElement {

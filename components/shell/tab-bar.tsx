@@ -37,10 +37,18 @@ export function TabBar({
               aria-selected={route === current}
               label={t(`tabs.${name}`)}
               onPress={() => onOpen(route)}
-              className="flex-1 items-center gap-1 pb-1.5 pt-2"
+              className="shrink grow items-center gap-1 pb-1.5 pt-2"
             >
               <Icon name={icon} size={24} colour={tone} />
-              <Text size="caption" strong tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              <Text
+                size="caption"
+                strong
+                tone={tone}
+                align="center"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                className="min-w-16 max-w-full"
+              >
                 {t(`tabs.${name}`)}
               </Text>
             </Touch>

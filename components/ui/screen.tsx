@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useKeyboardOpen } from './keyboard';
@@ -9,6 +9,11 @@ import { Text } from './text';
 export const COLUMN = 'w-full max-w-content self-center';
 export const BACKGROUNDS = { ground: 'bg-ground', page: 'bg-page' };
 export type Background = keyof typeof BACKGROUNDS;
+
+/** Beside a small title: equal room that centres it, and that a long title takes first. */
+const SIDE = 'w-20 shrink-[999] flex-row';
+/** A large title grows with the user's text only as far as a long word fits the window. */
+const TITLE_GROWTH = { most: 1.4, fromWidth: 320 };
 
 interface Props {
   title: string;
@@ -29,21 +34,30 @@ export function useBottomInset(): number {
 export function Screen({ title, onBack, action, background = 'ground', children }: Props): ReactElement {
   const { t } = useTranslation();
   const bottom = useBottomInset();
+  const titleGrowth = Math.min(TITLE_GROWTH.most, Math.max(1, useWindowDimensions().width / TITLE_GROWTH.fromWidth));
   return (
     <View className={`flex-1 ${BACKGROUNDS[background]}`} style={{ paddingBottom: onBack ? bottom : 0 }}>
       {onBack ? (
         <View className={`${COLUMN} flex-row items-center gap-2 px-2 py-1`}>
-          <View className="min-w-20 flex-row">
+          <View className={`${SIDE} min-w-11`}>
             <IconButton icon="back" label={t('common.back')} onPress={onBack} />
           </View>
-          <Text level={1} strong typed align="center" numberOfLines={1} className="flex-1">
+          <Text
+            level={1}
+            strong
+            typed
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+            className="shrink grow"
+          >
             {title}
           </Text>
-          <View className="min-w-20 flex-row justify-end">{action}</View>
+          <View className={action ? 'min-w-20 flex-row justify-end' : SIDE}>{action}</View>
         </View>
       ) : (
-        <View className={`${COLUMN} flex-row items-center gap-2 px-4 pb-2 pt-3`}>
-          <Text level={1} size="title" numberOfLines={1} maxFontSizeMultiplier={1.4} className="min-h-11 flex-1 pt-0.5">
+        <View className={`${COLUMN} flex-row flex-wrap items-center gap-x-2 px-4 pb-2 pt-3`}>
+          <Text level={1} size="title" maxFontSizeMultiplier={titleGrowth} className="min-h-11 shrink grow pt-0.5">
             {title}
           </Text>
           {action}

@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, Platform, type TextProps } from 'react-native';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
+import { directionMarkFor, directionOf } from '@/services/i18n/direction';
 import { useDirection } from './flow';
+import { cappedWithText } from './text-scale';
+import { TYPE } from './tokens';
 
 const SIZES = {
   title: 'text-title',
@@ -47,6 +50,19 @@ interface Props extends RunProps {
   typed?: boolean;
 }
 
+function wordsOf(children: ReactNode): string {
+  return Children.toArray(children)
+    .map((child) => (isValidElement<TextProps>(child) ? wordsOf(child.props.children) : (child as string)))
+    .join('');
+}
+
+/** A browser ignores `maxFontSizeMultiplier`. */
+function cappedType(size: keyof typeof SIZES, most: TextProps['maxFontSizeMultiplier']): TextStyle | undefined {
+  if (Platform.OS !== 'web' || !most) return undefined;
+  const [fontSize, lineHeight] = TYPE[size].map((points) => cappedWithText(points, most));
+  return { fontSize, lineHeight } as TextStyle;
+}
+
 export function Text({
   size = 'body',
   tone = 'ink',
@@ -56,19 +72,32 @@ export function Text({
   typed,
   mono,
   className = '',
+  children,
   ...text
 }: Props): ReactElement {
   const direction = useDirection();
   const aligned = (direction === 'rtl' ? ALIGNED_RTL : ALIGNED)[align];
   const weight = size === 'title' ? 'font-bold' : strong ? 'font-semibold' : '';
+  const words = typed ? wordsOf(children) : '';
+  // The mark would be copied along with selected text.
+  const mark = typed && Platform.OS !== 'web' && !text.selectable && directionMarkFor(words);
   return (
     <NativeText
       className={`${SIZES[size]} ${TONES[tone]} ${aligned} ${weight} ${className}`}
-      style={mono ? MONO : undefined}
-      {...{ dir: typed ? 'auto' : direction }}
+      style={mono ? MONO : cappedType(size, text.maxFontSizeMultiplier)}
+      {...{ dir: typed ? directionOf(words) : direction }}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...text}
-    />
+    >
+      {mark ? (
+        <>
+          {mark}
+          {children}
+        </>
+      ) : (
+        children
+      )}
+    </NativeText>
   );
 }
 

@@ -10,3 +10,11 @@ export function directionOf(text: string): Direction {
   const rightToLeft = sample.match(RTL_LETTERS)?.length ?? 0;
   return rightToLeft > 0 && rightToLeft > 0.4 * (sample.match(LETTERS)?.length ?? 0) ? 'rtl' : 'ltr';
 }
+
+const MARKS = { ltr: '\u200E', rtl: '\u200F' };
+
+/** A phone goes by a text's first letter. Where that misleads it, this invisible one goes in front. */
+export function directionMarkFor(text: string): string {
+  const direction = directionOf(text);
+  return directionOf(/\p{L}/u.exec(text)?.[0] ?? '') === direction ? '' : MARKS[direction];
+}

@@ -28,6 +28,35 @@ test("the app follows the device's first known language unless overridden", () =
 });
 
 test.each([
+  ['zh-TW', 'zh-Hant'],
+  ['zh-HK', 'zh-Hant'],
+  ['zh-Hant-MO', 'zh-Hant'],
+  ['zh-Hans-HK', 'zh-Hans'],
+  ['iw', 'he'],
+  ['pt-PT', 'pt-BR'],
+])('a device that says %s gets %s', (tag, language) => {
+  expect(languageFor('device', [tag])).toBe(language);
+});
+
+test('Russian plurals are right on an engine with no Intl.PluralRules', async () => {
+  const { PluralRules } = Intl;
+  delete Intl.PluralRules;
+  try {
+    let fresh;
+    jest.isolateModules(() => (fresh = require('.')));
+    await fresh.loadLanguage('ru');
+    expect([1, 3, 5, 21].map((count) => fresh.i18n.t('credits.amount', { count, lng: 'ru' }))).toEqual([
+      '1 кредит',
+      '3 кредита',
+      '5 кредитов',
+      '21 кредит',
+    ]);
+  } finally {
+    Object.defineProperty(Intl, 'PluralRules', { value: PluralRules, configurable: true, writable: true });
+  }
+});
+
+test.each([
   ['alemán', 'de'],
   [' FARSI', 'fa'],
   ['tagalog', 'fil'],
