@@ -17,6 +17,7 @@ export const TRANSLATIONS = {
   he: (): Loading => [import('./catalogues/he.json'), import('dayjs/locale/he')],
   nl: (): Loading => [import('./catalogues/nl.json'), import('dayjs/locale/nl')],
   ru: (): Loading => [import('./catalogues/ru.json'), import('dayjs/locale/ru')],
+  uk: (): Loading => [import('./catalogues/uk.json'), import('dayjs/locale/uk')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
