@@ -18,6 +18,7 @@ export const TRANSLATIONS = {
   nl: (): Loading => [import('./catalogues/nl.json'), import('dayjs/locale/nl')],
   ru: (): Loading => [import('./catalogues/ru.json'), import('dayjs/locale/ru')],
   uk: (): Loading => [import('./catalogues/uk.json'), import('dayjs/locale/uk')],
+  pl: (): Loading => [import('./catalogues/pl.json'), import('dayjs/locale/pl')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
