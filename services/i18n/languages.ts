@@ -19,6 +19,7 @@ export const TRANSLATIONS = {
   ru: (): Loading => [import('./catalogues/ru.json'), import('dayjs/locale/ru')],
   uk: (): Loading => [import('./catalogues/uk.json'), import('dayjs/locale/uk')],
   pl: (): Loading => [import('./catalogues/pl.json'), import('dayjs/locale/pl')],
+  tr: (): Loading => [import('./catalogues/tr.json'), import('dayjs/locale/tr')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
