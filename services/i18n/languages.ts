@@ -20,6 +20,7 @@ export const TRANSLATIONS = {
   uk: (): Loading => [import('./catalogues/uk.json'), import('dayjs/locale/uk')],
   pl: (): Loading => [import('./catalogues/pl.json'), import('dayjs/locale/pl')],
   tr: (): Loading => [import('./catalogues/tr.json'), import('dayjs/locale/tr')],
+  bn: (): Loading => [import('./catalogues/bn.json'), import('dayjs/locale/bn')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
