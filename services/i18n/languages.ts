@@ -21,6 +21,7 @@ export const TRANSLATIONS = {
   pl: (): Loading => [import('./catalogues/pl.json'), import('dayjs/locale/pl')],
   tr: (): Loading => [import('./catalogues/tr.json'), import('dayjs/locale/tr')],
   bn: (): Loading => [import('./catalogues/bn.json'), import('dayjs/locale/bn')],
+  fa: (): Loading => [import('./catalogues/fa.json'), import('dayjs/locale/fa')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
