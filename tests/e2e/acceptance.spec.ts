@@ -4,7 +4,7 @@ import { expect, test } from './fixtures';
 test('1. a new account has 30 credits and one welcome row', async ({ app, page }) => {
   await app.signIn();
   await app.expectBalance(30);
-  await expect(app.text('Demo with stand-ins: sign-in, model, store')).toBeVisible();
+  await expect(app.text('Demo with stand-ins: sign-in, model, video, store')).toBeVisible();
   await app.press(/^Balance/);
   await expect(app.text('Welcome credits')).toBeVisible();
   await expect(page.getByText(/^[+−]\d+$/)).toHaveText(['+30']);

@@ -5,7 +5,7 @@ import { storm } from './storm';
 
 const seed = Number(process.env.FAULT_SEED ?? 1);
 const steps = Number(process.env.FAULT_STEPS ?? 1200);
-const PATIENCE = { timeout: 1_200_000 };
+const PATIENCE = { timeout: 600_000 + 100 * steps };
 
 test(`${steps} random steps with seed ${seed} break no rule`, PATIENCE, async () => {
   const { faults, tally } = await storm({ seed, steps });

@@ -1,6 +1,7 @@
 import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
+import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { startServer } from '../../services/backend/server';
@@ -12,30 +13,57 @@ import { Client } from '../support/client';
 import { createDatabase, query } from '../support/postgres';
 import { temporaryFolder } from '../support/server-process';
 
-// Never write this fixture anew. It is what a user of 0.1.0 has, and every later migration must open it.
-const FIXTURE = 'tests/release/written-by-0.1.0';
-const dump = readFileSync(join(FIXTURE, 'database.sql'), 'utf8');
+// Never write a fixture anew. It is what a user of that release has, and every later migration must open it.
+const fixtureOf = (release, name) => join(`tests/release/written-by-${release}`, name);
 
 const RESTORE = {
-  async PostgreSQL() {
+  async PostgreSQL(dump) {
     const DATABASE_URL = await createDatabase(inject('postgres'));
     await query(DATABASE_URL, dump);
     return { DATABASE_URL };
   },
-  async PGlite(dataDir) {
+  async PGlite(dump, dataDir) {
     const database = await PGlite.create(join(dataDir, 'database'));
     await database.exec(dump);
     await database.close();
   },
 };
 
-test.each(Object.keys(RESTORE))('what 0.1.0 stored opens whole on %s', { timeout: 60_000 }, async (engine) => {
+async function restore(release, engine) {
   const folder = temporaryFolder();
-  cpSync(join(FIXTURE, 'media'), join(folder.path, 'media'), { recursive: true });
-  const server = await startServer(
-    readSettings({ PORT: '0', DATA_DIR: folder.path, ...(await RESTORE[engine](folder.path)) }),
+  cpSync(fixtureOf(release, 'media'), join(folder.path, 'media'), { recursive: true });
+  const database = await RESTORE[engine](readFileSync(fixtureOf(release, 'database.sql'), 'utf8'), folder.path);
+  async function start(settings = {}) {
+    const server = await startServer(readSettings({ PORT: '0', DATA_DIR: folder.path, ...database, ...settings }));
+    onTestFinished(() => server.close().then(folder.remove));
+    return server;
+  }
+  return { ...database, folder, start };
+}
+
+const open = async (release, engine) => (await restore(release, engine)).start();
+
+test.each(Object.keys(RESTORE))('what 0.2.0 stored opens whole on %s', { timeout: 60_000 }, async (engine) => {
+  const user = await Client.signIn((await open('0.2.0', engine)).url, 'Kept');
+  // What 0.2.0 itself answered, for an account that had used every tool.
+  const answers = JSON.parse(readFileSync(fixtureOf('0.2.0', 'answers.json'), 'utf8'));
+  for (const [path, answer] of Object.entries(answers)) expect(await user.get(path), path).toMatchObject(answer);
+
+  const [[image], [video], [resume]] = await Promise.all(
+    ['/images', '/videos', '/resumes'].map((path) => user.all(path)),
   );
-  onTestFinished(() => server.close().then(folder.remove));
+  for (const [url, type] of [
+    [image.url, 'image/jpeg'],
+    [video.url, 'video/mp4'],
+    [`/api/resumes/${resume.id}/pdf`, 'application/pdf'],
+  ]) {
+    const bytes = await (await user.fetch('GET', url.replace('/api', ''))).bytes();
+    expect((await fileTypeFromBuffer(bytes)).mime).toBe(type);
+  }
+});
+
+test.each(Object.keys(RESTORE))('what 0.1.0 stored opens whole on %s', { timeout: 60_000 }, async (engine) => {
+  const server = await open('0.1.0', engine);
   const user = await Client.signIn(server.url, 'Kept');
 
   // One reply was running when the dump was made, and is refunded now.
@@ -73,16 +101,13 @@ test.each(Object.keys(RESTORE))('what 0.1.0 stored opens whole on %s', { timeout
 });
 
 test('a purchase of 0.1.0 can be refunded, and an image that was reported then outlives its deletion', async () => {
-  const [folder, play, { DATABASE_URL }] = [temporaryFolder(), await startPlayStandIn(), await RESTORE.PostgreSQL()];
-  cpSync(join(FIXTURE, 'media'), join(folder.path, 'media'), { recursive: true });
+  const [play, { DATABASE_URL, folder, start }] = [await startPlayStandIn(), await restore('0.1.0', 'PostgreSQL')];
+  onTestFinished(play.close);
   const sql = (text) => query(DATABASE_URL, text);
   await sql(`insert into reports select user_id, id, 'image', 'other', prompt from images`);
   play.orders.set('token-of-0.1.0', { productId: 'credits_100', state: 'PURCHASED' });
   play.refund('token-of-0.1.0');
-  const server = await startServer(
-    readSettings({ PORT: '0', DATA_DIR: folder.path, DATABASE_URL, DEMO_PLAY_URL: play.url }),
-  );
-  onTestFinished(() => server.close().then(folder.remove).then(play.close));
+  const server = await start({ DEMO_PLAY_URL: play.url });
 
   const user = await Client.signIn(server.url, 'Kept');
   await expect.poll(() => user.balance()).toBe(25);
