@@ -31,8 +31,8 @@ export function MatchCard({ match, children }: { match: CareerMatch; children: R
   return (
     <View role="listitem" className="gap-3 rounded-group bg-surface p-4">
       <View className="gap-1">
-        <View className="flex-row items-start gap-3">
-          <Text level={3} strong typed className="flex-1">
+        <View className="flex-row flex-wrap gap-x-3">
+          <Text level={3} strong typed className="max-w-full grow">
             {match.title}
           </Text>
           <Text strong tone="success">

@@ -8,7 +8,7 @@ import type { Conversation } from '@/services/contract/chat';
 import { CHAT_TITLE } from '@/services/contract/chat.values';
 import type { Failure } from '@/services/contract/errors';
 import { measureText } from '@/services/contract/limits';
-import { Button } from '../ui/button';
+import { Button, ButtonRow } from '../ui/button';
 import { Counter, Field } from '../ui/field';
 import { Flow, useDirection } from '../ui/flow';
 import { Notice } from '../ui/notice';
@@ -62,16 +62,16 @@ function RenameDialog({ chat, rename, onClose }: RenameProps): ReactElement {
           />
           <Counter text={title} limit={CHAT_TITLE} />
           {progress && progress !== 'saving' && <Notice title={t(`failure.${progress}`)} />}
-          <View className="flex-row gap-2">
-            <Button look="tinted" label={t('common.cancel')} onPress={onClose} className="flex-1" />
+          <ButtonRow>
+            <Button look="tinted" label={t('common.cancel')} onPress={onClose} className="grow" />
             <Button
               label={t('chats.saveName')}
               onPress={() => void save()}
               disabled={!canSave}
               busy={progress === 'saving'}
-              className="flex-1"
+              className="grow"
             />
-          </View>
+          </ButtonRow>
         </View>
       </Flow>
     </Modal>

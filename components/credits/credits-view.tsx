@@ -31,7 +31,7 @@ export function CreditsView({ account, config, shop, ledger, online, onBack }: P
   const header = (
     <View>
       <View className="gap-1 px-4 pb-2 pt-4">
-        <Text size="title" align="center">
+        <Text size="title" align="center" maxFontSizeMultiplier={1.2}>
           {amountOf(account?.balance)}
         </Text>
         <Text size="detail" tone="muted" align="center">

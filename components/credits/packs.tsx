@@ -132,7 +132,7 @@ export function Packs({
               title={amount}
               detail={awaitingApproval.includes(productId) ? t('packs.awaiting') : worth}
               leading={<Badge name="credits" colour="amber" />}
-              trailing={offer(productId, amount)}
+              action={offer(productId, amount)}
             />
           );
         })}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { dimensionsOf, IMAGE_SIZES, IMAGE_STYLES, type ImageSize, type ImageStyle } from '@/services/contract/choices';
 import type { ImageRequest } from '@/services/contract/images';
 import { IMAGE_PROMPT, measureText } from '@/services/contract/limits';
@@ -9,6 +9,7 @@ import { lacksCredits, RefusalNotice } from '../paid/refusal-notice';
 import { Button, Touch } from '../ui/button';
 import { Flow } from '../ui/flow';
 import { Text } from '../ui/text';
+import { scaledWithText } from '../ui/text-scale';
 import { TextCard } from '../ui/text-card';
 import { BackgroundChoice } from './background-choice';
 import { StyleArt } from './style-art';
@@ -21,10 +22,21 @@ interface ChoiceProps<Value> {
   onChoose(): void;
 }
 
+/** All six fit one line of a usual phone. With large text they fall into even lines. */
+const STYLE_WIDTH = 54;
+
 function StyleChoice({ value, chosen, onChoose }: ChoiceProps<ImageStyle>): ReactElement {
   const label = useTranslation().t(`style.${value}`);
+  const { fontScale } = useWindowDimensions();
   return (
-    <Touch role="radio" aria-checked={chosen} label={label} onPress={onChoose} className="items-center gap-1">
+    <Touch
+      role="radio"
+      aria-checked={chosen}
+      label={label}
+      onPress={onChoose}
+      className="grow items-center gap-1"
+      style={{ minWidth: scaledWithText(STYLE_WIDTH, fontScale) }}
+    >
       <View className={`rounded-[18px] border-2 p-0.5 ${chosen ? 'border-tint' : 'border-transparent'}`}>
         <View className="h-11.5 w-11.5 md:h-24 md:w-24 overflow-hidden rounded-group">
           <StyleArt style={value} />
@@ -97,7 +109,7 @@ export function ImageForm({ choices, onChange, generation, onGenerate }: Props):
         limit={IMAGE_PROMPT}
         error={triedShort && fit === 'short' ? t('image.tooShort', { min: IMAGE_PROMPT.min }) : undefined}
       />
-      <View role="radiogroup" aria-label={t('image.style')} className="flex-row flex-wrap justify-between gap-y-2">
+      <View role="radiogroup" aria-label={t('image.style')} className="flex-row flex-wrap gap-y-2">
         {IMAGE_STYLES.map((one) => (
           <StyleChoice key={one} value={one} chosen={one === style} onChoose={() => onChange({ style: one })} />
         ))}

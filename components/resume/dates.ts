@@ -8,10 +8,15 @@ export function monthName(month: string, language: string): string {
   return dayjs(`2000-${month}-15`).locale(language).format('MMM');
 }
 
+/** Languages that put the year first, with the sign that follows it. */
+const YEAR_SIGNS: Partial<Record<string, string>> = { ja: '年', 'zh-Hans': '年', 'zh-Hant': '年', ko: '년 ' };
+
 /** The year is the stored text itself, so no time zone can move it. */
 export function wordDate(date: string, language: string): string {
   const [year = '', month] = date.split('-');
-  return month ? `${monthName(month, language)} ${year}` : year;
+  if (!month) return year;
+  const [name, sign] = [monthName(month, language), YEAR_SIGNS[language]];
+  return sign ? year + sign + name : `${name} ${year}`;
 }
 
 export function wordDates({ start, end }: { start: string; end: string }, t: TFunction, language: string): string {

@@ -55,7 +55,8 @@ export function ResumeListView({ resumes, isImporting, onOpen, onNew, onImport, 
             <GlanceRow
               leading={<TemplateArt template={resume.content.template} />}
               title={resume.title || t('resume.untitled')}
-              lines={[resume.content.contact.headline || (resume.content.experience[0]?.title ?? ''), statusOf(resume)]}
+              lines={[resume.content.contact.headline || (resume.content.experience[0]?.title ?? '')]}
+              note={statusOf(resume)}
               onPress={() => onOpen(resume.id)}
             />
           </GroupSlice>

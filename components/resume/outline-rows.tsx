@@ -13,6 +13,8 @@ interface Props {
   lines: string[];
   /** Of each line. */
   rows?: number;
+  /** The app's own line, which is never cut. */
+  note?: string;
   leading?: ReactNode;
   /** Beside the part that is pressed. Without it, an arrow shows. */
   menu?: ReactNode;
@@ -20,12 +22,12 @@ interface Props {
 }
 
 /** A glance at something that a user wrote, which opens it. */
-export function GlanceRow({ label, title, lines, rows = 1, leading, menu, onPress }: Props): ReactElement {
+export function GlanceRow({ label, title, lines, rows = 1, note, leading, menu, onPress }: Props): ReactElement {
   const shown = lines.filter((line) => line.trim() !== '');
   return (
     <View className="flex-row items-center">
       <Touch
-        label={[label, title, ...shown].filter(Boolean).join(', ')}
+        label={[label, title, ...shown, note].filter(Boolean).join(', ')}
         onPress={onPress}
         className={`flex-1 flex-row items-center gap-3 py-3 ${menu ? 'ps-4' : 'px-4'}`}
       >
@@ -41,6 +43,11 @@ export function GlanceRow({ label, title, lines, rows = 1, leading, menu, onPres
               {line}
             </Text>
           ))}
+          {Boolean(note) && (
+            <Text size="detail" tone="muted">
+              {note}
+            </Text>
+          )}
         </View>
         {!menu && <Icon name="forward" size={18} colour="muted" />}
       </Touch>

@@ -8,7 +8,7 @@ import { passagesOf } from '@/services/contract/resume.values';
 import { OutcomePlaceholder } from '../paid/outcome';
 import { UnreachableNotice } from '../paid/refusal-notice';
 import { reportSheet } from '../paid/report-sheet';
-import { Button, IconButton } from '../ui/button';
+import { Button, ButtonRow, IconButton } from '../ui/button';
 import { Group } from '../ui/group';
 import type { Loaded } from '../ui/loading';
 import { Notice } from '../ui/notice';
@@ -112,22 +112,22 @@ export function ReviewView({ review, onDecide, onRetry, onCopy, onReport, ...pro
       footer={
         done &&
         (({ content }) => (
-          <View className="flex-row gap-2">
+          <ButtonRow>
             <Button
               guarded
               look="tinted"
               label={t('resume.rewrite.discard')}
               onPress={() => onDecide('discard')}
-              className="flex-1"
+              className="grow"
             />
             <Button
               guarded
               label={t('resume.rewrite.accept')}
               disabled={done.passages.every((passage) => textNow(content, done, passage) === undefined)}
               onPress={() => onDecide('accept')}
-              className="flex-1"
+              className="grow"
             />
-          </View>
+          </ButtonRow>
         ))
       }
     >

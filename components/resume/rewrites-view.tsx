@@ -29,7 +29,8 @@ export function RewritesView({ rewrites, places }: { rewrites: Listing<Rewrite>;
           <GroupSlice index={index} count={rewrites.items.length}>
             <GlanceRow
               title={t(`resume.section.${rewrite.section}`)}
-              lines={[gistOf(rewrite), fullMoment(rewrite.createdAt, i18n.language)]}
+              lines={[gistOf(rewrite)]}
+              note={fullMoment(rewrite.createdAt, i18n.language)}
               onPress={() => places.rewrite(rewrite.id)}
             />
           </GroupSlice>

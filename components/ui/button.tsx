@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type GestureResponderEvent, Pressable, type PressableProps, View } from 'react-native';
 import { pauseGuardedButtons, useJustPressed } from './double-tap';
 import { Icon, type IconName } from './icon';
@@ -11,6 +11,9 @@ const LOOKS = {
   plain: { box: '', tone: 'tint' },
   disabled: { box: 'bg-fill', tone: 'muted' },
 } as const;
+
+/** A label that wraps keeps "4 credits" on one line. */
+const SPACE_AFTER_NUMBER = /(\d) /g;
 
 interface TouchProps extends PressableProps {
   label: string;
@@ -82,14 +85,19 @@ export function Button({
       onPress={onPress}
       disabled={disabled || busy}
       guarded={guarded}
-      className={`flex-row items-center justify-center gap-2 ${shape} ${box} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 ${shape} ${box} ${className}`}
     >
       {busy ? <Spinner colour={tone} /> : icon && <Icon name={icon} size={small ? 17 : 20} colour={tone} />}
-      <Text strong size={small ? 'detail' : 'body'} tone={tone} align="center" className="shrink">
-        {label}
+      <Text strong size={small ? 'detail' : 'body'} tone={tone} align="center" className="min-w-0 shrink">
+        {label.replace(SPACE_AFTER_NUMBER, '$1\u00A0')}
       </Text>
     </Touch>
   );
+}
+
+/** Buttons that share a line while their labels fit it, each with the class `grow`. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }
 
 interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disabled' | 'busy' | 'guarded'> {

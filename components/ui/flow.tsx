@@ -5,6 +5,9 @@ import type { Direction } from '@/services/i18n/direction';
 // Not the `dir` prop: with it, react-native-web draws every view inside again on each render, memoised or not.
 const WEB_CLASSES = { ltr: 'web:[direction:ltr]', rtl: 'web:[direction:rtl]' };
 
+/** Japanese has no spaces, and a browser would otherwise end a line inside a word. */
+const WHOLE_WORDS = 'web:[word-break:auto-phrase]';
+
 const DirectionContext = createContext<Direction>('ltr');
 
 export function useDirection(): Direction {
@@ -22,7 +25,7 @@ export function Flow({ direction, className = '', style, as: Host = View, childr
   return (
     <DirectionContext value={direction}>
       <Host
-        className={`${WEB_CLASSES[direction]} ${className}`}
+        className={`${WEB_CLASSES[direction]} ${WHOLE_WORDS} ${className}`}
         style={Platform.OS === 'web' ? style : { ...style, direction }}
       >
         {children}

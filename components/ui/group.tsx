@@ -1,9 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Touch } from './button';
 import { Icon } from './icon';
 import { linkProps } from './link';
 import { Text, type Tone } from './text';
+import { scaledWithText } from './text-scale';
 
 export function SectionTitle({ title, action }: { title: string; action?: ReactNode }): ReactElement {
   return (
@@ -57,6 +58,9 @@ export function Group({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** With less room for a row's words, its action goes below them. */
+const LEAST_WIDTH = 100;
+
 interface RowProps {
   title: string;
   detail?: string;
@@ -65,6 +69,8 @@ interface RowProps {
   typed?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A button with words of its own. */
+  action?: ReactNode;
   /** Shown with an arrow, for a row that leads somewhere. */
   value?: string;
   /** For one of a set of choices. */
@@ -82,18 +88,23 @@ export function Row({
   typed,
   leading,
   trailing,
+  action,
   value,
   chosen,
   href,
   guarded,
   onPress,
 }: RowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const layout = 'flex-row items-center gap-3 px-4 py-2.5';
   const content = (
     <>
       {leading}
       <View className="min-h-8 flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-3">
-        <View className="max-w-full shrink">
+        <View
+          className="max-w-full shrink"
+          style={action ? { flexGrow: 1, flexBasis: scaledWithText(LEAST_WIDTH, fontScale) } : undefined}
+        >
           <Text tone={tone} typed={typed} numberOfLines={typed ? 1 : undefined}>
             {title}
           </Text>
@@ -104,6 +115,7 @@ export function Row({
           )}
         </View>
         {Boolean(value) && <Text tone="muted">{value}</Text>}
+        {action}
       </View>
       {trailing}
       {chosen && <Icon name="check" />}

@@ -15,6 +15,8 @@ export interface SheetOption {
   icon?: IconName;
   destructive?: boolean;
   chosen?: boolean;
+  /** As on `Row`. */
+  typed?: boolean;
   /** For an option that spends. */
   guarded?: boolean;
   /** For an option that opens a picker, the share sheet or a dialog. iOS shows none while this sheet is leaving. */
@@ -103,13 +105,14 @@ export function Sheet({ content, onClose }: { content: SheetContent; onClose(): 
             </Text>
           )}
         </View>
-        {options.map(({ label, icon, destructive, chosen, guarded, ...option }, index) => (
+        {options.map(({ label, icon, destructive, chosen, typed, guarded, ...option }, index) => (
           <Row
             key={index}
             title={label}
             tone={destructive ? 'danger' : 'ink'}
             leading={icon && <Icon name={icon} size={20} colour={destructive ? 'danger' : 'tint'} />}
             chosen={chosen}
+            typed={typed}
             guarded={guarded}
             onPress={() => (option.presents && Platform.OS === 'ios' ? setWaiting(option) : choose(option))}
           />

@@ -50,7 +50,13 @@ function StyleChoices({ draft, change }: Pick<VideoFormProps, 'draft' | 'change'
                 <StyleScene style={style} />
               </View>
             </View>
-            <Text size="footnote" align="center" strong={chosen} tone={chosen ? 'tint' : 'ink'}>
+            <Text
+              size="footnote"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+              strong={chosen}
+              tone={chosen ? 'tint' : 'ink'}
+            >
               {t(`video.styles.${style}`)}
             </Text>
           </Touch>

@@ -1,7 +1,7 @@
 import volume from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
+import { Switch, View } from 'react-native';
 import { Row } from '../ui/group';
 import { Badge } from '../ui/icon';
 import { usePalette } from '../ui/palette';
@@ -19,14 +19,17 @@ export function RepliesRow({ on, onChange }: VoiceReplies): ReactElement {
       title={t('voice.replies')}
       leading={<Badge name={volume} colour="green" />}
       trailing={
-        <Switch
-          aria-label={t('voice.replies')}
-          value={on}
-          onValueChange={onChange}
-          trackColor={{ true: solid, false: muted }}
-          thumbColor={white}
-          {...{ activeThumbColor: white }}
-        />
+        // A browser draws the thumb outside a mirrored switch.
+        <View className="web:[direction:ltr]">
+          <Switch
+            aria-label={t('voice.replies')}
+            value={on}
+            onValueChange={onChange}
+            trackColor={{ true: solid, false: muted }}
+            thumbColor={white}
+            {...{ activeThumbColor: white }}
+          />
+        </View>
       }
     />
   );

@@ -24,6 +24,7 @@ export function ResumePicker({ resumes, chosenId, onChoose, onResumes }: Props):
     resume ? resume.title || t('writing.resume.name') : t('writing.noResume');
   const options = [undefined, ...resumes].map((resume) => ({
     label: nameOf(resume),
+    typed: true,
     chosen: resume === chosen,
     run: () => onChoose(resume?.id ?? null),
   }));

@@ -6,16 +6,17 @@ import { isFoundBy, NAMED_LANGUAGES } from './language-names';
 import { languageFor } from './languages';
 
 test('plurals and dates follow the language', async () => {
-  await Promise.all(['ar', 'es'].map(loadLanguage));
+  await Promise.all(['ar', 'es', 'hi'].map(loadLanguage));
   expect([1, 2, 4, 30].map((count) => i18n.t('credits.amount', { count, lng: 'ar' }))).toEqual([
     'نقطة واحدة',
     'نقطتان',
     '4 نقاط',
     '30 نقطة',
   ]);
-  expect(['en', 'es'].map((language) => fullMoment('2027-03-04T15:30:00', language))).toEqual([
+  expect(['en', 'es', 'hi'].map((language) => fullMoment('2027-03-04T15:30:00', language))).toEqual([
     'Mar 4, 2027 · 3:30 PM',
     '4 de mar de 2027 · 15:30',
+    '4 मार्च 2027 · 15:30',
   ]);
 });
 
