@@ -2,10 +2,11 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Core } from '../../core';
 import { type Db, PURGE_BATCH } from '../../core/db/database';
 import type { Purge } from '../../core/db/purge';
+import { actions } from '../../core/db/tables';
 import { found } from '../../core/http/errors';
 import type { Media } from '../../core/media/media';
 import { ownChat, requireConversation, retitle } from './conversations';
-import { turnsOf } from './messages';
+import { OF_ITS_CHAT, OF_ITS_TURN, turnsOf } from './messages';
 import { deleteWithPhotos } from './photos';
 import { conversations, messages } from './tables';
 import { removeFromTurn } from './versions';
@@ -67,6 +68,23 @@ export async function purgeDeletedChats(core: Core): Promise<boolean> {
   return core.chores.runEach('purge a chat', deleted, ({ id }) => purgeDeletedChat(core, id));
 }
 
+/** Deleted chats whose purge is not finished. They have no owner, so the action of a message says whose they were. */
+function lockDeletedChatsOf(tx: Db, userId: string): Promise<{ id: string }[]> {
+  const author = tx
+    .select({ userId: actions.userId })
+    .from(messages)
+    .innerJoin(actions, OF_ITS_TURN)
+    .where(OF_ITS_CHAT)
+    .limit(1);
+  return tx
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(and(isNull(conversations.userId), sql`${author} = ${userId}`))
+    .orderBy(conversations.id)
+    .for('update');
+}
+
+/** It takes the deleted chats too: their messages would otherwise go with the actions, and leave their photos behind. */
 export const purgeChatsOfUser = (media: Media): Purge => ({
   table: conversations,
   async step(tx, userId) {
@@ -76,6 +94,6 @@ export const purgeChatsOfUser = (media: Media): Purge => ({
       .where(eq(conversations.userId, userId))
       .orderBy(conversations.position)
       .limit(PURGE_BATCH);
-    return removeChats(tx, media, chats);
+    return removeChats(tx, media, [...chats, ...(await lockDeletedChatsOf(tx, userId))]);
   },
 });

@@ -104,3 +104,13 @@ test('photos go with their last message, their chat and their account', async ()
   await user.call('DELETE', '/me');
   await expectFiles(before);
 }, 60_000);
+
+test('photos go with an account that is deleted while one of its chats is still being purged', async () => {
+  const before = (await world.files()).length;
+  const user = await world.signIn();
+  const { chat } = await user.chat('', { photoIds: [await upload(user, 10)] });
+  // What the deletion of a long chat leaves for the sweeper.
+  await world.sql(`update conversations set user_id = null where id = '${chat}'`);
+  await user.call('DELETE', '/me');
+  await expectFiles(before);
+});
