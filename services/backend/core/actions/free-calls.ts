@@ -1,6 +1,6 @@
 import { type Quota, returnQuota, takeQuota } from '../quotas';
 import { asUser } from '../user-lock';
-import type { WorkContext } from '../work';
+import type { Usage, WorkContext } from '../work';
 import type { WorkerParts } from './worker';
 
 export interface FreeCall {
@@ -20,20 +20,25 @@ export class FreeCalls {
     this.quota = { name: 'free call', limit, seconds: 86_400, refusal: { code: 'daily_limit', rule } };
   }
 
-  /** Refuses with `daily_limit`, or passes on what the work gives or throws. A call that throws is not counted. */
+  /** Refuses with `daily_limit`, or passes on what the work gives or throws. A failure counts only if it was billed. */
   async run<Result>(
     { userId, tool, deadlineSeconds }: FreeCall,
     work: (context: WorkContext) => Promise<Result>,
   ): Promise<Result> {
     const { db, log, usage, metrics } = this.parts;
     await asUser(db, userId, (tx, user) => takeQuota(tx, this.quota, user));
+    let billed = false;
+    function onUsage(used: Usage): void {
+      billed = true;
+      usage.add(tool, used);
+    }
     try {
       const signal = AbortSignal.timeout(deadlineSeconds * 1000);
-      return await work({ userId, signal, onUsage: (used) => usage.add(tool, used) });
+      return await work({ userId, signal, onUsage });
     } catch (error) {
       log.warn({ tool, error }, 'a free model call failed');
       metrics.countProviderError(tool, error);
-      await asUser(db, userId, (tx, user) => returnQuota(tx, this.quota, user));
+      if (!billed) await asUser(db, userId, (tx, user) => returnQuota(tx, this.quota, user));
       throw error;
     }
   }

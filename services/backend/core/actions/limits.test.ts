@@ -76,6 +76,17 @@ describe('free work', async () => {
     await expect(call(async () => 3)).rejects.toMatchObject({ code: 'daily_limit' });
   });
 
+  test('an answer that the provider bills counts, even if it cannot be used', async () => {
+    const { id: userId } = await world.signIn();
+    const call = () =>
+      world.core.freeCalls.run({ userId, tool: 'test', deadlineSeconds: 5 }, async ({ onUsage }) => {
+        onUsage({ model: 'test', outputTokens: 4096 });
+        throw new Error('Cut off');
+      });
+    for (let made = 0; made < 2; made++) await expect(call()).rejects.toThrow('Cut off');
+    await expect(call()).rejects.toMatchObject({ code: 'daily_limit' });
+  });
+
   test('a route is limited for each user, and repeats of a report write nothing', async () => {
     const [user, other] = [await world.signIn(), await world.signIn()];
     const report = { kind: 'reply', targetId: (await user.chat('Rude')).end.replyId, reason: 'other' };
