@@ -2,8 +2,10 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Page } from '../../../contract/fields';
 import type { Resume, ResumeSave } from '../../../contract/resume';
 import { resumeFileName, RESUMES_MAX } from '../../../contract/resume.values';
+import { IS_RUNNING } from '../../core/actions/running';
 import { type Db, only } from '../../core/db/database';
 import { readPage } from '../../core/db/paging';
+import { actions } from '../../core/db/tables';
 import { found, notFound, Refusal } from '../../core/http/errors';
 import { headingsIn } from './headings';
 import { languageOf } from './language';
@@ -60,6 +62,10 @@ export async function saveResume(tx: Db, userId: string, id: string, save: Resum
   if (!stored) {
     // An edit of a resume that was deleted meanwhile must not bring it back unasked.
     if (edited) throw notFound('resume');
+    // An import stores its resume under its own id, and would fail after the model has done the work.
+    if ((await tx.$count(actions, and(eq(actions.id, id), IS_RUNNING))) > 0) {
+      throw new Refusal('conflict', 'This id is that of work that is still running. A new resume needs its own.');
+    }
     await requireRoomForResume(tx, userId);
     const inserted = tx.insert(resumes).values({ ...values, id, userId });
     return found(await inserted.onConflictDoNothing().returning(), 'resume');

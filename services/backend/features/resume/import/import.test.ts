@@ -64,6 +64,16 @@ test('pasted text becomes a resume for one credit, with no date that it did not 
   ]);
 });
 
+test('a save cannot take the id of a running import, which could then not be stored', async () => {
+  const user = await world.signIn();
+  const { body, call, ended } = await importing(user, { text: TEXT });
+  const saved = await user.call('PUT', `/resumes/${body.id}`, RESUME);
+  call.json({ ...NOTHING, skills: ['SQL'] });
+  expect(saved).toMatchObject({ status: 409, body: { error: { code: 'conflict' } } });
+  expect(await ended()).toMatchObject({ state: 'done', balance: 29 });
+  expect((await user.call('PUT', `/resumes/${body.id}`, RESUME)).status).toBe(200);
+});
+
 test('a PDF is read and removed, and a repeat is not charged', async () => {
   const user = await world.signIn();
   const id = uuid();
