@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { drain } from '../../../tests/support/client';
@@ -52,4 +53,11 @@ test('a gauge that cannot be read is left out, and the rest is served', async ()
   expect(lines.filter((line) => /^aichat_(open_reports|database_waiting)/.test(line))).toEqual([
     expect.stringContaining('database_waiting'),
   ]);
+});
+
+test('a free call that runs out of time is counted as a timeout', async () => {
+  const { id: userId } = await world.signIn();
+  const neverAnswered = ({ signal }) => once(signal, 'abort').then(() => signal.throwIfAborted());
+  await expect(world.core.freeCalls.run({ userId, tool: 'slow', deadlineSeconds: 0 }, neverAnswered)).rejects.toThrow();
+  expect(await world.core.metrics.registry.metrics()).toContain('errors_total{tool="slow",code="timeout"} 1');
 });

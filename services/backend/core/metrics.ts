@@ -14,8 +14,9 @@ export interface Reading<Label extends string> {
 /** The provider's own code, or else its HTTP status, or else why we gave up. Never a message, which can quote a prompt. */
 function codeOf(error: unknown): string {
   const { code, status, reason, name } = Object(error) as Record<string, unknown>;
-  const candidates = [typeof code === 'string' ? code : undefined, status, reason, name];
-  return String(candidates.find((candidate) => candidate && /^[\w.-]{1,64}$/.test(String(candidate))) ?? 'unknown');
+  const candidates = [typeof code === 'string' ? code : undefined, status, reason];
+  const otherwise = name === 'TimeoutError' ? 'timeout' : 'service';
+  return String(candidates.find((candidate) => candidate && /^[\w.-]{1,64}$/.test(String(candidate))) ?? otherwise);
 }
 
 /** What this instance tells Prometheus. No label names a user. */

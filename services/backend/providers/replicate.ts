@@ -31,11 +31,15 @@ export interface Download {
 
 /** The call certainly had no effect, so it can be made again. */
 export class NotTaken extends OwnError {
+  /** For the log and the metrics. */
+  readonly status: number | undefined;
+
   constructor(
     /** How long Replicate wants to be left alone, if it throttled us. */
     readonly throttledSeconds?: number,
   ) {
     super(throttledSeconds ? 'Replicate throttled a call' : 'Replicate could not be reached');
+    this.status = throttledSeconds ? 429 : undefined;
   }
 }
 

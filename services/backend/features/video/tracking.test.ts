@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { afterEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { startVideoWorld } from '../../../../tests/support/video-world';
 import { DEMO_CLIP } from '../../stand-ins/replicate-prediction';
 
@@ -13,6 +13,13 @@ describe('by polling,', async () => {
   const reachDeadline = () => world.sql('update video_jobs set deadline = now(), due_at = now()');
   afterEach(() => world.atRest());
 
+  async function countedErrors() {
+    const { values } = await world.core.metrics.registry.getSingleMetric('aichat_provider_errors_total').get();
+    return values.filter(({ labels, value }) => labels.tool === 'video' && value > 0).map(({ labels }) => labels.code);
+  }
+
+  beforeEach(() => world.core.metrics.registry.resetMetrics());
+
   test.each([
     ['aborted', null, 'service'],
     ['canceled', null, 'service'],
@@ -23,6 +30,7 @@ describe('by polling,', async () => {
     const { id, prediction } = await running(user);
     await prediction.end(status, error);
     expect([await until(user, id, 'failed'), await user.balance()]).toMatchObject([refunded(reason), 100]);
+    expect(await countedErrors()).toEqual(reason === 'blocked' ? [] : [reason]);
   });
 
   test('work that runs at its deadline is refunded and cancelled, and a late success changes nothing', async () => {
@@ -45,17 +53,19 @@ describe('by polling,', async () => {
     await expect.poll(() => refused).toBeGreaterThan(1);
     replicate.intercept = undefined;
     expect((await until(user, id, 'done')).refunded).toBe(0);
+    expect(await countedErrors()).toEqual(['503']);
   });
 
   test.each([
-    ['is lost', async (c, next) => (await next(), c.env.outgoing.destroy(), c.res)],
-    ['is a 500', async (c, next) => (await next(), (c.res = c.json({}, 500)))],
-  ])('a submission whose answer %s is never made again', async (_, answer) => {
+    ['is lost', async (c, next) => (await next(), c.env.outgoing.destroy(), c.res), 'service'],
+    ['is a 500', async (c, next) => (await next(), (c.res = c.json({}, 500))), '500'],
+  ])('a submission whose answer %s is never made again', async (_, answer, code) => {
     const user = await world.signIn();
     replicate.intercept = (c, next) => (isCreate(c) ? answer(c, next) : undefined);
     const { id } = (await order(user)).body;
     expect(await until(user, id, 'failed')).toMatchObject(refunded('service'));
     expect(replicate.made(id)).toHaveLength(1);
+    expect(await countedErrors()).toEqual([code]);
   });
 
   test('a throttled submission waits as long as it is told to', async () => {
@@ -66,6 +76,7 @@ describe('by polling,', async () => {
     const paused = `select from replicate_calls where expire > now() + interval '200 s'`;
     await expect.poll(() => world.sql(paused)).toHaveLength(1);
     expect([throttled, (await user.get(`/videos/${id}`)).state]).toEqual([1, 'queued']);
+    expect(await countedErrors()).toEqual(['429']);
     replicate.intercept = undefined;
     await world.sql('delete from replicate_calls');
     await until(user, id, 'running');
