@@ -22,6 +22,7 @@ export const TRANSLATIONS = {
   tr: (): Loading => [import('./catalogues/tr.json'), import('dayjs/locale/tr')],
   bn: (): Loading => [import('./catalogues/bn.json'), import('dayjs/locale/bn')],
   fa: (): Loading => [import('./catalogues/fa.json'), import('dayjs/locale/fa')],
+  id: (): Loading => [import('./catalogues/id.json'), import('dayjs/locale/id')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
