@@ -23,6 +23,7 @@ export const TRANSLATIONS = {
   bn: (): Loading => [import('./catalogues/bn.json'), import('dayjs/locale/bn')],
   fa: (): Loading => [import('./catalogues/fa.json'), import('dayjs/locale/fa')],
   id: (): Loading => [import('./catalogues/id.json'), import('dayjs/locale/id')],
+  vi: (): Loading => [import('./catalogues/vi.json'), import('dayjs/locale/vi')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
