@@ -20,7 +20,11 @@ export function typeset(resume: ResumeContent, language: string): Typeset {
     compiler.mapShadow(join(TYPST_FOLDER, 'sheet.json'), Buffer.from(sheet.json));
     const compiled = compiler.compile({ mainFilePath });
     const document = compiled.result;
-    if (!document) throw new Error(`Typst failed: ${JSON.stringify(compiled.takeError()?.shortDiagnostics)}`);
+    if (!document) {
+      // Only where it failed, since Typst's own words can quote the resume.
+      const places = JSON.stringify(compiled.takeError()?.shortDiagnostics, ['path', 'range', 'start', 'line']);
+      throw new Error(`Typst failed at ${places}`);
+    }
     const pageCount = document.numOfPages;
     if (pageCount > RESUME_PAGES_MAX) return { tooManyPages: pageCount };
     // PDF/A forbids the empty box, so a character that slipped past our own check is an error here.
