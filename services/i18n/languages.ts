@@ -24,6 +24,7 @@ export const TRANSLATIONS = {
   fa: (): Loading => [import('./catalogues/fa.json'), import('dayjs/locale/fa')],
   id: (): Loading => [import('./catalogues/id.json'), import('dayjs/locale/id')],
   vi: (): Loading => [import('./catalogues/vi.json'), import('dayjs/locale/vi')],
+  ur: (): Loading => [import('./catalogues/ur.json'), import('dayjs/locale/ur')],
 };
 
 export type AppLanguage = 'en' | keyof typeof TRANSLATIONS;
