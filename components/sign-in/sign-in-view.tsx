@@ -42,15 +42,17 @@ function Entry({ config, flow, online }: Omit<Props, 'config'> & { config: Serve
     <View className="gap-3">
       {flow.status === 'failed' && <Notice title={t('failure.sign_in_failed')} />}
       {standIns.includes('signIn') && (
-        <View className="flex-row items-center gap-3 rounded-group border border-surface bg-surface px-4 web:focus-within:border-tint">
-          <Text tone="muted">{t('signIn.demoName')}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-3 rounded-group border border-surface bg-surface px-4 web:focus-within:border-tint">
+          <Text tone="muted" className="max-w-full py-3">
+            {t('signIn.demoName')}
+          </Text>
           <Field
             label={t('signIn.demoName')}
             value={name}
             onChangeText={setName}
             onSubmitEditing={() => ready && start()}
             autoCorrect={false}
-            className="min-w-0 flex-1 py-3"
+            className="min-w-0 shrink grow basis-24 py-3"
           />
         </View>
       )}
@@ -91,7 +93,7 @@ export function SignInView({ config, ...entry }: Props): ReactElement {
         <View className="grow justify-center gap-8 py-8">
           <View className="items-center gap-2">
             <Logo />
-            <Text level={1} size="title" align="center" className="mt-4 max-w-72">
+            <Text level={1} size="title" align="center" maxFontSizeMultiplier={1.2} className="mt-4 max-w-72">
               {t('appName')}
             </Text>
             <Text tone="muted" align="center">

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useKeyboardOpen } from './keyboard';
@@ -68,9 +68,16 @@ export function Screen({ title, onBack, action, background = 'ground', children 
   );
 }
 
+/** Without it, a keyboard cannot scroll a page that holds only text. */
+const TAB_STOP = Platform.OS === 'web' ? 0 : undefined;
+
 export function Scrolling({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={`${COLUMN} grow px-4 pb-6 pt-1`}>
+    <ScrollView
+      tabIndex={TAB_STOP}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName={`${COLUMN} grow px-4 pb-6 pt-1`}
+    >
       {children}
     </ScrollView>
   );

@@ -44,7 +44,7 @@ test('Russian plurals are right on an engine with no Intl.PluralRules', async ()
   delete Intl.PluralRules;
   try {
     let fresh;
-    jest.isolateModules(() => (fresh = require('.')));
+    jest.isolateModules(() => (fresh = jest.requireActual('.')));
     await fresh.loadLanguage('ru');
     expect([1, 3, 5, 21].map((count) => fresh.i18n.t('credits.amount', { count, lng: 'ru' }))).toEqual([
       '1 кредит',
