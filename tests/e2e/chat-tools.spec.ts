@@ -1,23 +1,13 @@
 import { readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import { drawPicture } from '../../services/backend/stand-ins/picture';
 import { uuid } from '../support/client';
 import { expect, test } from './fixtures';
+import { checkScreen } from './screen-checks';
 
 const REGENERATE = 'Regenerate · 1 credit';
 const reply = (page, text) => page.getByText(text, { exact: true }).and(page.locator(':not(button *)'));
 const search = (page, text) => page.getByRole('searchbox').fill(text);
 const echo = (text) => `[demo:echo] ${text}`;
-
-/** Runs axe, and leaves a picture of the screen in light and in dark. */
-async function look(page, name) {
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await page.screenshot({ path: test.info().outputPath(`${name}-${colorScheme}.png`), animations: 'disabled' });
-  }
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
 
 async function attach(app, count) {
   const photo = async (_, at) => ({
@@ -56,7 +46,7 @@ test('photos wait in the draft, also through a reply and a restart, and then sho
   await expect(page.getByRole('checkbox', { name: 'Homework' })).toBeChecked();
   await expect(app.button('Add photos')).toBeDisabled();
   await app.press('Remove photo 4');
-  await look(page, 'draft');
+  await checkScreen(page, 'draft');
 
   await app.press('Send');
   await app.expectBalance(28);
@@ -64,10 +54,10 @@ test('photos wait in the draft, also through a reply and a restart, and then sho
   await expect(app.button(REGENERATE)).toBeVisible();
   await page.reload();
   await expect(app.button('Photo 3').locator('img')).toBeAttached();
-  await look(page, 'sent');
+  await checkScreen(page, 'sent');
   await app.press('Photo 2');
   await expect(page.getByRole('dialog').locator('img')).toBeAttached();
-  await look(page, 'whole');
+  await checkScreen(page, 'whole');
   await app.press('Close the photo');
 
   const request = page.waitForRequest('**/messages');
@@ -83,7 +73,7 @@ test('an edit keeps the draft, and the earlier version comes back with what foll
   await app.press('Edit question');
   await expect(app.box).toHaveValue(echo('Two'));
   await expect(app.text('Sending it costs 1 credit. The earlier version is kept.')).toBeVisible();
-  await look(page, 'editing');
+  await checkScreen(page, 'editing');
   await app.send(echo('Two again'));
   await expect(reply(page, 'Two again')).toBeVisible();
   await expect(reply(page, 'Three')).toBeHidden();
@@ -92,7 +82,7 @@ test('an edit keeps the draft, and the earlier version comes back with what foll
   await app.press(REGENERATE);
   await expect(app.text('Version 3 of 3')).toBeVisible();
   await expect(app.button(REGENERATE)).toBeVisible();
-  await look(page, 'versions');
+  await checkScreen(page, 'versions');
   await app.press('Previous version');
   await expect(app.text('Version 2 of 3')).toBeVisible();
   await app.press('Previous version');
@@ -132,7 +122,7 @@ test('a reply that was cut can be continued, once', async ({ app, page }) => {
   await app.newChat();
   await app.send('[demo:length] Tell me everything');
   await expect(app.button('Continue · 1 credit')).toBeVisible();
-  await look(page, 'cut');
+  await checkScreen(page, 'cut');
   await app.press('Continue · 1 credit');
   await app.expectBalance(28);
   await expect(app.button(REGENERATE)).toBeVisible();
@@ -153,7 +143,7 @@ test('Copy and Share give clean text, and a whole chat is shared beyond what is 
   await row.locator(last('Copy')).click();
   await clipboard().toBe('Subject: Hello');
   await row.locator(last('Message options')).click();
-  await look(page, 'menu');
+  await checkScreen(page, 'menu');
   await app.press('Copy as Markdown');
   await clipboard().toBe('**Subject:** Hello');
 
@@ -177,7 +167,7 @@ test('a chat is renamed and pinned, and a name that was not saved stays in its b
   const reconnect = await app.cutOff('**/conversations/*');
   await app.press('Save');
   await expect(app.text("Can't reach the server. Try again.")).toBeVisible();
-  await look(page, 'rename');
+  await checkScreen(page, 'rename');
   await reconnect();
   await app.press('Save');
   await app.press('Options for Trip to Łódź');
@@ -185,7 +175,7 @@ test('a chat is renamed and pinned, and a name that was not saved stays in its b
   await expect(app.button(/^Trip to Łódź, Pinned/)).toBeVisible();
   const topOf = async (name) => (await app.button(name).boundingBox()).y;
   await expect.poll(async () => (await topOf(/^Trip/)) < (await topOf(/^\[demo:echo] Newer/))).toBe(true);
-  await look(page, 'list');
+  await checkScreen(page, 'list');
 });
 
 test('a late answer does not replace that of a later text, and offline the device is searched', async ({
@@ -206,13 +196,13 @@ test('a late answer does not replace that of a later text, and offline the devic
   const hit = app.button(/, A blue Teapot, Assistant/);
   await expect(hit).toBeVisible();
   release();
-  await look(page, 'hits');
+  await checkScreen(page, 'hits');
   await expect(app.button(/terrier/)).toBeHidden();
 
   await context.setOffline(true);
   await search(page, 'ＢＬＵＥ');
   await expect(app.text('No connection, so only the chats on this device were searched.')).toBeVisible();
-  await look(page, 'offline');
+  await checkScreen(page, 'offline');
   await hit.click();
   await expect(reply(page, 'A blue Teapot')).toBeInViewport();
 });
@@ -227,7 +217,7 @@ test('a hit in the middle of a long chat opens there, and pages both ways', asyn
   await search(page, 'needle');
   await app.press(/needle, Assistant/);
   await expect(reply(page, 'The needle')).toBeInViewport();
-  await look(page, 'hit');
+  await checkScreen(page, 'hit');
   await expect(reply(page, 'The needle')).toBeInViewport();
 
   await page.mouse.move(180, 300);

@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import AxeBuilder from '@axe-core/playwright';
 import { startPostgres } from '../support/postgres';
 import { BUILT_SERVER, startProcess, temporaryFolder } from '../support/server-process';
 import { test as base, expect } from './fixtures';
+import { checkScreen } from './screen-checks';
 
 // The commands need PostgreSQL to run beside the server.
 const test = base.extend({
@@ -35,9 +35,7 @@ test('the user sees a grant with its note', async ({ app, page, demo }, { output
   await page.screenshot({ path: `${outputDir}/grants.png` });
 });
 
-test('a banned user is signed out, told whom to contact, and can delete the account', async ({ app, page, demo }, {
-  outputDir,
-}) => {
+test('a banned user is signed out, told whom to contact, and can delete the account', async ({ app, page, demo }) => {
   async function signInAgain() {
     await app.box.fill(app.name);
     await app.press('Continue with Google');
@@ -52,9 +50,7 @@ test('a banned user is signed out, told whom to contact, and can delete the acco
     await page.emulateMedia({ colorScheme });
     await app.open('/credits');
     await expect(app.text('This account is banned')).toBeVisible();
-    await page.screenshot({ path: `${outputDir}/banned-${colorScheme}.png` });
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+    await checkScreen(page, `banned-${colorScheme}`);
   }
 
   await app.press('Delete account and all data');

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './fixtures';
+import { checkScreen } from './screen-checks';
 
 const WIDE = 'a_1 + a_2 + a_3 + a_4 + a_5 + a_6 + a_7 + a_8 + a_9 + a_{10} + a_{11} + a_{12} = S';
 const MATHS = String.raw`For \(ax^2 + bx + c = 0\) with $a \ne 0$, at $5 or $10 **each**, take $\frac{1}{2}$ of \(y_j\):
@@ -35,7 +35,7 @@ async function reply(app, text) {
 }
 
 for (const colorScheme of ['light', 'dark']) {
-  test(`maths, tables and tasks are drawn in ${colorScheme}, and pass axe`, async ({ app, page }, { outputDir }) => {
+  test(`maths, tables and tasks are drawn in ${colorScheme}, and pass axe`, async ({ app, page }) => {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width: 360, height: 1100 });
     await reply(app, `${MATHS}\n\n${TABLE}\n\n${TASKS}`);
@@ -44,9 +44,7 @@ for (const colorScheme of ['light', 'dark']) {
     await expect(app.text('But \\(\\frac{1\\) stays.')).toBeVisible();
     await expect(page.getByRole('cell', { name: '(1 | site)' })).toBeAttached();
     await expect(page.getByRole('checkbox', { name: 'Book' })).toBeChecked();
-    await page.screenshot({ path: `${outputDir}/${colorScheme}.png` });
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+    await checkScreen(page, colorScheme);
 
     const scroller = page.locator('[tabindex="0"]', { has: formula(page, WIDE) }).last();
     await scroller.evaluate((element) => (element.scrollLeft = 9999));

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import { uuid } from '../support/client';
 import { docxOf, pdfOf } from '../support/documents';
 import { readPdf, RESUME } from '../support/resumes';
 import { expect, test } from './fixtures';
+import { checkScreen } from './screen-checks';
 
 const box = (app, name) => app.page.getByRole('textbox', { name, exact: true }).last();
 const saved = (app) => expect(app.text('Saved')).toBeVisible();
@@ -179,9 +179,7 @@ for (const colorScheme of ['light', 'dark'])
     await page.emulateMedia({ colorScheme });
     async function check(name, ready) {
       await expect(ready).toBeVisible();
-      await page.screenshot({ path: `test-results/screens/resume-${name}-${colorScheme}.png` });
-      const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa']).analyze();
-      expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${name}, ${id}: ${html}`))).toEqual([]);
+      await checkScreen(page, name);
     }
     await openStored(app);
     await check('outline', app.text('Experience'));

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import sharp from 'sharp';
 import { DEMO_CLIP } from '../../services/backend/stand-ins/replicate-prediction';
 import { uuid } from '../support/client';
@@ -8,6 +7,7 @@ import { smallPicture } from '../support/pictures';
 import { HEIC } from '../support/sample-files';
 import { startProcess, temporaryFolder } from '../support/server-process';
 import { expect, test as base } from './fixtures';
+import { checkBothThemes } from './screen-checks';
 
 // The demo, with 40 credits as in the acceptance checks.
 const test = base.extend({
@@ -43,15 +43,6 @@ async function makeVideos(app, prompts) {
   return ids;
 }
 
-async function checkLooks(page, name) {
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await page.screenshot({ path: `test-results/video-${name}-${colorScheme}.png` });
-    // A model's clip has no captions to offer.
-    expect((await new AxeBuilder({ page }).disableRules(['video-caption']).analyze()).violations).toEqual([]);
-  }
-}
-
 const secondsPlayed = (page) => page.locator('video').evaluate((video) => video.currentTime);
 
 test.beforeEach(({ app }) => app.signIn());
@@ -60,7 +51,7 @@ test('acceptance 5: a video that fails is refunded, and keeps its prompt', async
   await app.press(/^Video/);
   await app.expectBalance(40);
   await expect(page.getByText('The clip will be 5 s long.')).toBeVisible();
-  await checkLooks(page, 'empty');
+  await checkBothThemes(page, 'empty');
   await app.box.fill('[demo:fail] A storm at sea');
   await app.choose('Cinematic');
   await app.press(GENERATE);
@@ -73,7 +64,7 @@ test('acceptance 5: a video that fails is refunded, and keeps its prompt', async
   await expect(app.text('The AI service failed.')).toBeVisible();
   await app.expectBalance(40);
   await expect(app.box).toHaveValue('[demo:fail] A storm at sea');
-  await checkLooks(page, 'failed');
+  await checkBothThemes(page, 'failed');
   await app.press('Retry · 20 credits');
   await app.expectBalance(20);
 });
@@ -112,7 +103,7 @@ test('acceptance 6: a 12 MB PNG is scaled and accepted, and a GIF is refused', a
   const [{ id }] = await api.all('/videos');
   const stored = await (await api.fetch('GET', `/videos/${id}/photo`)).arrayBuffer();
   expect(await sharp(stored).metadata()).toMatchObject({ width: 1280, height: 820 });
-  await checkLooks(page, 'photo');
+  await checkBothThemes(page, 'photo');
 });
 
 test('a video plays inline, and is saved, reported and deleted', async ({ app, page }) => {
@@ -121,7 +112,7 @@ test('a video plays inline, and is saved, reported and deleted', async ({ app, p
   await app.press('Play: Over the hills');
   await expect.poll(() => secondsPlayed(page)).toBeGreaterThan(0.5);
   expect(await page.locator('video').evaluate((video) => [video.videoWidth, video.playsInline])).toEqual([640, true]);
-  await checkLooks(page, 'playing');
+  await checkBothThemes(page, 'playing');
 
   const download = page.waitForEvent('download');
   await app.press('Save to gallery');

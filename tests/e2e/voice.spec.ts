@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { launchOptions } from '../support/chromium';
 import { temporaryFolder } from '../support/server-process';
 import { quietRoom, talking } from '../support/sounds';
 import { test as base, expect } from './fixtures';
+import { checkScreen } from './screen-checks';
 
 const START = 'Start recording · 2 credits';
 const HEARD = '(The demo cannot hear, so this is a sample.) make an image of a lighthouse';
@@ -75,15 +75,10 @@ async function ask(app, text) {
   await type(app, text);
 }
 
-async function look(page, name) {
-  await page.screenshot({ path: `test-results/voice/${name}.png` });
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-}
-
 test('7. Voice navigation: the answer is spoken, and Image opens with the prompt', async ({ app, page, uploads }) => {
   await app.press('Voice assistant');
   await expect(app.button(START)).toBeVisible();
-  await look(page, 'sheet');
+  await checkScreen(page, 'sheet');
   await hold(app);
   await page.screenshot({ path: 'test-results/voice/recording.png' });
   await page.mouse.up();
@@ -93,12 +88,12 @@ test('7. Voice navigation: the answer is spoken, and Image opens with the prompt
   await expect(app.text(OPENING)).toBeVisible();
   expect([await spoken(page), uploads.length, await balanceOf(app)]).toEqual([[[OPENING, 'en']], 1, 28]);
   await expectReleased(page);
-  await look(page, 'opened');
+  await checkScreen(page, 'opened');
 
   await app.press(/Show the whole answer$/);
   await expect(app.text(HEARD)).toBeVisible();
   await page.emulateMedia({ colorScheme: 'dark' });
-  await look(page, 'answer');
+  await checkScreen(page, 'answer');
   await app.press('Report');
   await app.press('Inaccurate');
   await expect(app.text('Reported. Thank you.')).toBeVisible();
@@ -190,10 +185,10 @@ test('a draft stays until the user replaces it, and Settings silences replies', 
   await app.box.fill('my own idea');
   await app.tab('Settings');
   await page.getByRole('switch', { name: 'Voice replies' }).uncheck();
-  await look(page, 'settings');
+  await checkScreen(page, 'settings');
   await ask(app, 'make an image of a red fox');
   await expect(app.box).toHaveValue('my own idea\n\na red fox');
-  await look(page, 'draft');
+  await checkScreen(page, 'draft');
   await app.press('Replace draft');
   await expect(app.box).toHaveValue('a red fox');
   expect([await spoken(page), uploads]).toEqual([[], []]);
@@ -215,7 +210,7 @@ test('dictation goes in at the cursor, for one credit', async ({ app, page, uplo
   for (let step = 0; step < ' after'.length; step++) await app.box.press('ArrowLeft');
   await app.press('Dictate · 1 credit');
   await twoSecondsIn(page);
-  await look(page, 'dictation');
+  await checkScreen(page, 'dictation');
   await app.press('Insert · 1 credit');
   await expect(app.box).toHaveValue(`Before ${HEARD} after`);
   expect([uploads.length, await balanceOf(app), await spoken(page)]).toEqual([1, 29, []]);
@@ -235,11 +230,11 @@ whenDenied(
     await app.press('Voice assistant');
     await app.press(START);
     await expect(app.text('Microphone access is off. Enable it in Settings.')).toBeVisible();
-    await look(page, 'denied');
+    await checkScreen(page, 'denied');
     await type(app, '[demo:cut] Hello');
     await expect(app.text('2 credits refunded')).toBeVisible();
     await expect(app.box).toHaveValue('[demo:cut] Hello');
-    await look(page, 'failed');
+    await checkScreen(page, 'failed');
     await type(app, 'Hello');
     await expect(page.getByText(/^Demo output: there is no model here/)).toBeVisible();
     await expect(app.box).toHaveValue('');

@@ -1,0 +1,91 @@
+import { expect, test } from './fixtures';
+import { textFaults } from './screen-checks';
+import { enlargeText, signInWith, starting, wordsIn } from './tour';
+
+const [en, ar, es] = ['en', 'ar', 'es'].map(wordsIn);
+
+async function switchLanguage(app, words, name) {
+  await app.tab(words.tabs.settings);
+  await app.press(starting(words.settings.appLanguage));
+  await app.page.getByRole('searchbox').fill(name);
+  await app.choose(name);
+}
+
+test('Arabic on an English phone mirrors everything, the gallery too, and English brings it back', async ({
+  app,
+  page,
+}) => {
+  const api = await app.api();
+  for (const prompt of ['Older', 'Newer']) await api.image({ prompt });
+  await app.signIn();
+  let loads = 0;
+  page.on('load', () => loads++);
+  const isLeftOf = async (one, other) => (await one.boundingBox()).x < (await other.boundingBox()).x;
+  async function leftToRight({ tabs }) {
+    await app.tab(tabs.image);
+    const tab = (name) => page.getByRole('tab', { name });
+    await expect(page.getByRole('heading', { name: tabs.image, level: 1 })).toBeVisible();
+    return [
+      await isLeftOf(tab(tabs.home), tab(tabs.settings)),
+      await isLeftOf(app.button('Newer'), app.button('Older')),
+    ];
+  }
+
+  expect(await leftToRight(en)).toEqual([true, true]);
+  await switchLanguage(app, en, 'العربية');
+  expect(await leftToRight(ar)).toEqual([false, false]);
+  await switchLanguage(app, ar, 'English');
+  expect(await leftToRight(en)).toEqual([true, true]);
+  expect(loads).toBe(0);
+});
+
+test('a chosen language keeps working once the connection is lost', async ({ app, context }) => {
+  await app.signIn();
+  await switchLanguage(app, en, 'Español');
+  await app.tab(es.tabs.home);
+  await context.setOffline(true);
+  await expect(app.text(es.banner.offline)).toBeVisible();
+  await switchLanguage(app, es, 'English');
+  await switchLanguage(app, en, 'Español');
+  await expect(app.button(es.settings.signOut)).toBeVisible();
+});
+
+test('a title that opens with a Latin word is cut at its end', async ({ app }) => {
+  const title = 'iPhone 15 لا يشحن بعد التحديث الأخير فماذا أفعل الآن';
+  await (await app.api()).chat(title);
+  await app.signIn();
+  await app.tab('Chat');
+  await expect(app.text(/^iPhone 15/)).toHaveCSS('direction', 'rtl');
+});
+
+test.describe('in Spanish', () => {
+  test.use({ locale: 'es' });
+
+  test('a language list finds "alemán", and opens at the current choice', async ({ app, page }) => {
+    await signInWith(app, es);
+    await app.tab(es.tabs.settings);
+    await app.press(starting(es.settings.replyLanguage));
+    await page.getByRole('searchbox').fill('alemán');
+    await expect(page.getByRole('radio')).toHaveText([/^Deutsch/]);
+    await page.getByRole('searchbox').fill('vietnamita');
+    await app.choose('Tiếng Việt');
+    await app.press(`${es.settings.replyLanguage}, Tiếng Việt`);
+    await expect(page.getByRole('radio', { name: 'Tiếng Việt', checked: true })).toBeInViewport();
+  });
+});
+
+for (const locale of ['ar', 'es'])
+  test.describe(locale, () => {
+    test.use({ locale, viewport: { width: 320, height: 640 } });
+
+    test("large text leaves the tiles' words and the Chats heading whole", async ({ app, page }) => {
+      const words = wordsIn(locale);
+      await enlargeText(page);
+      await signInWith(app, words);
+      await expect(app.text(words.home.promise)).toBeVisible();
+      expect(await textFaults(page, words)).toEqual([]);
+      await app.tab(words.tabs.chats);
+      await expect(app.text(words.chats.empty)).toBeVisible();
+      expect(await textFaults(page, words)).toEqual([]);
+    });
+  });

@@ -1,0 +1,74 @@
+import { readFileSync } from 'node:fs';
+import { expect } from '@playwright/test';
+
+export const wordsIn = (language) => JSON.parse(readFileSync(`services/i18n/catalogues/${language}.json`, 'utf8'));
+
+/** Finds a label by its words, whatever fills its placeholders. */
+export const starting = (text) => new RegExp(`^${text.replace(/[.*+?^$()[\]]/g, '\\$&').replace(/{{.*?}}/g, '.*')}`);
+
+/** As the browser's own setting does, on every page that is opened. */
+export const enlargeText = (page) =>
+  page.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '150%')),
+  );
+
+export async function signInWith(app, words) {
+  await (await app.api()).call('PATCH', '/me', { consentedTo: ['stand-in'] });
+  await app.open('/');
+  await app.box.fill(app.name);
+  await app.press(words.signIn.google);
+  await expect(app.page.getByRole('heading', { name: words.tabs.home })).toBeVisible();
+}
+
+/** Each route, with the buttons that open its sheets. `made` is from `useEveryTool`. */
+export function stopsOf(made, words) {
+  const resume = `/resumes/${made.resume}`;
+  return [
+    ['home', '/', words.voice.title],
+    ['chats', '/chats', words.chats.options],
+    ['chat', `/chat/${made.chat}`, words.chat.options, words.chat.addPhotos, words.chats.menu],
+    ['gallery', '/image'],
+    ['image', `/images/${made.edit}`, words.report.action],
+    ['image-change', `/images/change/${made.image}`],
+    ['video', '/video', words.video.options],
+    ['writing', '/writing'],
+    ['cover-letter', '/writing/tool/cover_letter', words.writing.useResume],
+    ['post', '/writing/tool/post'],
+    ['writing-result', `/writing/${made.writing}`, words.writing.options],
+    ['career', '/career', words.roadmap.make],
+    ['test', '/personality'],
+    ['personality', `/personality/${made.personality}`],
+    ['roadmaps', '/roadmaps'],
+    ['roadmap', `/roadmaps/${made.roadmap}`],
+    ['resumes', '/resumes'],
+    ['resume-import', '/resumes/import'],
+    ['resume', resume, words.resume.options],
+    ['resume-contact', `${resume}/contact`],
+    ['resume-summary', `${resume}/summary`],
+    ['resume-job', `${resume}/entry?section=experience&entry=0`, `${words.resume.date.end}, `],
+    ['resume-skills', `${resume}/skills`],
+    ['resume-improve', `${resume}/improve?section=experience&entry=0`],
+    ['resume-review', `${resume}/review?rewrite=${made.rewrite}`],
+    ['resume-rewrites', `${resume}/rewrites`],
+    ['resume-preview', `${resume}/preview`],
+    ['resume-language', `${resume}/language`],
+    ['credits', '/credits'],
+    ['settings', '/settings', words.settings.delete],
+    ['app-language', '/app-language'],
+    ['reply-language', '/reply-language'],
+    ['acknowledgements', '/acknowledgements'],
+  ];
+}
+
+/** Calls `look` on the stop's screen, and after each of its buttons. */
+export async function visit(app, words, [name, path, ...buttons], look) {
+  await app.page.goto(app.url + path, { waitUntil: 'networkidle' });
+  await expect(app.page.getByRole('heading').first()).toBeVisible();
+  await expect(app.text(words.state.missing)).toBeHidden();
+  await look(name);
+  for (const [at, button] of buttons.entries()) {
+    await app.press(starting(button));
+    await look(`${name}-sheet-${at + 1}`);
+    if (at < buttons.length - 1) await app.press(words.common.cancel);
+  }
+}
