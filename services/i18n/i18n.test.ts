@@ -34,6 +34,7 @@ test.each([
   ['zh-Hant-MO', 'zh-Hant'],
   ['zh-Hans-HK', 'zh-Hans'],
   ['iw', 'he'],
+  ['in', 'id'],
   ['pt-PT', 'pt-BR'],
 ])('a device that says %s gets %s', (tag, language) => {
   expect(languageFor('device', [tag])).toBe(language);
