@@ -17,10 +17,10 @@ test('a cover letter draws on a resume, and is copied clean, shared, saved and k
   page,
   context,
 }) => {
-  await app.signIn();
   const api = await app.api();
   const resumeId = uuid();
   await api.call('PUT', `/resumes/${resumeId}`, { ...RESUME, label: 'My resume' });
+  await app.signIn();
   await openTool(app, 'Cover letter');
   await page.getByLabel('Target job').fill('Head gardener');
   await app.box.fill('We need someone who knows roses.');
