@@ -43,7 +43,7 @@ function damagedServer(...edits) {
 }
 
 const NO_REFUND = ['const balance = charged ?', 'const balance = true ?'];
-const NO_LOCK = ['.for("no key update").catch(', '.catch('];
+const NO_LOCK = ['.for("no key update")\n);\nasync function lockRow', ');\nasync function lockRow'];
 const NO_CONSTRAINT = ['"users"."balance" >= 0', 'true'];
 
 test.each([
