@@ -17,7 +17,7 @@ export async function untilDone(user, id) {
     const { kind, state } = await mustWork(user.call('GET', `/actions/${id}`));
     if (state === 'done') return id;
     if (state !== 'pending') throw new Error(`An action of the kind ${kind} ended as ${state}`);
-    await sleep(20);
+    await sleep(100);
   }
 }
 

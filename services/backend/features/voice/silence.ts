@@ -16,13 +16,26 @@ function valuesOf(sample: AudioSample): Float32Array {
   return values;
 }
 
+const STRETCH_SECONDS = 2;
+
+/** A stretch at a time, since the sink would otherwise decode far ahead of a reader that stops early. */
+async function* samplesOf(sink: AudioSampleSink, seconds: number): AsyncGenerator<AudioSample> {
+  for (let from = 0; from < seconds; from += STRETCH_SECONDS) {
+    for await (const sample of sink.samples(from, from + STRETCH_SECONDS)) {
+      // One that spans the boundary belongs to the stretch before.
+      if (sample.timestamp < from) sample.close();
+      else yield sample;
+    }
+  }
+}
+
 /** It reads no further than the first speech. */
-async function isSilentWav(input: Input): Promise<boolean> {
+async function isSilentWav(input: Input, seconds: number): Promise<boolean> {
   const track = await input.getPrimaryAudioTrack();
   if (!track || !(await track.canDecode())) return false;
   const levels: number[] = [];
   let step: number[] = [];
-  for await (const sample of new AudioSampleSink(track).samples()) {
+  for await (const sample of samplesOf(new AudioSampleSink(track), seconds)) {
     const stepLength = (sample.sampleRate * sample.numberOfChannels * LEVEL_STEP_MS) / 1000;
     for (const value of valuesOf(sample)) {
       if (step.push(value) < stepLength) continue;
@@ -39,8 +52,8 @@ async function isSilentWav(input: Input): Promise<boolean> {
  * app applies the same rule to its microphone's level, and uploads nothing that fails it.
  */
 export async function isSilent({ seconds, extension }: Upload, bytes: Buffer): Promise<boolean> {
-  if ((seconds ?? 0) * 1000 < SHORTEST_RECORDING_MS) return true;
+  if (!seconds || seconds * 1000 < SHORTEST_RECORDING_MS) return true;
   if (extension !== 'wav') return false;
   const input = new Input({ source: new BufferSource(bytes), formats: [WAVE] });
-  return isSilentWav(input).finally(() => input.dispose());
+  return isSilentWav(input, seconds).finally(() => input.dispose());
 }
