@@ -44,11 +44,12 @@ export async function openRoadmapIds(db: Db, userId: string, codes: string[]): P
     .where(
       and(
         eq(roadmaps.userId, userId),
-        eq(roadmaps.code, sql`wanted.code`),
+        // As a range, so that only the index by job gives this order. The planner would walk all of a user's roadmaps.
+        sql`${roadmaps.code} between wanted.code and wanted.code`,
         inArray(actions.state, ['pending', 'done']),
       ),
     )
-    .orderBy(desc(roadmaps.position))
+    .orderBy(desc(roadmaps.code), desc(roadmaps.position))
     .limit(1)
     .as('newest');
   const rows = await db
